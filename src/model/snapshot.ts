@@ -1,0 +1,18 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema } from "./fields";
+import { mockupSchema } from "./mockup";
+
+/** A mockup as it was before a save changed its design. Never edited. */
+export const versionSchema = z.object({ id: idSchema, mockup: mockupSchema });
+
+/** A mockup as the customer approved it for an order. Never edited, and outlives the mockup. */
+export const approvedDesignSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  mockup: mockupSchema,
+  approvedAt: timestampSchema,
+});
+
+export type Version = z.infer<typeof versionSchema>;
+export type ApprovedDesign = z.infer<typeof approvedDesignSchema>;

@@ -1,0 +1,23 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+
+import sirv from "sirv";
+
+export interface Site {
+  url: string;
+  close(): void;
+}
+
+/** Serves a folder as it is, on a free loopback port. */
+export async function serveFolder(folder: string): Promise<Site> {
+  const server = createServer(sirv(folder, { dev: true, dotfiles: true })).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
