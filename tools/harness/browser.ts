@@ -10,7 +10,7 @@ const INSTALLS = [
 
 /** The browser named by CHROME_PATH, or the first Chromium or Chrome that is installed. */
 export function findBrowser(): string {
-  const folders = (process.env.PATH ?? "").split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const onPath = PROGRAMS.flatMap((program) => folders.map((folder) => path.join(folder, program)));
   const found = process.env.CHROME_PATH ?? [...onPath, ...INSTALLS].find((file) => existsSync(file));
   if (!found) throw new Error("No Chromium or Chrome was found. Install one, or set CHROME_PATH.");
