@@ -1,0 +1,96 @@
+import { useSyncExternalStore } from "react";
+
+import { withPatch, withPhoto, withSaveOf } from "@/model/edits";
+import type { Angle } from "@/model/hat";
+import { endRun, type History, record, redo, rewrite, startHistory, undo } from "@/model/history";
+import type { Mockup, PhotoFit, Placement } from "@/model/mockup";
+import type { PatchDesign } from "@/model/patch";
+
+export type Panel = "hat" | "shape" | "patch" | "text" | "logo";
+
+/** What the user is looking at. Undo leaves it alone. */
+export interface EditorView {
+  angle: Angle;
+  panel: Panel;
+  selectedLayerId: string | null;
+}
+
+export interface EditorSession extends EditorView {
+  history: History<Mockup>;
+  /** What leaving would fall back to, or null when all of the mockup would be lost. */
+  kept: Mockup | null;
+}
+
+let session: EditorSession | null = null;
+const listeners = new Set<() => void>();
+
+function publish(next: EditorSession | null): void {
+  session = next;
+  for (const listener of listeners) listener();
+}
+
+function update(change: (current: EditorSession) => Partial<EditorSession>): void {
+  if (session) publish({ ...session, ...change(session) });
+}
+
+const same = (a: Mockup, b: Mockup): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const editorSession = (): EditorSession | null => session;
+export const useEditorSession = (): EditorSession | null => useSyncExternalStore(subscribe, editorSession);
+export const editorMockup = (): Mockup | null => session?.history.present ?? null;
+
+export const hasUnsavedChanges = ({ history, kept }: EditorSession): boolean =>
+  kept === null || !same(history.present, kept);
+
+/** Starts a session; navigate to "Editor" next. A restored draft and a new photo are unsaved from the start. */
+export function openEditor(
+  mockup: Mockup,
+  { unsaved = mockup.baseType === "photo" && mockup.version === 0 }: { unsaved?: boolean } = {},
+): void {
+  publish({
+    history: startHistory(mockup),
+    kept: unsaved ? null : mockup,
+    angle: "front",
+    panel: "shape",
+    selectedLayerId: null,
+  });
+}
+
+export const closeEditor = (): void => publish(null);
+
+export const setView = (view: Partial<EditorView>): void => update(() => view);
+
+/** Edits that name the same `run` one after another are one undo step, until `finishRun`. */
+export function editMockup(edit: (mockup: Mockup) => Mockup, run?: string): void {
+  if (!session) return;
+  const next = edit(session.history.present);
+  if (!same(next, session.history.present))
+    update(({ history }) => ({ history: record(history, next, run) }));
+}
+
+export const editPatch = (edit: (patch: PatchDesign) => PatchDesign, run?: string): void =>
+  editMockup((mockup) => ({ ...mockup, patch: edit(mockup.patch) }), run);
+
+export const finishRun = (): void => update(({ history }) => ({ history: endRun(history) }));
+export const undoEdit = (): void => update(({ history }) => ({ history: undo(history) }));
+export const redoEdit = (): void => update(({ history }) => ({ history: redo(history) }));
+
+/** Notes that `edited` was stored as `saved`. Edits made while it was being written stay unsaved. */
+export function markSaved(edited: Mockup, saved: Mockup): void {
+  if (editorMockup()?.id !== saved.id) return;
+  update(({ history }) => ({
+    history: endRun(rewrite(history, (step) => withSaveOf(step, saved))),
+    kept: withSaveOf(edited, saved),
+  }));
+}
+
+export const applyPatchToEditor = (patch: PatchDesign): void =>
+  editMockup((mockup) => withPatch(mockup, patch));
+
+export const setEditorPhoto = (photoUri: string, photoFit: PhotoFit, placement: Placement): void =>
+  editMockup((mockup) => withPhoto(mockup, photoUri, photoFit, placement));
