@@ -17,3 +17,5 @@ jest.mock("react-native-keyboard-controller", () => require("react-native-keyboa
 // On a phone this call reads files; CanvasKit's version only knows fetch.
 const { Skia } = require("@shopify/react-native-skia");
 Skia.Data.fromURI = async (uri) => Skia.Data.fromBytes(new Uint8Array(fs.readFileSync(fileURLToPath(uri))));
+
+afterAll(() => require("./device").erase());

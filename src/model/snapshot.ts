@@ -3,8 +3,11 @@ import { z } from "zod";
 import { idSchema, timestampSchema } from "./fields";
 import { mockupSchema } from "./mockup";
 
-/** A mockup as it was before a save changed its design. Never edited. */
-export const versionSchema = z.object({ id: idSchema, mockup: mockupSchema });
+/** How many earlier versions a mockup keeps: its first and its latest. */
+export const MAX_VERSIONS = 20;
+
+/** A mockup as it was before a save changed its design. Never edited. Its id is the mockup's, "/" and a number. */
+export const versionSchema = z.object({ id: z.string().min(1), mockup: mockupSchema });
 
 /** A mockup as the customer approved it for an order. Never edited, and outlives the mockup. */
 export const approvedDesignSchema = z.object({

@@ -1,0 +1,47 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import { claimImageName, imagesInUse, matchesImageName, MissingImageError } from "./imageNames";
+import type { Images } from "./images.types";
+import { createQueue } from "./queue";
+
+// An iOS update moves the documents folder, so its path is never kept.
+const folder = (): Directory => new Directory(Paths.document, "images");
+const fileNamed = (name: string): File => new File(folder(), name);
+
+const inTurn = createQueue();
+
+/** Files are written in place, so the bytes go under another name first and are renamed once whole. */
+async function writeWhole(name: string, bytes: Uint8Array): Promise<void> {
+  const stored = fileNamed(name);
+  if (stored.exists && (await matchesImageName(await stored.bytes(), name))) return;
+
+  const partName = `${name}.part`;
+  imagesInUse.add(partName);
+  folder().create({ idempotent: true, intermediates: true });
+  try {
+    await fileNamed(partName).write(bytes);
+    await fileNamed(partName).move(stored, { overwrite: true });
+  } finally {
+    await images.remove(partName);
+  }
+}
+
+export const images: Images = {
+  async put(bytes, extension) {
+    const name = await claimImageName(bytes, extension);
+    await inTurn(() => writeWhole(name, bytes));
+    return name;
+  },
+  async read(name) {
+    const file = fileNamed(name);
+    if (!file.exists) throw new MissingImageError();
+    return file.bytes();
+  },
+  uri: async (name) => fileNamed(name).uri,
+  // list() would build a native File object for each of thousands of images.
+  list: async () => (folder().exists ? (folder().info().files ?? []) : []),
+  async remove(name) {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,67 @@
+import { database } from "@/platform/database";
+import { createQueue } from "@/platform/queue";
+
+import { dropLists, loadList, refreshRow } from "./lists";
+import { setStoreState, storeState } from "./memory";
+import { readRoot, type Root } from "./root";
+import { TABLE_NAMES } from "./tables";
+
+const inTurn = createQueue();
+
+let opening: Promise<void> | null = null;
+let commitsElsewhere = 0;
+
+/** How often this tab has found that another one wrote. */
+export const countCommitsElsewhere = (): number => commitsElsewhere;
+
+export function failStore(error: unknown): void {
+  setStoreState({ status: { state: "failed", error } });
+}
+
+/** Starts over from the device. Only settings load now; a list loads when it is first asked for. */
+export async function reload(root: Root): Promise<void> {
+  setStoreState({ root });
+  dropLists(TABLE_NAMES);
+  await Promise.all([loadList("settings"), loadList("deviceSettings")]);
+}
+
+async function catchUp(): Promise<void> {
+  const known = storeState().root;
+  const root = await readRoot();
+  if (root.revision === known.revision) return;
+  commitsElsewhere++;
+  if (root.revision !== known.revision + 1 || !root.changed) return reload(root);
+  setStoreState({ root });
+  for (const [table, id] of root.changed) await refreshRow(table, id);
+}
+
+/** Opens the store, or opens it afresh after a failure. It writes nothing. */
+export function openStore(): Promise<void> {
+  opening = inTurn(async () => {
+    try {
+      await database.open(() => void withStore(async () => undefined).catch(failStore));
+      await reload(await readRoot());
+      setStoreState({ status: { state: "open" } });
+    } catch (error) {
+      failStore(error);
+      throw error;
+    }
+  });
+  return opening;
+}
+
+/** Rejects if the store failed to open, so that nothing is ever written over data that was not read. */
+export function whenOpen(): Promise<void> {
+  return opening ?? openStore();
+}
+
+/** Runs `task` as the only writer on the device, with memory up to date. It must not wait for a commit. */
+export async function withStore<T>(task: () => Promise<T>): Promise<T> {
+  await whenOpen();
+  return inTurn(() =>
+    database.exclusively(async () => {
+      await catchUp();
+      return task();
+    }),
+  );
+}
