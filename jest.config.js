@@ -1,6 +1,9 @@
 const fs = require("node:fs");
 const path = require("node:path");
 
+const icons = {
+  "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+};
 const aliases = { "^@/(.*)$": "<rootDir>/src/$1", "^@assets/(.*)$": "<rootDir>/assets/$1" };
 const assetTransform = { "\\.(webp|png|jpg|ttf|mp4)$": "<rootDir>/jest/assetTransform.js" };
 
@@ -20,7 +23,7 @@ const phone = (os, folders) => {
     testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
     resolver: "<rootDir>/jest/resolver.js",
     setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), "<rootDir>/jest/setup.js"],
-    moduleNameMapper: { ...nativeModules, ...preset.moduleNameMapper, ...aliases },
+    moduleNameMapper: { ...nativeModules, ...icons, ...preset.moduleNameMapper, ...aliases },
     transform: { ...assetTransform, ...preset.transform },
     transformIgnorePatterns: [
       "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|tinybase|@noble|lucide|d3-|internmap))",

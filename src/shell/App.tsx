@@ -1,0 +1,28 @@
+import { useFonts } from "expo-font";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { MessageHost } from "@/ui/MessageHost";
+import { typefaces } from "@/ui/typefaces";
+
+import { Navigation } from "./Navigation";
+import { Themed } from "./Themed";
+
+export function App(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(typefaces);
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Themed>
+            <Navigation />
+            <MessageHost />
+          </Themed>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

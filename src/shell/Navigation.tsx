@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, type ReactNode, Suspense } from "react";
+
+import type { Routes, Tabs } from "@/components/routes";
+import { Progress } from "@/ui/Progress";
+
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<Tabs>();
+const Stack = createNativeStackNavigator<Routes>();
+
+const Pending = (): ReactNode => null;
+
+// Every screen but the Catalog is a lazy import, so that the web loads only what is opened.
+
+// design
+
+// saved
+
+// orders
+
+// backup
+
+// settings
+
+const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
+  <Suspense fallback={<Progress label="Opening" />}>{children}</Suspense>
+);
+
+function TabScreens(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={whileLoading}
+    >
+      <Tab.Screen name="Design" component={Pending} />
+
+      <Tab.Screen name="Saved" component={Pending} />
+
+      <Tab.Screen name="Orders" component={Pending} />
+
+      <Tab.Screen name="Settings" component={Pending} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+      <Stack.Screen name="Tabs" component={TabScreens} />
+      {/* editor */}
+
+      {/* preview */}
+
+      {/* proof */}
+
+      {/* orders */}
+
+      {/* backup */}
+
+      {/* settings */}
+    </Stack.Navigator>
+  );
+}

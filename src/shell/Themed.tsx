@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactNode, useEffect } from "react";
+import { Appearance, Platform, useColorScheme } from "react-native";
+
+import type { Settings } from "@/model/settings";
+import { SchemeContext } from "@/ui/theme";
+import { palettes } from "@/ui/tokens";
+
+/** Applies the Appearance setting to our screens, the navigator and the system's own controls at once. */
+export function Themed({ children }: { children: ReactNode }): ReactNode {
+  const appearance = "system" as Settings["appearance"];
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = appearance === "system" ? system : appearance;
+  const { background, accent, text, surface, rule } = palettes[scheme];
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    if (Platform.OS !== "web") Appearance.setColorScheme(appearance === "system" ? "auto" : appearance);
+  }, [appearance]);
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <NavigationContainer
+        theme={{
+          ...base,
+          colors: { ...base.colors, background, text, primary: accent, card: surface, border: rule },
+        }}
+        documentTitle={{ formatter: () => "Hat Mockup" }}
+      >
+        {children}
+      </NavigationContainer>
+    </SchemeContext>
+  );
+}
