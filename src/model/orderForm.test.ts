@@ -1,0 +1,62 @@
+import { newLineValues, orderFormSchema, orderValues, typedTotals } from "./orderForm";
+
+const line = (quantity, unitPriceCents) => ({ ...newLineValues("line", "hat"), quantity, unitPriceCents });
+const typed = (changes) => ({
+  customerName: " Peña ",
+  phone: "",
+  email: "",
+  notes: "",
+  dueDate: null,
+  discountCents: "",
+  taxPercent: "",
+  lines: [line("12", "8,50")],
+  ...changes,
+});
+const errors = (changes) =>
+  orderFormSchema(".")
+    .safeParse(typed(changes))
+    .error?.issues.map(({ path, message }) => `${path.join(".")}: ${message}`);
+
+test("typed text becomes an order, and the order the same text in a clean form", () => {
+  const edits = orderFormSchema(".").parse(typed({ email: " josé@peña.mx ", taxPercent: "8,875%" }));
+  expect(edits).toMatchObject({
+    customerName: "Peña",
+    phone: null,
+    email: "josé@peña.mx",
+    taxPercent: 8.875,
+  });
+  expect(orderValues(edits, ".")).toMatchObject({ taxPercent: "8.875", lines: [{ unitPriceCents: "8.50" }] });
+});
+
+test.each([
+  [{ customerName: "  " }, "customerName: Enter the customer's name"],
+  [{ email: "ana@example" }, "email: Enter an email like"],
+  [{ lines: [line("0", "1")] }, "lines.0.quantity: Enter a whole number"],
+  [{ lines: [line("100001", "1")] }, "lines.0.quantity: Enter a whole number"],
+  [{ lines: [line("1.5", "1")] }, "lines.0.quantity: Enter a whole number"],
+  [{ lines: [line("1", "-1")] }, "lines.0.unitPriceCents: An amount can't be negative"],
+  [{ lines: [line("1", "8.505")] }, "lines.0.unitPriceCents: Enter an amount like 8.50"],
+  [{ lines: [line("1", "1000000.01")] }, "lines.0.unitPriceCents: A unit price can be at most"],
+  [{ lines: Array.from({ length: 501 }, () => line("1", "1")) }, "lines: An order holds at most 500 lines"],
+  [{ discountCents: "102.01" }, "discountCents: The discount can't be more"],
+  [{ taxPercent: "100.001" }, "taxPercent: Enter a tax from 0 to 100"],
+  [{ taxPercent: "ten" }, "taxPercent: Enter a tax from 0 to 100"],
+])("mistake %# is named beside its field", (changes, error) => {
+  expect(errors(changes)).toEqual([expect.stringContaining(error)]);
+});
+
+test("the limits themselves are allowed", () => {
+  expect(
+    errors({ lines: [line("100000", "1000000")], taxPercent: "100", discountCents: "100000000000" }),
+  ).toBeUndefined();
+});
+
+test("a missing name does not hide a discount that is too large", () => {
+  expect(errors({ customerName: "", discountCents: "500" })).toHaveLength(2);
+});
+
+test("totals are live without a name, and left out while a number is wrong", () => {
+  expect(typedTotals(typed({ customerName: "" }), [], ".").totalCents).toBe(10200n);
+  expect(typedTotals(typed({ discountCents: "500" }), [], ".")).toEqual({ subtotalCents: 10200n });
+  expect(typedTotals(typed({ lines: [line("", "5")] }), [], ".")).toEqual({});
+});
