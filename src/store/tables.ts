@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { queuedFeedbackSchema } from "@/model/feedback";
 import { idSchema, imageNameSchema, timestampSchema } from "@/model/fields";
 import { mockupSchema } from "@/model/mockup";
 import { orderSchema } from "@/model/order";
@@ -92,6 +93,13 @@ const definitions = {
   }),
   settings: settingsTable("shop", shopSettingsSchema.shape),
   deviceSettings: settingsTable("device", deviceSettingsSchema.shape),
+  outbox: table({
+    noun: "feedback message",
+    schema: queuedFeedbackSchema,
+    home: "device",
+    cells: ({ feedback, createdAt }) => ({ message: feedback.message, createdAt }),
+    sortKey: (queued) => queued.createdAt,
+  }),
   drafts: table({
     noun: "draft",
     schema: z.object({ id: idSchema, mockup: mockupSchema, savedAt: timestampSchema }),

@@ -1,0 +1,9 @@
+import type { Article, ArticleId } from "./article";
+import { DESIGNING } from "./designing";
+
+export const TOPICS: { title: string; articles: Article[] }[] = [{ title: "Designing", articles: DESIGNING }];
+
+export const ARTICLES: Article[] = TOPICS.flatMap((topic) => topic.articles);
+
+export const findArticle = (id: ArticleId): Article | undefined =>
+  ARTICLES.find((article) => article.id === id);
