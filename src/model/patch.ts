@@ -22,6 +22,8 @@ export const textLayerSchema = z.object({
   color: hexSchema,
   /** Height of a capital letter in inches, with the patch at scale 1. */
   size: z.number().positive().max(MAX_PATCH_IN),
+  /** While set, the editor picks `size` so that the wording fits, up to this. */
+  fitSize: z.number().positive().max(MAX_PATCH_IN).optional(),
   ...layerPose,
   /**
    * Curvature of the line through the middle of the capitals, as 1 / radius in inches. Above 0 it arches over the
@@ -30,7 +32,7 @@ export const textLayerSchema = z.object({
   arch: z.number().min(-4).max(4),
   /** Extra room between letters, as a fraction of `size`. */
   letterSpacing: z.number().min(-0.2).max(1),
-  /** `width` is a fraction of `size`. */
+  /** `width` is how far it reaches outside the letters, as a fraction of `size`. */
   outline: z.object({ color: hexSchema, width: z.number().positive().max(0.3) }).nullable(),
 });
 
@@ -83,6 +85,16 @@ export type PatchDesign = z.infer<typeof patchDesignSchema>;
 export type Material = PatchDesign["material"];
 export type BorderStyle = PatchDesign["borderStyle"];
 export type StitchType = PatchDesign["stitchType"];
+
+/** The id by which the logo is named among a patch's layers. */
+export const LOGO_LAYER_ID = "logo";
+
+export const hasThreadBorder = ({ borderStyle }: Pick<PatchDesign, "borderStyle">): boolean =>
+  borderStyle === "merrow" || borderStyle === "satin";
+
+/** A raw edge is the material's own, and only PVC, whose edge is a molded rim, can have it in another color. */
+export const usesBorderColor = (patch: Pick<PatchDesign, "borderStyle" | "material">): boolean =>
+  hasThreadBorder(patch) || (patch.material === "pvc" && patch.borderStyle === "raw");
 
 export const MATERIAL_LABELS: Record<Material, string> = {
   embroidered: "Embroidered",
