@@ -13,7 +13,6 @@ export const ORDER_STATUSES = [
   "cancelled",
 ] as const;
 
-export const FIRST_ORDER_NUMBER = 1001;
 export const MAX_QUANTITY = 100_000;
 export const MAX_UNIT_PRICE_CENTS = 100_000_000;
 export const MAX_LINES = 500;

@@ -54,7 +54,7 @@ const orderValuesSchema = z.object({
 export const orderDraftSchema = z.object({
   id: idSchema,
   values: orderValuesSchema,
-  updatedAt: timestampSchema,
+  savedAt: timestampSchema,
 });
 
 export type LineValues = z.infer<typeof lineValuesSchema>;

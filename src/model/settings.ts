@@ -26,6 +26,8 @@ export const shopSettingsSchema = z.object({
   defaultTaxPercent: z.number().min(0).max(100),
   terms: z.string(),
   priceBreaks: z.array(priceBreakSchema),
+  /** Only ever rises, so that a deleted order's number is not given out again. */
+  nextOrderNumber: z.number().int().positive(),
   favoriteHatIds: z.array(idSchema),
   recentHatIds: z.array(idSchema),
   recentColors: z.array(hexSchema),
@@ -56,6 +58,7 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultTaxPercent: 0,
   terms: "",
   priceBreaks: [],
+  nextOrderNumber: 1001,
   favoriteHatIds: [],
   recentHatIds: [],
   recentColors: [],

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, type ReactNode, Suspense } from "react";
+import { lazy, type ReactElement, type ReactNode, Suspense } from "react";
 
 import type { Routes, Tabs } from "@/components/routes";
 import { Progress } from "@/ui/Progress";
@@ -19,6 +19,7 @@ const Pending = (): ReactNode => null;
 // saved
 
 // orders
+const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
 
 // backup
 
@@ -57,6 +58,7 @@ export function Navigation(): ReactNode {
       {/* proof */}
 
       {/* orders */}
+      <Stack.Screen name="Security" component={SecurityScreen} />
 
       {/* backup */}
 

@@ -4,6 +4,8 @@ import { queuedFeedbackSchema } from "@/model/feedback";
 import { idSchema, imageNameSchema, timestampSchema } from "@/model/fields";
 import { mockupSchema } from "@/model/mockup";
 import { orderSchema } from "@/model/order";
+import { orderDraftSchema } from "@/model/orderForm";
+import { orderCells } from "@/model/orderList";
 import { patchDesignSchema } from "@/model/patch";
 import { deviceSettingsSchema, shopSettingsSchema } from "@/model/settings";
 import { approvedDesignSchema, versionSchema } from "@/model/snapshot";
@@ -73,14 +75,9 @@ const definitions = {
     schema: orderSchema,
     home: "shop",
     isOrderData: true,
-    cells: ({ number, customerName, phone, email, status, dueDate, lines }) => ({
-      number,
-      customerName,
-      phone,
-      email,
-      status,
-      dueDate,
-      mockupIds: [...new Set(lines.flatMap((line) => line.mockupId ?? []))],
+    cells: (order) => ({
+      ...orderCells(order),
+      mockupIds: [...new Set(order.lines.flatMap((line) => line.mockupId ?? []))],
     }),
     sortKey: (order) => String(order.number).padStart(16, "0"),
   }),
@@ -109,10 +106,10 @@ const definitions = {
   }),
   orderDrafts: table({
     noun: "order draft",
-    schema: z.object({ id: idSchema, form: z.json(), savedAt: timestampSchema }),
+    schema: orderDraftSchema,
     home: "device",
     isOrderData: true,
-    cells: () => ({}),
+    cells: ({ values }) => ({ customerName: values.customerName }),
     sortKey: (draft) => draft.savedAt,
   }),
 };
