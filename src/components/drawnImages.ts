@@ -1,0 +1,42 @@
+import { fromByteArray } from "base64-js";
+import QuickLRU from "quick-lru";
+
+export type DrawImage = () => Promise<Uint8Array>;
+
+interface Request {
+  key: string;
+  draw: DrawImage;
+  deliver(this: void, uri: string | null): void;
+}
+
+// Small pictures of about 20 kB each. The cache holds between one and two times this many.
+const uris = new QuickLRU<string, string>({ maxSize: 250 });
+const waiting = new Set<Request>();
+let working = false;
+
+const PNG_FIRST_BYTE = 0x89;
+
+export const imageDataUri = (bytes: Uint8Array): string =>
+  `data:image/${bytes[0] === PNG_FIRST_BYTE ? "png" : "jpeg"};base64,${fromByteArray(bytes)}`;
+
+export const drawnUri = (key: string): string | undefined => uris.get(key);
+
+async function drawWaiting(): Promise<void> {
+  working = true;
+  for (const request of waiting) {
+    // A turn of the event loop between pictures lets touches and scrolling through.
+    await new Promise((resolve) => setTimeout(resolve));
+    if (!waiting.has(request)) continue;
+    const uri = uris.get(request.key) ?? (await request.draw().then(imageDataUri, () => null));
+    if (uri !== null) uris.set(request.key, uri);
+    if (waiting.delete(request)) request.deliver(uri);
+  }
+  working = false;
+}
+
+/** Queues a picture, and returns how to take the request back. `deliver` gets null when it cannot be drawn. */
+export function requestDrawn(request: Request): () => void {
+  waiting.add(request);
+  if (!working) void drawWaiting();
+  return () => waiting.delete(request);
+}

@@ -1,0 +1,17 @@
+import { shareAsync } from "expo-sharing";
+import NativeShare from "react-native-share";
+
+import type { Share } from "./share.types";
+import { tempFiles } from "./tempFiles";
+
+export const share: Share = {
+  verb: "Share",
+  async file({ name, bytes, mimeType }) {
+    await shareAsync(await tempFiles.write(name, bytes), { mimeType, dialogTitle: name });
+  },
+  // expo-sharing takes one file and no text.
+  async files(files, message) {
+    const urls = await Promise.all(files.map(({ name, bytes }) => tempFiles.write(name, bytes)));
+    await NativeShare.open({ urls, message, type: files[0]?.mimeType, failOnCancel: false });
+  },
+};
