@@ -31,17 +31,13 @@ class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
   }
-
-  info() {
-    return { exists: true, files: fs.readdirSync(this.path) };
-  }
 }
 
 class FileHandle {
   offset = 0;
 
   constructor(file, mode) {
-    this.descriptor = fs.openSync(file, mode === "r" ? "r" : "r+");
+    this.descriptor = fs.openSync(file, mode === "wa" ? "a" : "r");
   }
 
   async readBytes(length) {
@@ -53,7 +49,7 @@ class FileHandle {
 
   async writeBytes(bytes) {
     device.beforeWrite?.("file");
-    this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+    fs.writeSync(this.descriptor, bytes);
   }
 
   close() {
@@ -101,4 +97,4 @@ const Paths = {
   },
 };
 
-module.exports = { Directory, File, FileMode: { ReadOnly: "r", WriteOnly: "w" }, Paths };
+module.exports = { Directory, File, FileMode: { ReadOnly: "r", Append: "wa" }, Paths };

@@ -39,6 +39,7 @@ export const deviceSettingsSchema = z.object({
   pinSet: z.boolean(),
   crashReports: z.boolean(),
   lastBackupAt: timestampSchema.nullable(),
+  backupPutOffAt: timestampSchema.nullable(),
 });
 
 export const settingsSchema = shopSettingsSchema.extend(deviceSettingsSchema.shape);
@@ -66,4 +67,5 @@ export const DEFAULT_SETTINGS: Settings = {
   pinSet: false,
   crashReports: false,
   lastBackupAt: null,
+  backupPutOffAt: null,
 };

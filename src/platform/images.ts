@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 
 import { claimImageName, imagesInUse, matchesImageName, MissingImageError } from "./imageNames";
 import type { Images } from "./images.types";
@@ -38,8 +39,8 @@ export const images: Images = {
     return file.bytes();
   },
   uri: async (name) => fileNamed(name).uri,
-  // list() would build a native File object for each of thousands of images.
-  list: async () => (folder().exists ? (folder().info().files ?? []) : []),
+  // Directory.list() holds the thread while it builds a native object for each of thousands of images.
+  list: async () => (folder().exists ? readDirectoryAsync(folder().uri) : []),
   async remove(name) {
     const file = fileNamed(name);
     if (file.exists) file.delete();

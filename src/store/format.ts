@@ -1,3 +1,5 @@
+import type { z } from "zod";
+
 import type { StoredDocument, StoredRow } from "@/platform/database.types";
 
 import { MIGRATIONS } from "./migrations";
@@ -23,14 +25,19 @@ export class UnreadableRecordError extends Error {
   }
 }
 
+function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
+  const field = path.join(".");
+  if (code === "invalid_format" && field.endsWith("Uri")) return `${field} names a path outside the app's store`;
+  return field ? `${field}: ${message}` : message;
+}
+
 /** The one way in, for the database, drafts and backups alike: refuse a newer format, migrate, validate. */
 export function admit<Name extends TableName>(table: Name, format: number, value: unknown): RecordOf<Name> {
   if (format > FORMAT_VERSION) throw new NewerFormatError(`This ${TABLES[table].noun}`, format);
   const current = MIGRATIONS.slice(format - 1).reduce((record, migrate) => migrate(table, record), value);
   const result = TABLES[table].schema.safeParse(current);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new UnreadableRecordError(table, [issue?.path.join("."), issue?.message].filter(Boolean).join(": "));
+  throw new UnreadableRecordError(table, result.error.issues.slice(0, 3).map(describeIssue).join("; "));
 }
 
 /** Undefined for text that is not JSON, which every schema then refuses. */
