@@ -44,6 +44,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icons/favicon.png" },
   plugins: [
+    "./plugins/withoutCloudBackup",
     // Before Android 10 the camera cannot be opened without the storage permission.
     ["expo-build-properties", { android: { minSdkVersion: 29 } }],
     [

@@ -5,7 +5,11 @@ import { shareAsync } from "expo-sharing";
 import type { BackupFiles, LargeFile } from "./backupFiles.types";
 import { newTempFile } from "./tempFolders";
 
-async function withHandle<T>(file: File, mode: FileMode, task: (handle: FileHandle) => Promise<T>): Promise<T> {
+async function withHandle<T>(
+  file: File,
+  mode: FileMode,
+  task: (handle: FileHandle) => Promise<T>,
+): Promise<T> {
   const handle = file.open(mode);
   try {
     return await task(handle);
@@ -33,7 +37,11 @@ export const backupFiles: BackupFiles = {
       append: (bytes) => withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
       contents: () => largeFile(file),
       async share() {
-        await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive", dialogTitle: name });
+        await shareAsync(file.uri, {
+          mimeType: "application/zip",
+          UTI: "public.zip-archive",
+          dialogTitle: name,
+        });
         return "unknown";
       },
       discard() {

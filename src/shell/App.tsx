@@ -8,6 +8,7 @@ import { MessageHost } from "@/ui/MessageHost";
 import { typefaces } from "@/ui/typefaces";
 
 import { Navigation } from "./Navigation";
+import { StartUp } from "./StartUp";
 import { Themed } from "./Themed";
 
 export function App(): ReactNode {
@@ -18,8 +19,10 @@ export function App(): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <Themed>
-            <Navigation />
-            <MessageHost />
+            <StartUp>
+              <Navigation />
+              <MessageHost />
+            </StartUp>
           </Themed>
         </KeyboardProvider>
       </SafeAreaProvider>

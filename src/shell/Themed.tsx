@@ -4,13 +4,13 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 
-import type { Settings } from "@/model/settings";
+import { useSetting } from "@/store/settings";
 import { SchemeContext } from "@/ui/theme";
 import { palettes } from "@/ui/tokens";
 
 /** Applies the Appearance setting to our screens, the navigator and the system's own controls at once. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
-  const appearance = "system" as Settings["appearance"];
+  const appearance = useSetting("appearance");
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? system : appearance;
   const { background, accent, text, surface, rule } = palettes[scheme];

@@ -27,7 +27,8 @@ export class UnreadableRecordError extends Error {
 
 function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
   const field = path.join(".");
-  if (code === "invalid_format" && field.endsWith("Uri")) return `${field} names a path outside the app's store`;
+  if (code === "invalid_format" && field.endsWith("Uri"))
+    return `${field} names a path outside the app's store`;
   return field ? `${field}: ${message}` : message;
 }
 

@@ -45,7 +45,8 @@ async function isEveryRecordReadable(): Promise<boolean> {
 
 /** Removes images that no record names. Another tab may hold one that it has not saved yet, so this tab must be alone. */
 async function sweepImages(): Promise<void> {
-  const isAlone = async (): Promise<boolean> => countCommitsElsewhere() === 0 && !(await database.isOpenElsewhere());
+  const isAlone = async (): Promise<boolean> =>
+    countCommitsElsewhere() === 0 && !(await database.isOpenElsewhere());
   if (!(await isAlone())) return;
   const unused = [...(await unnamedImages())].filter((name) => !imagesInUse.has(name));
   if (unused.length === 0 || !(await isEveryRecordReadable())) return;

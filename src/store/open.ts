@@ -18,11 +18,15 @@ export function failStore(error: unknown): void {
   setStoreState({ status: { state: "failed", error } });
 }
 
+async function loadSettings(): Promise<void> {
+  await Promise.all([loadList("settings"), loadList("deviceSettings")]);
+}
+
 /** Starts over from the device. Only settings load now; a list loads when it is first asked for. */
 export async function reload(root: Root): Promise<void> {
   setStoreState({ root });
   dropLists(TABLE_NAMES);
-  await Promise.all([loadList("settings"), loadList("deviceSettings")]);
+  await loadSettings();
 }
 
 async function catchUp(): Promise<void> {
@@ -32,7 +36,11 @@ async function catchUp(): Promise<void> {
   commitsElsewhere++;
   if (root.revision !== known.revision + 1 || !root.changed) return reload(root);
   setStoreState({ root });
-  for (const [table, id] of root.changed) await refreshRow(table, id);
+  try {
+    for (const [table, id] of root.changed) await refreshRow(table, id);
+  } catch {
+    await reload(root);
+  }
 }
 
 /** Opens the store, or opens it afresh after a failure. It writes nothing. */
@@ -61,6 +69,7 @@ export async function withStore<T>(task: () => Promise<T>): Promise<T> {
   return inTurn(() =>
     database.exclusively(async () => {
       await catchUp();
+      await loadSettings();
       return task();
     }),
   );

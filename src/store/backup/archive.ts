@@ -2,7 +2,20 @@ import type { LargeFile } from "@/platform/backupFiles.types";
 import { matchesImageName } from "@/platform/imageNames";
 import { FORMAT_VERSION, NewerFormatError, parseJson } from "@/store/format";
 
-import { BackupRefusal, damaged, identitySchema, imagePath, MANIFEST_PATH, manifestSchema, MAX_IMAGE_MB, MAX_JSON_MB, MAX_TOTAL_GB, NOT_A_BACKUP, pastLimit, type Manifest } from "./layout";
+import {
+  BackupRefusal,
+  damaged,
+  identitySchema,
+  imagePath,
+  MANIFEST_PATH,
+  manifestSchema,
+  MAX_IMAGE_MB,
+  MAX_JSON_MB,
+  MAX_TOTAL_GB,
+  NOT_A_BACKUP,
+  pastLimit,
+  type Manifest,
+} from "./layout";
 import { hasItsCrc, listZip, readZipEntry, type ZipEntry } from "./zipReader";
 
 /** A backup's files by their paths inside it, each checked as it is read. */
@@ -18,13 +31,15 @@ const LEAVES_THE_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 function folderOfBackup(entries: readonly ZipEntry[]): string {
   const [manifest, another] = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_PATH}`));
   if (!manifest) throw new BackupRefusal(NOT_A_BACKUP);
-  if (another) throw new BackupRefusal("This zip holds more than one backup. Zip only the one that you want.");
+  if (another)
+    throw new BackupRefusal("This zip holds more than one backup. Zip only the one that you want.");
   return manifest.name.slice(0, -MANIFEST_PATH.length);
 }
 
 function refuseUnsafe(entries: readonly ZipEntry[]): void {
   const outside = entries.find(({ name }) => LEAVES_THE_FOLDER.test(name));
-  if (outside) throw new BackupRefusal(`This backup names a path outside the app's store: ${outside.name.slice(0, 80)}`);
+  if (outside)
+    throw new BackupRefusal(`This backup names a path outside the app's store: ${outside.name.slice(0, 80)}`);
   if (entries.reduce((sum, entry) => sum + entry.sizeBytes, 0) > MAX_TOTAL_GB * 1e9) {
     throw pastLimit(`it expands past ${MAX_TOTAL_GB} GB`);
   }
@@ -57,7 +72,8 @@ export async function openArchive(file: LargeFile): Promise<Archive> {
     const bytes = await readZipEntry(file, entry);
     if (!(await hasItsCrc(entry, bytes))) throw damaged(path);
     const value = parseJson(new TextDecoder().decode(bytes));
-    if (value === undefined) throw new BackupRefusal(`This backup is damaged: ${path} is not valid JSON in UTF-8.`);
+    if (value === undefined)
+      throw new BackupRefusal(`This backup is damaged: ${path} is not valid JSON in UTF-8.`);
     return value;
   }
 

@@ -2,7 +2,15 @@ import type { StoredDocument } from "@/platform/database.types";
 import { FORMAT_VERSION, imagesOf } from "@/store/format";
 import type { TableName } from "@/store/tables";
 
-import { APP_ID, imagePath, MANIFEST_PATH, partPath, UNREADABLE_PATH, type Manifest, type Report } from "./layout";
+import {
+  APP_ID,
+  imagePath,
+  MANIFEST_PATH,
+  partPath,
+  UNREADABLE_PATH,
+  type Manifest,
+  type Report,
+} from "./layout";
 import { createZipWriter } from "./zipWriter";
 
 /** A part this long parses in a few milliseconds on a phone. */
@@ -16,14 +24,18 @@ export interface BackupWriter {
   finish(readImage: (name: string) => Promise<Uint8Array | null>, report: Report): Promise<void>;
 }
 
-export function createBackupWriter(append: (bytes: Uint8Array) => Promise<void>, createdAt: string): BackupWriter {
+export function createBackupWriter(
+  append: (bytes: Uint8Array) => Promise<void>,
+  createdAt: string,
+): BackupWriter {
   const zip = createZipWriter(append, new Date(createdAt));
   const tables: Manifest["tables"] = {};
   const unreadable: object[] = [];
   const imageNames = new Set<string>();
   let part: { table: TableName; documents: string[]; characters: number } | null = null;
 
-  const addText = (path: string, text: string): Promise<void> => zip.add(path, new TextEncoder().encode(`${text}\n`));
+  const addText = (path: string, text: string): Promise<void> =>
+    zip.add(path, new TextEncoder().encode(`${text}\n`));
 
   function noteImages(document: string): void {
     for (const name of imagesOf({ document })) imageNames.add(name);
@@ -61,7 +73,14 @@ export function createBackupWriter(append: (bytes: Uint8Array) => Promise<void>,
         if (bytes) await zip.add(imagePath(name), bytes);
         else missingImages.push(name);
       }
-      const manifest: Manifest = { app: APP_ID, format: FORMAT_VERSION, createdAt, tables, unreadableRecords: unreadable.length, missingImages };
+      const manifest: Manifest = {
+        app: APP_ID,
+        format: FORMAT_VERSION,
+        createdAt,
+        tables,
+        unreadableRecords: unreadable.length,
+        missingImages,
+      };
       await addText(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
       await zip.finish();
     },

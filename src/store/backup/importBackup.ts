@@ -39,7 +39,12 @@ async function swapTo(shelf: Shelf, writes: Write[], isBackedUp: boolean): Promi
   });
 }
 
-async function fillShelf(shelf: Shelf, file: LargeFile, report: Report, addedImages: string[]): Promise<Manifest> {
+async function fillShelf(
+  shelf: Shelf,
+  file: LargeFile,
+  report: Report,
+  addedImages: string[],
+): Promise<Manifest> {
   const known = new Set([...(await images.list()), ...imagesInUse]);
   await database.write(clearShelf(shelf));
   return readBackup(file, report, {
@@ -71,7 +76,11 @@ export function importBackup(file: LargeFile, report: Report): Promise<void> {
     try {
       const { createdAt } = await fillShelf(shelf, file, report, addedImages);
       const formerCopy = root.safetyCopy ? clearShelf(root.safetyCopy.shelf) : [];
-      swapped = await swapTo(shelf, [...formerCopy, settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt)], true);
+      swapped = await swapTo(
+        shelf,
+        [...formerCopy, settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt)],
+        true,
+      );
     } catch (error) {
       await abandon(shelf, addedImages).catch(() => undefined);
       throw error;

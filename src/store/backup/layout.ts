@@ -42,10 +42,13 @@ export function stretch(report: Report, start: number, end: number): Report {
 /** A file that cannot be imported. The message says why, for the user. */
 export class BackupRefusal extends Error {}
 
-export const NOT_A_BACKUP = "This file is not a Hat Mockup backup. Choose the zip file that Export backup made.";
+export const NOT_A_BACKUP =
+  "This file is not a Hat Mockup backup. Choose the zip file that Export backup made.";
 
 export function damaged(what: string): BackupRefusal {
-  return new BackupRefusal(`This backup is damaged: ${what} does not read as it was written. Try another copy.`);
+  return new BackupRefusal(
+    `This backup is damaged: ${what} does not read as it was written. Try another copy.`,
+  );
 }
 
 export function pastLimit(how: string): BackupRefusal {

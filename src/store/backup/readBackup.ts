@@ -5,7 +5,15 @@ import { pacer } from "@/store/slices";
 import { SHOP_TABLES, TABLES, type TableName } from "@/store/tables";
 
 import { openArchive, type Archive } from "./archive";
-import { BackupRefusal, damaged, partPath, stretch, UNREADABLE_PATH, type Manifest, type Report } from "./layout";
+import {
+  BackupRefusal,
+  damaged,
+  partPath,
+  stretch,
+  UNREADABLE_PATH,
+  type Manifest,
+  type Report,
+} from "./layout";
 
 /** Takes a backup's contents as they pass their checks. */
 export interface Receiver {
@@ -17,7 +25,12 @@ function badRecord(table: TableName, place: string, reason: string): BackupRefus
   return new BackupRefusal(`This backup has a bad record: ${TABLES[table].noun} ${place} (${reason}).`);
 }
 
-async function readPart(archive: Archive, table: TableName, path: string, ids: Set<string>): Promise<StoredRow[]> {
+async function readPart(
+  archive: Archive,
+  table: TableName,
+  path: string,
+  ids: Set<string>,
+): Promise<StoredRow[]> {
   const values = await archive.readJson(path);
   if (!Array.isArray(values)) throw damaged(path);
   const rows: StoredRow[] = [];
@@ -54,7 +67,9 @@ async function readRecords(archive: Archive, report: Report, receiver?: Receiver
     }
     if (ids.size !== records) {
       const noun = TABLES[table].noun;
-      throw new BackupRefusal(`This backup is incomplete: it lists ${records} ${noun} records and holds ${ids.size}.`);
+      throw new BackupRefusal(
+        `This backup is incomplete: it lists ${records} ${noun} records and holds ${ids.size}.`,
+      );
     }
   }
   return imageNames;

@@ -4,7 +4,19 @@ import type { LargeFile } from "@/platform/backupFiles.types";
 import { pacer } from "@/store/slices";
 
 import { BackupRefusal, damaged, MAX_FILES, NOT_A_BACKUP, pastLimit } from "./layout";
-import { crc32, DEFLATED, DIRECTORY_HEADER, END, END_64, END_64_LOCATOR, EXTRA_64_TAG, LOCAL_HEADER, MAX_16, MAX_32, STORED } from "./zipFormat";
+import {
+  crc32,
+  DEFLATED,
+  DIRECTORY_HEADER,
+  END,
+  END_64,
+  END_64_LOCATOR,
+  EXTRA_64_TAG,
+  LOCAL_HEADER,
+  MAX_16,
+  MAX_32,
+  STORED,
+} from "./zipFormat";
 
 const ENCRYPTED = 1;
 const CRC_FOLLOWS_DATA = 1 << 3;
@@ -37,7 +49,12 @@ function nameIn(bytes: Uint8Array): string {
   return decoder.decode(bytes).replaceAll("\\", "/");
 }
 
-async function readExactly(file: LargeFile, offset: number, length: number, what: string): Promise<Uint8Array> {
+async function readExactly(
+  file: LargeFile,
+  offset: number,
+  length: number,
+  what: string,
+): Promise<Uint8Array> {
   if (offset + length > file.sizeBytes) throw damaged(what);
   return file.read(offset, length);
 }
@@ -51,7 +68,9 @@ async function locateDirectory(file: LargeFile): Promise<{ count: number; bytes:
   while (end >= 0 && (tail[end] !== 0x50 || uint(tail, end, 4) !== END.signature)) end--;
   if (end < 0) {
     const startsAsZip = uint(await file.read(0, 4), 0, 4) === LOCAL_HEADER.signature;
-    throw new BackupRefusal(startsAsZip ? "This backup is cut short. Copy or download it again." : NOT_A_BACKUP);
+    throw new BackupRefusal(
+      startsAsZip ? "This backup is cut short. Copy or download it again." : NOT_A_BACKUP,
+    );
   }
   const locator = end - END_64_LOCATOR.bytes;
   if (locator < 0 || uint(tail, locator, 4) !== END_64_LOCATOR.signature) {
@@ -107,16 +126,25 @@ async function inflate(file: LargeFile, dataAt: number, entry: ZipEntry): Promis
   const bytes = new Uint8Array(entry.sizeBytes);
   let filled = 0;
   const inflater = new Inflate((chunk) => {
-    if (filled + chunk.length > bytes.length) throw pastLimit(`${entry.name} expands past the size that it states`);
+    if (filled + chunk.length > bytes.length)
+      throw pastLimit(`${entry.name} expands past the size that it states`);
     bytes.set(chunk, filled);
     filled += chunk.length;
   });
   const pace = pacer();
   for (let done = 0; done < entry.packedBytes; done += READ_STEP_BYTES) {
-    const packed = await readExactly(file, dataAt + done, Math.min(READ_STEP_BYTES, entry.packedBytes - done), entry.name);
+    const packed = await readExactly(
+      file,
+      dataAt + done,
+      Math.min(READ_STEP_BYTES, entry.packedBytes - done),
+      entry.name,
+    );
     for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES, await pace()) {
       try {
-        inflater.push(packed.subarray(at, at + INFLATE_STEP_BYTES), done + at + INFLATE_STEP_BYTES >= entry.packedBytes);
+        inflater.push(
+          packed.subarray(at, at + INFLATE_STEP_BYTES),
+          done + at + INFLATE_STEP_BYTES >= entry.packedBytes,
+        );
       } catch (error) {
         throw error instanceof BackupRefusal ? error : damaged(entry.name);
       }
@@ -127,7 +155,8 @@ async function inflate(file: LargeFile, dataAt: number, entry: ZipEntry): Promis
 
 /** Never gives more than the entry's stated size. The caller checks the bytes, by `hasItsCrc` or something stronger. */
 export async function readZipEntry(file: LargeFile, entry: ZipEntry): Promise<Uint8Array> {
-  if (entry.flags & ENCRYPTED) throw new BackupRefusal("This zip has a password. Zip the backup again without one.");
+  if (entry.flags & ENCRYPTED)
+    throw new BackupRefusal("This zip has a password. Zip the backup again without one.");
   const header = await readExactly(file, entry.headerAt, LOCAL_HEADER.bytes, entry.name);
   const agrees =
     uint(header, 0, 4) === LOCAL_HEADER.signature &&
@@ -138,7 +167,9 @@ export async function readZipEntry(file: LargeFile, entry: ZipEntry): Promise<Ui
   const dataAt = entry.headerAt + LOCAL_HEADER.bytes + uint(header, 26, 2) + uint(header, 28, 2);
   if (entry.method === STORED) return readExactly(file, dataAt, entry.sizeBytes, entry.name);
   if (entry.method === DEFLATED) return inflate(file, dataAt, entry);
-  throw new BackupRefusal("This zip is compressed in an unusual way. Zip the backup again with Deflate or no compression.");
+  throw new BackupRefusal(
+    "This zip is compressed in an unusual way. Zip the backup again with Deflate or no compression.",
+  );
 }
 
 export async function hasItsCrc(entry: ZipEntry, bytes: Uint8Array): Promise<boolean> {

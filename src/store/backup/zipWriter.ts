@@ -2,7 +2,18 @@ import { concatBytes } from "@noble/hashes/utils.js";
 
 import { pacer } from "@/store/slices";
 
-import { crc32, DIRECTORY_HEADER, END, END_64, END_64_LOCATOR, EXTRA_64_TAG, LOCAL_HEADER, MAX_16, MAX_32, STORED } from "./zipFormat";
+import {
+  crc32,
+  DIRECTORY_HEADER,
+  END,
+  END_64,
+  END_64_LOCATOR,
+  EXTRA_64_TAG,
+  LOCAL_HEADER,
+  MAX_16,
+  MAX_32,
+  STORED,
+} from "./zipFormat";
 
 const VERSION = 20;
 const VERSION_64 = 45;
@@ -31,7 +42,15 @@ function dosTime(date: Date): Field[] {
 function endRecords(count: number, directoryAt: number, endAt: number): Uint8Array {
   const directoryBytes = endAt - directoryAt;
   const count16: Field = [2, Math.min(count, MAX_16)];
-  const end = pack([4, END.signature], [4, 0], count16, count16, [4, directoryBytes], [4, Math.min(directoryAt, MAX_32)], [2, 0]);
+  const end = pack(
+    [4, END.signature],
+    [4, 0],
+    count16,
+    count16,
+    [4, directoryBytes],
+    [4, Math.min(directoryAt, MAX_32)],
+    [2, 0],
+  );
   if (count < MAX_16 && directoryAt < MAX_32) return end;
   return concatBytes(
     pack([4, END_64.signature], [8, END_64.bytes - 12], [2, VERSION_64], [2, VERSION_64], [8, 0]),
@@ -81,8 +100,19 @@ export function createZipWriter(append: (bytes: Uint8Array) => Promise<void>, mo
         [4, bytes.length],
         [2, nameBytes.length],
       ];
-      const placed: Field[] = [[2, extra.length], [2, 0], [8, 0], [4, Math.min(offset, MAX_32)]];
-      directory.push(concatBytes(pack([4, DIRECTORY_HEADER.signature], [2, VERSION_64], ...shared, ...placed), nameBytes, extra));
+      const placed: Field[] = [
+        [2, extra.length],
+        [2, 0],
+        [8, 0],
+        [4, Math.min(offset, MAX_32)],
+      ];
+      directory.push(
+        concatBytes(
+          pack([4, DIRECTORY_HEADER.signature], [2, VERSION_64], ...shared, ...placed),
+          nameBytes,
+          extra,
+        ),
+      );
       await write(pack([4, LOCAL_HEADER.signature], ...shared, [2, 0]), nameBytes, bytes);
     },
     async finish() {
