@@ -28,7 +28,7 @@ export type Routes = {
   Security: undefined;
   Prices: undefined;
 
-  Backup: undefined;
+  Backup: { exportNow: boolean } | undefined;
 
   Help: undefined;
 };

@@ -11,14 +11,14 @@ export interface GrowingFile {
   contents(): LargeFile;
 }
 
-export interface OutgoingFile extends GrowingFile {
+export interface NewBackupFile extends GrowingFile {
   /** A download is known to be saved. A phone's share sheet does not say whether it was dismissed. */
   share(): Promise<"saved" | "unknown">;
   discard(): void;
 }
 
 export interface BackupFiles {
-  create(name: string): OutgoingFile;
+  create(name: string): NewBackupFile;
   /** Null when the user picks nothing. */
   pick(): Promise<LargeFile | null>;
 }

@@ -1,17 +1,7 @@
+import { download } from "./browserDownload";
 import type { OutgoingFile, Share } from "./share.types";
 
-// Long enough for the browser to have started reading the file.
-const DOWNLOAD_URL_LIFE_MS = 5000;
-
 const hasShareSheet = "canShare" in navigator && matchMedia("(pointer: coarse)").matches;
-
-function download(file: File): void {
-  const link = document.createElement("a");
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFE_MS);
-}
 
 async function send(outgoing: OutgoingFile[], text?: string): Promise<void> {
   const files = outgoing.map(

@@ -22,6 +22,7 @@ const Pending = (): ReactNode => null;
 const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
 
 // backup
+const Backup = lazy(() => import("@/screens/backup/BackupScreen"));
 
 // settings
 
@@ -61,6 +62,7 @@ export function Navigation(): ReactNode {
       <Stack.Screen name="Security" component={SecurityScreen} />
 
       {/* backup */}
+      <Stack.Screen name="Backup" component={Backup} />
 
       {/* settings */}
     </Stack.Navigator>

@@ -43,6 +43,8 @@ export const EMPTY_ROOT: Root = {
   scrubDue: false,
 };
 
+export const hasNewWork = (root: Root): boolean => root.workRevision > root.backupRevision;
+
 const ROOT = "root";
 
 export function collectionOf(table: TableName, shelf: Shelf): string {

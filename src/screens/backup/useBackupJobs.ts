@@ -1,0 +1,151 @@
+import { useEffect, useRef, useState } from "react";
+
+import { calendarDate } from "@/model/calendarDate";
+import { fileName } from "@/model/fileName";
+import { backupFiles } from "@/platform/backupFiles";
+import type { LargeFile, NewBackupFile } from "@/platform/backupFiles.types";
+import { nowIso } from "@/platform/ids";
+import { exportBackup, markBackedUp, type ExportedBackup } from "@/store/backup/exportBackup";
+import { importBackup, restoreSafetyCopy } from "@/store/backup/importBackup";
+import type { Manifest, Report } from "@/store/backup/layout";
+import { readBackup } from "@/store/backup/readBackup";
+import { currentLock } from "@/store/lock";
+import { getSettings } from "@/store/settings";
+
+import { exportFailure, gapsIn, importFailure } from "./wording";
+
+export interface Outcome {
+  tone: "success" | "warning" | "danger";
+  message: string;
+  detail?: string;
+}
+
+interface Made {
+  file: NewBackupFile;
+  backup: ExportedBackup;
+}
+
+export type Step =
+  | { name: "idle"; outcome?: Outcome }
+  | { name: "working"; label: string; fraction?: number }
+  /** A verified backup that is not known to have left the app. */
+  | { name: "made"; made: Made }
+  | { name: "checked"; file: LargeFile; manifest: Manifest };
+
+export interface BackupJobs {
+  step: Step;
+  startExport(this: void): void;
+  share(this: void, made: Made): void;
+  confirmSaved(this: void, made: Made): void;
+  chooseBackup(this: void): void;
+  replaceShop(this: void, file: LargeFile): void;
+  restore(this: void): void;
+  /** Stops the running job, or leaves the present step. */
+  cancel(this: void): void;
+}
+
+class Cancelled extends Error {}
+
+const succeeded = (message: string, detail?: string): Step => ({
+  name: "idle",
+  outcome: { tone: "success", message, detail },
+});
+
+async function recorded({ backup }: Made): Promise<Step> {
+  await markBackedUp(backup);
+  const gaps = gapsIn(backup.manifest);
+  return gaps
+    ? { name: "idle", outcome: { tone: "warning", message: "Backup saved, with gaps.", detail: gaps } }
+    : succeeded("Backup saved and verified.", "Keep a copy somewhere other than this device.");
+}
+
+async function shared(made: Made): Promise<Step> {
+  const isSaved = currentLock().state === "unlocked" && (await made.file.share()) === "saved";
+  return isSaved ? recorded(made) : { name: "made", made };
+}
+
+async function exported(report: Report): Promise<Step> {
+  const file = backupFiles.create(
+    fileName([getSettings().shopName || "hat-mockup", `backup ${calendarDate(nowIso())}`], "zip"),
+  );
+  try {
+    return await shared({ file, backup: await exportBackup(file, report) });
+  } catch (error) {
+    file.discard();
+    throw error;
+  }
+}
+
+async function checked(report: Report): Promise<Step> {
+  const file = await backupFiles.pick();
+  return file ? { name: "checked", file, manifest: await readBackup(file, report) } : { name: "idle" };
+}
+
+const exportFailed = (error: unknown): Outcome => ({ tone: "danger", message: exportFailure(error) });
+const importFailed = (error: unknown): Outcome => ({
+  tone: "danger",
+  message: importFailure(error),
+  detail: "Nothing in your shop was changed.",
+});
+
+/** Lives outside the PIN gate, so a job and a chosen file outlast a lock. Leaving the screen stops the job. */
+export function useBackupJobs(): BackupJobs {
+  const [step, setStep] = useState<Step>({ name: "idle" });
+  const running = useRef<{ isCancelled: boolean } | null>(null);
+
+  useEffect(
+    () => () => {
+      if (running.current) running.current.isCancelled = true;
+    },
+    [],
+  );
+
+  function run(
+    label: string,
+    failed: (error: unknown) => Outcome,
+    work: (report: Report) => Promise<Step>,
+  ): void {
+    if (running.current) return;
+    const job = { isCancelled: false };
+    running.current = job;
+    let shownPercent = -1;
+    const report: Report = (fraction) => {
+      if (job.isCancelled) throw new Cancelled();
+      const percent = Math.floor(fraction * 100);
+      if (percent !== shownPercent) setStep({ name: "working", label, fraction });
+      shownPercent = percent;
+    };
+    setStep({ name: "working", label });
+    void work(report)
+      .catch((error: unknown): Step => ({
+        name: "idle",
+        outcome: error instanceof Cancelled ? undefined : failed(error),
+      }))
+      .then((next) => {
+        running.current = null;
+        setStep(next);
+      });
+  }
+
+  return {
+    step,
+    startExport: () => run("Making and verifying the backup", exportFailed, exported),
+    share: (made) => run("Sharing the backup", exportFailed, () => shared(made)),
+    confirmSaved: (made) => run("Saving", exportFailed, () => recorded(made)),
+    chooseBackup: () => run("Checking the backup", importFailed, checked),
+    replaceShop: (file) =>
+      run("Importing the backup", importFailed, async (report) => {
+        await importBackup(file, report);
+        return succeeded("Backup imported.", "What was here before is kept as the safety copy.");
+      }),
+    restore: () =>
+      run("Restoring the safety copy", importFailed, async () => {
+        await restoreSafetyCopy();
+        return succeeded("Safety copy restored.", "What it replaced is now the safety copy.");
+      }),
+    cancel() {
+      if (running.current) running.current.isCancelled = true;
+      else setStep({ name: "idle" });
+    },
+  };
+}
