@@ -1,7 +1,7 @@
-import type { Point } from "./fields";
 import type { HatChoice, Mockup } from "./mockup";
-import { roundCorners } from "./outline";
+import { SHEETS } from "./palettes";
 import type { PatchDesign } from "./patch";
+import { findShape, presetOutline } from "./shapes";
 
 /** The id and time that a new record takes. */
 export interface Stamp {
@@ -11,28 +11,23 @@ export interface Stamp {
 
 /** The trade's commonest patch: 3 x 2 in rawhide leatherette with one row of stitches. */
 export function newPatch({ id, now }: Stamp): PatchDesign {
-  const corners: Point[] = [
-    [0, 0],
-    [3, 0],
-    [3, 2],
-    [0, 2],
-  ];
+  const sheet = SHEETS.rawhide;
   return {
     id,
     name: "",
     shapeType: "preset",
     presetId: "rounded-rectangle",
-    outline: roundCorners(corners, 0.3).map(([x, y]) => [x / 3, y / 2]),
+    outline: presetOutline(findShape("rounded-rectangle")!, [3, 2]),
     cornerRadiusIn: 0,
     widthIn: 3,
     heightIn: 2,
     material: "leather",
-    fillColor: "#b9793f",
-    engraveColor: "#1c1512",
+    fillColor: sheet.hex,
+    engraveColor: sheet.engraveColor,
     borderStyle: "raw",
-    borderColor: "#1c1512",
+    borderColor: sheet.engraveColor,
     stitchType: "single",
-    stitchColor: "#e3cfa6",
+    stitchColor: sheet.stitchColor,
     texts: [],
     logo: null,
     createdAt: now,

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { useSyncExternalStore } from "react";
 
 import { withPatch, withPhoto, withSaveOf } from "@/model/edits";
@@ -33,8 +34,6 @@ function update(change: (current: EditorSession) => Partial<EditorSession>): voi
   if (session) publish({ ...session, ...change(session) });
 }
 
-const same = (a: Mockup, b: Mockup): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
-
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -45,7 +44,7 @@ export const useEditorSession = (): EditorSession | null => useSyncExternalStore
 export const editorMockup = (): Mockup | null => session?.history.present ?? null;
 
 export const hasUnsavedChanges = ({ history, kept }: EditorSession): boolean =>
-  kept === null || !same(history.present, kept);
+  kept === null || !dequal(history.present, kept);
 
 /** Starts a session; navigate to "Editor" next. A restored draft and a new photo are unsaved from the start. */
 export function openEditor(
@@ -69,7 +68,7 @@ export const setView = (view: Partial<EditorView>): void => update(() => view);
 export function editMockup(edit: (mockup: Mockup) => Mockup, run?: string): void {
   if (!session) return;
   const next = edit(session.history.present);
-  if (!same(next, session.history.present))
+  if (!dequal(next, session.history.present))
     update(({ history }) => ({ history: record(history, next, run) }));
 }
 
