@@ -99,3 +99,12 @@ export type OrderStatus = Order["status"];
 export function hatCount(lines: readonly Pick<OrderLine, "kind" | "quantity">[]): number {
   return lines.reduce((count, line) => count + (line.kind === "hat" ? line.quantity : 0), 0);
 }
+
+export const LINE_KIND_LABELS: Record<OrderLine["kind"], string> = { hat: "Hat", logo: "Logo" };
+
+export function lineLabel(line: Pick<OrderLine, "kind" | "description">): string {
+  return line.description || LINE_KIND_LABELS[line.kind];
+}
+
+export const hatsText = (count: number): string =>
+  `${count.toLocaleString("en-US")} ${count === 1 ? "hat" : "hats"}`;

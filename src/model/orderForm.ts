@@ -173,3 +173,9 @@ export function typedTotals(
     ? { subtotalCents: subtotalCents(lines) }
     : orderTotals({ lines, discountCents, taxPercent, payments });
 }
+
+/** An amount as it was read, so that `1,250` shows which way it went. Text that does not read is left alone. */
+export function tidyAmount(text: string, separator: Separator): string {
+  const cents = parseCents(text, separator);
+  return cents !== null && Number.isSafeInteger(cents) ? centsText(cents, separator) : text;
+}

@@ -19,6 +19,7 @@ const Pending = (): ReactNode => null;
 // saved
 
 // orders
+const PricesScreen = lazy(() => import("@/screens/prices/PricesScreen"));
 const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
 
 // backup
@@ -59,6 +60,7 @@ export function Navigation(): ReactNode {
       {/* proof */}
 
       {/* orders */}
+      <Stack.Screen name="Prices" component={PricesScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
 
       {/* backup */}

@@ -13,6 +13,7 @@ import { createQueue } from "@/platform/queue";
 import { secrets } from "@/platform/secrets";
 
 import { reasonOf } from "./commit";
+import { parseJson } from "./format";
 import { announce, storeState, useMemory } from "./memory";
 import { whenOpen } from "./open";
 import { readRows } from "./records";
@@ -68,10 +69,14 @@ async function readSecret(): Promise<PinSecret | null> {
   await whenOpen();
   const stored = await secrets.read();
   if (stored === null) return null;
-  if (getSettings().pinSet || (await holdsOrderData())) return pinSecretSchema.parse(JSON.parse(stored));
-  // iOS keeps keychain items after an uninstall, and nobody remembers the PIN of a shop that is gone.
-  await secrets.clear();
-  return null;
+  if (!getSettings().pinSet && !(await holdsOrderData())) {
+    // iOS keeps keychain items after an uninstall, and nobody remembers the PIN of a shop that is gone.
+    await secrets.clear();
+    return null;
+  }
+  const secret = pinSecretSchema.safeParse(parseJson(stored));
+  if (!secret.success) throw new Error("The stored PIN is damaged.");
+  return secret.data;
 }
 
 /** Reads the keystore afresh, since another tab may have used it. Gives null after showing why there is no PIN. */
@@ -95,7 +100,7 @@ async function loadSecret(): Promise<PinSecret | null> {
 /** Finds out whether there is a PIN, and locks if so. */
 export function checkLock(): Promise<void> {
   return inTurn(async () => {
-    if (await loadSecret()) lockNow();
+    if (lock.state !== "unlocked" && (await loadSecret())) lockNow();
   });
 }
 
@@ -112,8 +117,8 @@ export function setPin(pin: string): Promise<void> {
   return inTurn(async () => {
     if (await loadSecret()) return lockNow();
     if (lock.state !== "unset") return;
-    await updateSettings({ pinSet: true });
     await storePin(pin);
+    await updateSettings({ pinSet: true });
     setLock({ state: "unlocked" });
   });
 }

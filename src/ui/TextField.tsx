@@ -11,6 +11,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers alone. */
   hideLabel?: boolean;
+  /** An empty one marks the box and says nothing. */
   error?: string;
   hint?: string;
   /** Sit inside the box. A string, such as a unit, is set as muted text. */
@@ -38,7 +39,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const colors = useColors();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
-  const note = error ?? hint;
+  const note = (error ?? hint) || undefined;
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
