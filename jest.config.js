@@ -24,9 +24,9 @@ const phone = (os, folders) => {
     resolver: "<rootDir>/jest/resolver.js",
     setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), "<rootDir>/jest/setup.js"],
     moduleNameMapper: { ...nativeModules, ...icons, ...preset.moduleNameMapper, ...aliases },
-    transform: { ...assetTransform, ...preset.transform },
+    transform: { ...assetTransform, ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
-      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|tinybase|@noble|lucide|quick-lru|d3-|internmap))",
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|tinybase|@noble|lucide|quick-lru|d3-|internmap|image-meta))",
       "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
     ],
@@ -37,8 +37,8 @@ const plain = {
   displayName: "Node",
   testMatch: ["<rootDir>/{src/model,src/catalog,server,tools,plugins}/**/*.test.ts"],
   moduleNameMapper: aliases,
-  transform: { ...assetTransform, "\\.[jt]sx?$": "babel-jest" },
-  transformIgnorePatterns: ["/node_modules/(?!(@noble|three|d3-|internmap))"],
+  transform: { ...assetTransform, "\\.m?[jt]sx?$": "babel-jest" },
+  transformIgnorePatterns: ["/node_modules/(?!(@noble|three|d3-|internmap|image-meta))"],
 };
 
 const onPhones = "platform,store,ui,components,screens,shell";
