@@ -4,21 +4,19 @@ import { pngChunks } from "./png";
 
 export const MAX_LOGO_PX = 4096;
 const MAX_FILE_MB = 50;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 const MAX_MEGAPIXELS = 64;
 
-export const NOT_TRANSPARENT_PNG = "Logo must be a transparent PNG";
+const NOT_TRANSPARENT_PNG = "Logo must be a transparent PNG";
 
 interface Refusal {
   message: string;
-  advice: string;
+  advice?: string;
 }
 
 /** Why a file is no logo. Only `hasBackground` can go on to Remove background. */
 export const LOGO_PROBLEMS = {
-  hasBackground: {
-    message: NOT_TRANSPARENT_PNG,
-    advice: "This picture can be turned into one, right here on this device.",
-  },
+  hasBackground: { message: NOT_TRANSPARENT_PNG },
   vector: {
     message: NOT_TRANSPARENT_PNG,
     advice:
@@ -51,7 +49,7 @@ export const LOGO_PROBLEMS = {
 export type LogoProblem = keyof typeof LOGO_PROBLEMS;
 
 const BITMAP_FORMATS = ["png", "jpg", "webp", "gif", "bmp", "heic", "avif"] as const;
-export type BitmapFormat = (typeof BITMAP_FORMATS)[number];
+type BitmapFormat = (typeof BITMAP_FORMATS)[number];
 
 function jpegIsWhole(bytes: Uint8Array): boolean {
   // An embedded thumbnail has an end marker of its own, so the search starts at the picture's first scan.
@@ -82,7 +80,7 @@ function problemFromOpening(bytes: Uint8Array): LogoProblem {
 /** What a file is, by its bytes and not its name, or why it is refused. Nothing is decoded. */
 export function inspectLogoFile(bytes: Uint8Array): { format: BitmapFormat } | { problem: LogoProblem } {
   if (bytes.length === 0) return { problem: "empty" };
-  if (bytes.length > MAX_FILE_MB * 1024 * 1024) return { problem: "tooManyBytes" };
+  if (bytes.length > MAX_FILE_BYTES) return { problem: "tooManyBytes" };
   let header;
   try {
     header = imageMeta(bytes);

@@ -12,9 +12,12 @@ export interface Box {
   height: number;
 }
 
-/** Brightness from 0 to 255 of the pixel that starts at `at`, by the weights that one-color mode uses. */
+/** What red, green and blue each add to the brightness that one-color mode goes by. */
+export const LUMA = [0.299, 0.587, 0.114] as const;
+
+/** Brightness from 0 to 255 of the pixel that starts at `at`. */
 export const brightnessAt = (data: Uint8Array, at: number): number =>
-  Math.round(0.2126 * data[at]! + 0.7152 * data[at + 1]! + 0.0722 * data[at + 2]!);
+  Math.round(LUMA[0] * data[at]! + LUMA[1] * data[at + 1]! + LUMA[2] * data[at + 2]!);
 
 /** The box around the pixels whose alpha is over `floor`, or null when there are none. */
 export function boxOfInk({ width, height, data }: Pixels, floor: number): Box | null {

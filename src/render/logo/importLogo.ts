@@ -5,10 +5,12 @@ import { oneColorStart } from "@/model/oneColorStart";
 import type { LogoLayer } from "@/model/patch";
 import { boxOfInk, type Box, type Pixels } from "@/model/pixels";
 import { canBeTransparent, checksumsHold, pngChunks } from "@/model/png";
+import { encodeImage } from "@/platform/encode";
 import { decodeImage } from "@/render/decode";
 import { pause } from "@/render/pause";
+import { scoped } from "@/render/scope";
 
-import { consume, paintPixels, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
+import { paintPixels, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
 
 const BOUNDS_SAMPLE_PX = 512;
 const TONE_SAMPLE_PX = 200;
@@ -33,7 +35,8 @@ function stackBands(image: SkImage, blend: BlendMode.DstIn | BlendMode.Plus): Pi
   const rows = Math.min(BAND_PX, image.height());
   return paintPixels(image.width(), rows, (canvas) => {
     canvas.drawImage(image, 0, 0);
-    consume(Skia.Paint(), (paint) => {
+    scoped((keep) => {
+      const paint = keep(Skia.Paint());
       paint.setBlendMode(blend);
       for (let top = rows; top < image.height(); top += rows) canvas.drawImage(image, 0, -top, paint);
     });
@@ -73,7 +76,7 @@ export async function describeLogo(image: SkImage, png?: Uint8Array): Promise<Lo
   const start = oneColorStart(samplePixels(image, visible, TONE_SAMPLE_PX));
   await pause();
   const size = { width: image.width(), height: image.height() };
-  return { logo: { png: png ?? image.encodeToBytes(), ...size, visible, ...start } };
+  return { logo: { png: png ?? (await encodeImage(image, "png")), ...size, visible, ...start } };
 }
 
 /** The upload rules. It stores nothing, so a refused file changes nothing. */
@@ -87,7 +90,7 @@ export async function importLogo(bytes: Uint8Array): Promise<LogoVerdict> {
 
   let image: SkImage;
   try {
-    image = consume(decodeImage(bytes), rasterCopy);
+    image = scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
   } catch {
     return { problem: "damaged" };
   }
@@ -100,7 +103,7 @@ export async function importLogo(bytes: Uint8Array): Promise<LogoVerdict> {
     await pause();
     if (Math.max(image.width(), image.height()) <= MAX_LOGO_PX) return await describeLogo(image, bytes);
     const original = image;
-    image = consume(shrink(original, wholeOf(original), MAX_LOGO_PX), rasterCopy);
+    image = scoped((keep) => rasterCopy(keep(shrink(original, wholeOf(original), MAX_LOGO_PX))));
     original.dispose();
     await pause();
     return await describeLogo(image);

@@ -9,6 +9,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import { fitWithin, type Box, type Pixels } from "@/model/pixels";
+import { scoped } from "@/render/scope";
 import { paintImageOnCpu } from "@/render/surface";
 
 export const wholeOf = (image: SkImage): Box => ({
@@ -17,20 +18,6 @@ export const wholeOf = (image: SkImage): Box => ({
   width: image.width(),
   height: image.height(),
 });
-
-export const rectOf = ({ x, y, width, height }: Box): Box => Skia.XYWHRect(x, y, width, height);
-
-/** Runs `work` on a Skia object and then disposes of it. */
-export function consume<Held extends { dispose(): void }, Result>(
-  held: Held,
-  work: (held: Held) => Result,
-): Result {
-  try {
-    return work(held);
-  } finally {
-    held.dispose();
-  }
-}
 
 export function pixelsOf(image: SkImage, alphaType = AlphaType.Unpremul): Pixels {
   const { width, height } = wholeOf(image);
@@ -42,7 +29,7 @@ export function pixelsOf(image: SkImage, alphaType = AlphaType.Unpremul): Pixels
 /** The caller disposes of the image. */
 export function imageOf({ width, height, data }: Pixels, alphaType = AlphaType.Unpremul): SkImage {
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType };
-  const image = consume(Skia.Data.fromBytes(data), (bytes) => Skia.Image.MakeImage(info, bytes, width * 4));
+  const image = scoped((keep) => Skia.Image.MakeImage(info, keep(Skia.Data.fromBytes(data)), width * 4));
   if (!image) throw new Error(`There is not enough memory for a ${width} x ${height} px picture.`);
   return image;
 }
@@ -55,10 +42,10 @@ export const rasterCopy = (image: SkImage): SkImage =>
   imageOf(pixelsOf(image, AlphaType.Premul), AlphaType.Premul);
 
 export const paintPixels = (width: number, height: number, paint: (canvas: SkCanvas) => void): Pixels =>
-  consume(paintImageOnCpu(width, height, paint), pixelsOf);
+  scoped((keep) => pixelsOf(keep(paintImageOnCpu(width, height, paint))));
 
 /** Draws a part of an image over a width and height, averaging when it shrinks. */
-export function drawPart(canvas: SkCanvas, image: SkImage, part: Box, width: number, height: number): void {
+function drawPart(canvas: SkCanvas, image: SkImage, part: Box, width: number, height: number): void {
   // Skia turns mipmaps off for a source rectangle, so the whole image is drawn and the canvas does the cropping.
   canvas.save();
   canvas.scale(width / part.width, height / part.height);
@@ -74,4 +61,4 @@ export function shrink(image: SkImage, part: Box, longestPx: number): SkImage {
 }
 
 export const samplePixels = (image: SkImage, part: Box, longestPx: number): Pixels =>
-  consume(shrink(image, part, longestPx), pixelsOf);
+  scoped((keep) => pixelsOf(keep(shrink(image, part, longestPx))));

@@ -1,0 +1,101 @@
+import { ImageFormat, type SkImage } from "@shopify/react-native-skia";
+
+import { pictureInScreenshot } from "@/model/backdrop";
+import { planCutout, studyPicture, type CutoutSettings, type CutoutStudy } from "@/model/cutout";
+import { WHOLE_PICTURE } from "@/model/crop";
+import type { Box } from "@/model/pixels";
+import { createQueue } from "@/platform/queue";
+import { decodeImage } from "@/render/decode";
+import { pause } from "@/render/pause";
+import { scoped } from "@/render/scope";
+import { MAX_PAINT_PX } from "@/render/surface";
+
+import { describeLogo, type LogoVerdict } from "./importLogo";
+import { applyMatte } from "./matte";
+import { pixelsOf, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
+
+/** JavaScript only ever reads a copy of this size. */
+const STUDY_PX = 400;
+const PREVIEW_PX = 720;
+
+export interface CutoutPreview {
+  uri: string;
+  crop: Box;
+  tolerance: number;
+}
+
+/** One picture in Remove background. Its calls run one at a time, in the order that they are made. */
+export interface Cutout {
+  /** The picture's width over its height. */
+  aspect: number;
+  beforeUri: string;
+  start: CutoutSettings;
+  preview(settings: CutoutSettings): Promise<CutoutPreview>;
+  /** The full-size result, as an ordinary logo. */
+  finish(settings: CutoutSettings): Promise<LogoVerdict>;
+  close(): void;
+}
+
+const dataUri = (image: SkImage): string => `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
+
+function inPixels(crop: Box, image: SkImage): Box {
+  const { width, height } = wholeOf(image);
+  const [x, y] = [Math.floor(crop.x * width), Math.floor(crop.y * height)];
+  const side = (fraction: number, whole: number, from: number): number =>
+    Math.max(1, Math.min(whole - from, Math.round(fraction * whole)));
+  return { x, y, width: side(crop.width, width, x), height: side(crop.height, height, y) };
+}
+
+/** Opens an upright PNG or JPEG. The caller closes it. */
+export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
+  const source = scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
+  await pause();
+  const { beforeUri, band } = scoped((keep) => {
+    const small = keep(shrink(source, wholeOf(source), PREVIEW_PX));
+    return { beforeUri: dataUri(small), band: pictureInScreenshot(pixelsOf(small)) };
+  });
+
+  let cropped: { crop: Box; small: SkImage; study: CutoutStudy } | undefined;
+  async function studied(crop: Box): Promise<NonNullable<typeof cropped>> {
+    if (cropped?.crop === crop) return cropped;
+    const part = inPixels(crop, source);
+    const study = await studyPicture(samplePixels(source, part, STUDY_PX), pause);
+    const small = shrink(source, part, PREVIEW_PX);
+    cropped?.small.dispose();
+    return (cropped = { crop, small, study });
+  }
+
+  const inTurn = createQueue();
+  return {
+    aspect: source.width() / source.height(),
+    beforeUri,
+    start: { crop: band ?? WHOLE_PICTURE, tolerance: null, keepEnclosed: false, taps: [] },
+    preview: (settings) =>
+      inTurn(async () => {
+        const { crop, small, study } = await studied(settings.crop);
+        const plan = await planCutout(study, settings, pause);
+        await pause();
+        return {
+          uri: scoped((keep) => dataUri(keep(applyMatte(small, plan)))),
+          crop,
+          tolerance: plan.tolerance,
+        };
+      }),
+    finish: (settings) =>
+      inTurn(async () => {
+        const plan = await planCutout((await studied(settings.crop)).study, settings, pause);
+        await pause();
+        const picture = shrink(source, inPixels(settings.crop, source), MAX_PAINT_PX);
+        await pause();
+        const result = scoped((keep) => applyMatte(keep(picture), plan));
+        await pause();
+        return describeLogo(result).finally(() => result.dispose());
+      }),
+    close() {
+      void inTurn(async () => {
+        cropped?.small.dispose();
+        source.dispose();
+      });
+    },
+  };
+}
