@@ -38,12 +38,8 @@ export const test = base.extend<{ strangers: string[] }, { siteUrl: string }>({
 /** Opens a fresh install and leaves it on the Catalog. */
 export async function launch(page: Page) {
   await page.goto("/");
-  await page.getByTestId("tab-design").waitFor();
-  // Becomes a plain click once the tour has landed.
-  await page
-    .getByTestId("tour-skip")
-    .click({ timeout: 3000 })
-    .catch(() => {});
+  await page.getByTestId("tour-skip").click();
+  await page.getByTestId("tour-skip").waitFor({ state: "detached" });
 }
 
 /** Searches the Catalog and opens the first hat in the Editor. */

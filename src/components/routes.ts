@@ -31,6 +31,10 @@ export type Routes = {
   Backup: { exportNow: boolean } | undefined;
 
   Help: undefined;
+  QuickStart: undefined;
+  ShopProfile: undefined;
+  Feedback: undefined;
+  Licenses: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -84,7 +84,7 @@ export const quantityField: TypedNumber = z
   .transform((text) => parseQuantity(text) ?? -1)
   .pipe(quantitySchema);
 
-const taxField: TypedNumber = z
+export const taxField: TypedNumber = z
   .string()
   .transform((text) => (text.trim() === "" ? 0 : (parsePercent(text) ?? -1)))
   .pipe(taxPercentSchema);

@@ -4,10 +4,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { Tour } from "@/screens/tour/Tour";
 import { MessageHost } from "@/ui/MessageHost";
 import { typefaces } from "@/ui/typefaces";
 
+import { ErrorBoundary } from "./ErrorBoundary";
 import { Navigation } from "./Navigation";
+import { Services } from "./Services";
 import { StartUp } from "./StartUp";
 import { Themed } from "./Themed";
 
@@ -20,7 +23,11 @@ export function App(): ReactNode {
         <KeyboardProvider>
           <Themed>
             <StartUp>
-              <Navigation />
+              <Services />
+<ErrorBoundary>
+<Navigation />
+<Tour />
+</ErrorBoundary>
               <MessageHost />
             </StartUp>
           </Themed>

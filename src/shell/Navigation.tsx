@@ -6,6 +6,7 @@ import type { Routes, Tabs } from "@/components/routes";
 import { Progress } from "@/ui/Progress";
 
 import { TabBar } from "./TabBar";
+import { UpdateBar } from "./UpdateBar";
 
 const Tab = createBottomTabNavigator<Tabs>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -26,6 +27,11 @@ const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
 const Backup = lazy(() => import("@/screens/backup/BackupScreen"));
 
 // settings
+const SettingsScreen = lazy(() => import("@/screens/settings/SettingsScreen"));
+const ShopProfileScreen = lazy(() => import("@/screens/settings/ShopProfileScreen"));
+const FeedbackScreen = lazy(() => import("@/screens/settings/FeedbackScreen"));
+const LicensesScreen = lazy(() => import("@/screens/settings/LicensesScreen"));
+const HelpScreen = lazy(() => import("@/screens/help/HelpScreen"));
 
 const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
   <Suspense fallback={<Progress label="Opening" />}>{children}</Suspense>
@@ -34,7 +40,7 @@ const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
 function TabScreens(): ReactNode {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (<><UpdateBar /><TabBar {...props} /></>)}
       screenOptions={{ headerShown: false }}
       screenLayout={whileLoading}
     >
@@ -44,7 +50,7 @@ function TabScreens(): ReactNode {
 
       <Tab.Screen name="Orders" component={Pending} />
 
-      <Tab.Screen name="Settings" component={Pending} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -67,6 +73,10 @@ export function Navigation(): ReactNode {
       <Stack.Screen name="Backup" component={Backup} />
 
       {/* settings */}
+      <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
     </Stack.Navigator>
   );
 }

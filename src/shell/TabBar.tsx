@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Tabs } from "@/components/routes";
+import { tourTarget } from "@/components/tourTargets";
 import { type Glyph, Icon } from "@/ui/Icon";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
@@ -26,14 +27,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         const ink = selected ? "accent" : "muted";
+        const handle = `tab-${name.toLowerCase() as Lowercase<keyof Tabs>}` as const;
         return (
           <Tappable
             key={key}
+            ref={tourTarget(handle)}
             role="tab"
             label={name}
             selected={selected}
             style={[styles.tab, selected && styles.selected]}
-            testID={`tab-${name.toLowerCase()}`}
+            testID={handle}
             onPress={() => {
               navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
               navigation.navigate(name);

@@ -1,0 +1,3 @@
+import { writeServiceWorker } from "./serviceWorker";
+
+void writeServiceWorker("dist/web").then(console.log);
