@@ -16,7 +16,10 @@ interface Unsaved {
 }
 
 /** While `guarded`, Back, the swipe and Android's button ask before a form's changes are dropped. */
-export function useLeaveQuestion(guarded: boolean, { isUnsaved, save, discard, words = SAVE_WORDS }: Unsaved): void {
+export function useLeaveQuestion(
+  guarded: boolean,
+  { isUnsaved, save, discard, words = SAVE_WORDS }: Unsaved,
+): void {
   const navigation = useNavigation();
   async function mayLeave(): Promise<boolean> {
     if (!isUnsaved()) return true;

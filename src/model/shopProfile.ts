@@ -5,18 +5,24 @@ import { taxField } from "./orderForm";
 import { type Settings, shopSettingsSchema } from "./settings";
 
 /** What fits at the head and foot of a proof or an invoice. */
-const text = (maxLength: number): z.ZodString => z.string().trim().max(maxLength, `Keep it to ${maxLength} characters`);
+const text = (maxLength: number): z.ZodString =>
+  z.string().trim().max(maxLength, `Keep it to ${maxLength} characters`);
 
-export const shopProfileSchema = shopSettingsSchema.pick({ shopLogoUri: true, currency: true, units: true }).extend({
-  shopName: text(80),
-  shopContact: text(300),
-  defaultTaxPercent: taxField,
-  terms: text(2000),
-});
+export const shopProfileSchema = shopSettingsSchema
+  .pick({ shopLogoUri: true, currency: true, units: true })
+  .extend({
+    shopName: text(80),
+    shopContact: text(300),
+    defaultTaxPercent: taxField,
+    terms: text(2000),
+  });
 
 export type ShopProfileForm = z.input<typeof shopProfileSchema>;
 
-export function shopProfileForm(settings: Settings, separator: MoneyFormat["decimalSeparator"]): ShopProfileForm {
+export function shopProfileForm(
+  settings: Settings,
+  separator: MoneyFormat["decimalSeparator"],
+): ShopProfileForm {
   const { shopName, shopContact, shopLogoUri, currency, units, defaultTaxPercent, terms } = settings;
   const tax = defaultTaxPercent === 0 ? "" : percentText(defaultTaxPercent, separator);
   return { shopName, shopContact, shopLogoUri, currency, units, defaultTaxPercent: tax, terms };

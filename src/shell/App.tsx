@@ -24,10 +24,10 @@ export function App(): ReactNode {
           <Themed>
             <StartUp>
               <Services />
-<ErrorBoundary>
-<Navigation />
-<Tour />
-</ErrorBoundary>
+              <ErrorBoundary>
+                <Navigation />
+                <Tour />
+              </ErrorBoundary>
               <MessageHost />
             </StartUp>
           </Themed>

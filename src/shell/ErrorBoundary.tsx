@@ -38,14 +38,29 @@ function ErrorScreen({ error, onContinue }: { error: unknown; onContinue(this: v
   const draftNote = rescue.state === "kept" ? " The design you were working on is kept as a draft." : "";
   return (
     <SafeAreaView style={styles.screen} testID="error-screen">
-      <EmptyState icon={TriangleAlert} title="Something went wrong" message={`Everything you saved is safe.${draftNote}`}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="Something went wrong"
+        message={`Everything you saved is safe.${draftNote}`}
+      >
         {rescue.state === "failed" && (
           <Notice tone="danger" message={`The design you were working on has changes. ${rescue.message}`}>
             <Button label="Try keeping it again" onPress={keepDraft} />
           </Notice>
         )}
-        <Button kind="primary" label="Keep going" disabled={disabled} onPress={onContinue} testID="error-continue" />
-        <Button kind="plain" label="Restart the app" disabled={disabled} onPress={() => void reloadAppAsync()} />
+        <Button
+          kind="primary"
+          label="Keep going"
+          disabled={disabled}
+          onPress={onContinue}
+          testID="error-continue"
+        />
+        <Button
+          kind="plain"
+          label="Restart the app"
+          disabled={disabled}
+          onPress={() => void reloadAppAsync()}
+        />
         <Text variant="caption" color="muted" centered selectable numberOfLines={4}>
           {reasonOf(error)}
         </Text>

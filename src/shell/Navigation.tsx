@@ -40,7 +40,12 @@ const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
 function TabScreens(): ReactNode {
   return (
     <Tab.Navigator
-      tabBar={(props) => (<><UpdateBar /><TabBar {...props} /></>)}
+      tabBar={(props) => (
+        <>
+          <UpdateBar />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={{ headerShown: false }}
       screenLayout={whileLoading}
     >

@@ -22,7 +22,8 @@ function shippedFolders(locked: Record<string, LockedPackage>): Set<string> {
     for (const name of Object.keys(locked[folder]?.dependencies ?? {})) {
       if (BUILD_TOOLS.test(name)) continue;
       let from = folder;
-      while (from !== "" && !locked[`${from}/node_modules/${name}`]) from = from.replace(/\/?node_modules\/(@[^/]+\/)?[^/]+$/, "");
+      while (from !== "" && !locked[`${from}/node_modules/${name}`])
+        from = from.replace(/\/?node_modules\/(@[^/]+\/)?[^/]+$/, "");
       folders.add(path.posix.join(from, "node_modules", name));
     }
   }
@@ -34,26 +35,41 @@ function shippedFolders(locked: Record<string, LockedPackage>): Set<string> {
 function paragraphsOf(file: string): string[] {
   return readFileSync(file, "utf8")
     .split(/\r?\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/[-=*]{4,}/g, "").replace(/\s+/g, " ").trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/[-=*]{4,}/g, "")
+        .replace(/\s+/g, " ")
+        .trim(),
+    )
     .filter(Boolean);
 }
 
 /** Some font packages have no license file, and then the font itself carries the notice. */
 function fontNotice(folder: string): string[] {
-  const file = readdirSync(folder, { recursive: true, encoding: "utf8" }).sort().find((name) => name.endsWith(".ttf"));
+  const file = readdirSync(folder, { recursive: true, encoding: "utf8" })
+    .sort()
+    .find((name) => name.endsWith(".ttf"));
   if (!file) return [];
   const font = parse(Uint8Array.from(readFileSync(path.join(folder, file))).buffer);
   return ["copyright", "license", "licenseURL"].map((name) => font.getEnglishName(name)).filter(Boolean);
 }
 
 function noticeOf(folder: string): string[] {
-  const files = readdirSync(folder).filter((file) => LICENSE_FILE.test(file)).sort();
-  return files.length > 0 ? files.flatMap((file) => paragraphsOf(path.join(folder, file))) : fontNotice(folder);
+  const files = readdirSync(folder)
+    .filter((file) => LICENSE_FILE.test(file))
+    .sort();
+  return files.length > 0
+    ? files.flatMap((file) => paragraphsOf(path.join(folder, file)))
+    : fontNotice(folder);
 }
 
 export function collectNotices(): Notices {
-  const locked: Record<string, LockedPackage> = JSON.parse(readFileSync("package-lock.json", "utf8")).packages;
-  const named = new Map([...shippedFolders(locked)].map((folder) => [folder.replace(/.*node_modules\//, ""), folder]));
+  const locked: Record<string, LockedPackage> = JSON.parse(
+    readFileSync("package-lock.json", "utf8"),
+  ).packages;
+  const named = new Map(
+    [...shippedFolders(locked)].map((folder) => [folder.replace(/.*node_modules\//, ""), folder]),
+  );
   const indexes = new Map<string, number>();
   const indexOf = (paragraph: string): number => {
     if (!indexes.has(paragraph)) indexes.set(paragraph, indexes.size);
@@ -65,7 +81,9 @@ export function collectNotices(): Notices {
       const notice = noticeOf(folder);
       const stated = locked[folder]?.license ?? "See its notice";
       // Older font packages state the license of their code alone.
-      const unstated = notice.some((paragraph) => paragraph.endsWith("/OFL") || paragraph.includes("Open Font License")) && !stated.includes("OFL");
+      const unstated =
+        notice.some((paragraph) => paragraph.endsWith("/OFL") || paragraph.includes("Open Font License")) &&
+        !stated.includes("OFL");
       return { name, license: unstated ? `${stated} AND OFL-1.1` : stated, text: notice.map(indexOf) };
     });
   return { packages, paragraphs: [...indexes.keys()] };

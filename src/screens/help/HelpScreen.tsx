@@ -37,12 +37,22 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNo
   return (
     <Screen title="Help" onBack={navigation.goBack} scroll>
       <View style={styles.search}>
-        <SearchField label="Search help" value={query} onChangeText={setQuery} maxLength={120} testID="help-search" />
+        <SearchField
+          label="Search help"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={120}
+          testID="help-search"
+        />
       </View>
       {found === null ? (
         <>
           <Section title="New here?">
-            <ListRow icon={CirclePlay} title="Quick Start video" onPress={() => navigation.navigate("QuickStart")} />
+            <ListRow
+              icon={CirclePlay}
+              title="Quick Start video"
+              onPress={() => navigation.navigate("QuickStart")}
+            />
           </Section>
           {TOPICS.map(({ title, articles }) => (
             <Section key={title} title={title}>
@@ -55,7 +65,11 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNo
           {found.map(({ article, snippet }) => row(article, snippet))}
         </Section>
       ) : (
-        <EmptyState icon={SearchX} title="No articles match" message="Try another word, or tell us what you were looking for.">
+        <EmptyState
+          icon={SearchX}
+          title="No articles match"
+          message="Try another word, or tell us what you were looking for."
+        >
           <Button label="Show all articles" onPress={() => setQuery("")} />
           <Button kind="plain" label="Send feedback" onPress={() => navigation.navigate("Feedback")} />
         </EmptyState>

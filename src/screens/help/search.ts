@@ -4,7 +4,9 @@ import type { Article } from "@/components/help/article";
 import { ARTICLES } from "@/components/help/articles";
 
 /** People type questions, and these words would match every article. */
-const FILLER = new Set("a an and are can do does for how i in is it me my of on or the to what where why with you".split(" "));
+const FILLER = new Set(
+  "a an and are can do does for how i in is it me my of on or the to what where why with you".split(" "),
+);
 const SNIPPET_LEAD = 40;
 
 const sentencesOf = (article: Article): string[] =>
@@ -34,7 +36,9 @@ index.addAll(
 /** The text from just before the first found word, in the paragraph that holds the most of them. */
 function snippetOf(article: Article, terms: string[]): string {
   const places = (text: string): number[] =>
-    terms.map((term) => text.toLowerCase().search(new RegExp(`\\b${term.replace(/\W/g, ".")}`))).filter((at) => at >= 0);
+    terms
+      .map((term) => text.toLowerCase().search(new RegExp(`\\b${term.replace(/\W/g, ".")}`)))
+      .filter((at) => at >= 0);
   const [best = ""] = sentencesOf(article).sort((a, b) => places(b).length - places(a).length);
   if (places(best).length === 0) return article.summary;
   const start = best.lastIndexOf(" ", Math.min(...places(best)) - SNIPPET_LEAD) + 1;

@@ -16,16 +16,30 @@ import { space } from "@/ui/tokens";
 const SAMPLE_CENTS = 125_000;
 
 const nameOf = (code: string | null): string =>
-  code === null ? `Same as this device (${moneyFormat(null).currency})` : `${CURRENCY_NAMES[code] ?? "Other"} (${code})`;
+  code === null
+    ? `Same as this device (${moneyFormat(null).currency})`
+    : `${CURRENCY_NAMES[code] ?? "Other"} (${code})`;
 
-export function CurrencyField({ value, onChange }: { value: string | null; onChange(this: void, code: string | null): void }): ReactNode {
+export function CurrencyField({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange(this: void, code: string | null): void;
+}): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.field}>
       <Text variant="label" color="muted">
         Currency
       </Text>
-      <Button icon={ChevronDown} label={nameOf(value)} onPress={() => setOpen(true)} style={styles.select} testID="shop-currency" />
+      <Button
+        icon={ChevronDown}
+        label={nameOf(value)}
+        onPress={() => setOpen(true)}
+        style={styles.select}
+        testID="shop-currency"
+      />
       <Text variant="caption" color="muted">
         Prices look like {formatCents(SAMPLE_CENTS, moneyFormat(value))}. Changing this converts no amounts.
       </Text>

@@ -59,7 +59,11 @@ export default function FeedbackScreen({ navigation }: ScreenProps<"Feedback">):
       ) : (
         result !== null && (
           // A refusal is passed over in silence, but it is never called sent.
-          <Notice tone="success" message={result === "sent" ? "Sent. Thank you." : "Thank you."} testID="feedback-status" />
+          <Notice
+            tone="success"
+            message={result === "sent" ? "Sent. Thank you." : "Thank you."}
+            testID="feedback-status"
+          />
         )
       )}
       <FormField
@@ -85,7 +89,13 @@ export default function FeedbackScreen({ navigation }: ScreenProps<"Feedback">):
         testID="feedback-email"
       />
       <View style={styles.send}>
-        <Button kind="primary" label="Send" busy={formState.isSubmitting} onPress={() => void submit()} testID="feedback-send" />
+        <Button
+          kind="primary"
+          label="Send"
+          busy={formState.isSubmitting}
+          onPress={() => void submit()}
+          testID="feedback-send"
+        />
         <Text variant="caption" color="muted" centered>
           Only what you type here goes to us. No designs, customers or orders are attached.
         </Text>

@@ -26,14 +26,18 @@ export default function LicensesScreen({ navigation }: ScreenProps<"Licenses">):
               Hat Mockup is built with these open-source fonts and libraries.
             </Text>
           }
-          renderItem={({ item }) => <ListRow title={item.name} detail={item.license} onPress={() => setOpen(item)} />}
+          renderItem={({ item }) => (
+            <ListRow title={item.name} detail={item.license} onPress={() => setOpen(item)} />
+          )}
         />
       </View>
       {open && (
         <Sheet visible title="License" onClose={() => setOpen(null)}>
           <View tabIndex={0} role="article" style={styles.text}>
             <Text variant="strong">{open.name}</Text>
-            {open.text.length === 0 && <Text>Licensed under {open.license}. Its authors include no separate notice.</Text>}
+            {open.text.length === 0 && (
+              <Text>Licensed under {open.license}. Its authors include no separate notice.</Text>
+            )}
             {open.text.map((paragraph, index) => (
               <Text key={index} variant="caption" selectable>
                 {paragraphs[paragraph]}

@@ -69,7 +69,12 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate("ShopProfile")}
           testID="settings-shop"
         />
-        <ListRow icon={Tags} title="Price breaks" onPress={() => navigation.navigate("Prices")} testID="settings-prices" />
+        <ListRow
+          icon={Tags}
+          title="Price breaks"
+          onPress={() => navigation.navigate("Prices")}
+          testID="settings-prices"
+        />
         <ListRow
           icon={LockKeyhole}
           title="PIN and lock"
@@ -81,7 +86,11 @@ export default function SettingsScreen(): ReactNode {
           <ListRow
             icon={Archive}
             title="Backup"
-            detail={lastBackupAt ? `Last backup: ${day(calendarDate(lastBackupAt))}` : "No backup yet. Export or import one"}
+            detail={
+              lastBackupAt
+                ? `Last backup: ${day(calendarDate(lastBackupAt))}`
+                : "No backup yet. Export or import one"
+            }
             onPress={() => navigation.navigate("Backup")}
             testID="settings-backup"
           />
@@ -90,14 +99,29 @@ export default function SettingsScreen(): ReactNode {
 
       <Section title="Appearance">
         <View style={styles.control}>
-          <Segmented label="Appearance" options={APPEARANCES} value={appearance} onChange={(value) => change({ appearance: value })} />
+          <Segmented
+            label="Appearance"
+            options={APPEARANCES}
+            value={appearance}
+            onChange={(value) => change({ appearance: value })}
+          />
         </View>
       </Section>
 
       <Section title="Help">
         <View ref={tourTarget("settings-help")} collapsable={false}>
-          <ListRow icon={CirclePlay} title="Quick Start video" onPress={() => navigation.navigate("QuickStart")} testID="settings-video" />
-          <ListRow icon={BookOpen} title="Help articles" onPress={() => navigation.navigate("Help")} testID="settings-help" />
+          <ListRow
+            icon={CirclePlay}
+            title="Quick Start video"
+            onPress={() => navigation.navigate("QuickStart")}
+            testID="settings-video"
+          />
+          <ListRow
+            icon={BookOpen}
+            title="Help articles"
+            onPress={() => navigation.navigate("Help")}
+            testID="settings-help"
+          />
         </View>
         <ListRow icon={Signpost} title="Replay tour" onPress={replayTour} testID="settings-tour" />
         <ListRow
@@ -124,7 +148,12 @@ export default function SettingsScreen(): ReactNode {
             />
           }
         />
-        <ListRow icon={Scale} title="Licenses" onPress={() => navigation.navigate("Licenses")} testID="settings-licenses" />
+        <ListRow
+          icon={Scale}
+          title="Licenses"
+          onPress={() => navigation.navigate("Licenses")}
+          testID="settings-licenses"
+        />
         <ListRow
           icon={Info}
           title="Version"

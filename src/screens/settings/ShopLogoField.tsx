@@ -15,7 +15,13 @@ import { useTask } from "@/ui/useTask";
 /** Two inches of an invoice at print quality. */
 const LOGO_PX = 600;
 
-export function ShopLogoField({ value, onChange }: { value: string | null; onChange(this: void, name: string | null): void }): ReactNode {
+export function ShopLogoField({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange(this: void, name: string | null): void;
+}): ReactNode {
   const styles = useStyles();
   const task = useTask();
 
@@ -38,7 +44,12 @@ export function ShopLogoField({ value, onChange }: { value: string | null; onCha
           Logo
         </Text>
         <View style={styles.buttons}>
-          <Button label={value ? "Change" : "Choose a logo"} busy={task.busy} onPress={() => task.run(choose)} testID="shop-logo-pick" />
+          <Button
+            label={value ? "Change" : "Choose a logo"}
+            busy={task.busy}
+            onPress={() => task.run(choose)}
+            testID="shop-logo-pick"
+          />
           {value && <Button kind="plain" label="Remove" onPress={() => onChange(null)} />}
         </View>
       </View>

@@ -45,15 +45,45 @@ export default function ShopProfileScreen({ navigation }: ScreenProps<"ShopProfi
       title="Shop profile"
       onBack={navigation.goBack}
       actions={<HelpButton article="shop" />}
-      footer={<Button kind="primary" label="Save" busy={formState.isSubmitting} onPress={() => void save()} testID="shop-save" />}
+      footer={
+        <Button
+          kind="primary"
+          label="Save"
+          busy={formState.isSubmitting}
+          onPress={() => void save()}
+          testID="shop-save"
+        />
+      }
       scroll
       padded
     >
       <Text color="muted">Your name, logo and contact details go on proofs, quotes and invoices.</Text>
-      <Controller control={control} name="shopLogoUri" render={({ field }) => <ShopLogoField value={field.value} onChange={field.onChange} />} />
-      <FormField control={control} name="shopName" label="Shop name" autoCapitalize="words" autoComplete="organization" testID="shop-name" />
-      <FormField control={control} name="shopContact" label="Contact" hint="Phone, email, website and address, a line each." multiline testID="shop-contact" />
-      <Controller control={control} name="currency" render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="shopLogoUri"
+        render={({ field }) => <ShopLogoField value={field.value} onChange={field.onChange} />}
+      />
+      <FormField
+        control={control}
+        name="shopName"
+        label="Shop name"
+        autoCapitalize="words"
+        autoComplete="organization"
+        testID="shop-name"
+      />
+      <FormField
+        control={control}
+        name="shopContact"
+        label="Contact"
+        hint="Phone, email, website and address, a line each."
+        multiline
+        testID="shop-contact"
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
+      />
       <View style={styles.field}>
         <Text variant="label" color="muted">
           Patch sizes in
@@ -61,7 +91,9 @@ export default function ShopProfileScreen({ navigation }: ScreenProps<"ShopProfi
         <Controller
           control={control}
           name="units"
-          render={({ field }) => <Segmented label="Units" options={UNITS} value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <Segmented label="Units" options={UNITS} value={field.value} onChange={field.onChange} />
+          )}
         />
       </View>
       <FormField

@@ -45,7 +45,10 @@ export function Spotlight({ target, children }: { target: Frame | null; children
         {target && <View style={styles.ring} testID="tour-ring" />}
       </View>
       <View
-        style={[styles.card, { left, top, width, maxHeight: lowest - highest, opacity: cardHeight > 0 ? 1 : 0 }]}
+        style={[
+          styles.card,
+          { left, top, width, maxHeight: lowest - highest, opacity: cardHeight > 0 ? 1 : 0 },
+        ]}
         onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
       >
         {target && top === beside && (
@@ -67,7 +70,12 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   shade: { flex: 1, borderColor: colors.scrim },
   ring: { flex: 1, margin: -1, borderWidth: 2, borderColor: colors.accent, borderRadius: radius.control },
-  card: { position: "absolute", borderRadius: radius.sheet, backgroundColor: colors.surface, boxShadow: LIFTED },
+  card: {
+    position: "absolute",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: LIFTED,
+  },
   pointer: {
     position: "absolute",
     width: POINTER,

@@ -62,7 +62,12 @@ function Steps(): ReactNode {
             <Text>{step.message}</Text>
           </View>
           {isLast && (
-            <Toggle label="Send crash reports" value={crashReports} onChange={setCrashReports} testID="tour-crash-reports" />
+            <Toggle
+              label="Send crash reports"
+              value={crashReports}
+              onChange={setCrashReports}
+              testID="tour-crash-reports"
+            />
           )}
         </ScrollView>
         <View style={styles.buttons}>
@@ -90,7 +95,13 @@ export function Tour(): ReactNode {
 const styles = StyleSheet.create({
   words: { padding: space.lg, paddingBottom: space.xs, gap: space.xs },
   step: { gap: space.sm },
-  buttons: { flexDirection: "row", gap: space.sm, padding: space.lg, paddingTop: space.md, paddingLeft: space.sm },
+  buttons: {
+    flexDirection: "row",
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.md,
+    paddingLeft: space.sm,
+  },
   spacer: { flex: 1 },
   next: { minWidth: 88 },
 });

@@ -13,19 +13,22 @@ export interface Step {
 export const STEPS: [Step, ...Step[]] = [
   {
     title: "Welcome to Hat Mockup",
-    message: "Put a patch on a real hat while your customer watches, send a proof and take the order. Every job starts in Design.",
+    message:
+      "Put a patch on a real hat while your customer watches, send a proof and take the order. Every job starts in Design.",
     tab: "Design",
     targets: ["tab-design"],
   },
   {
     title: "Find the blank",
-    message: "Search by number, brand or color, like “112” or “richardson heather gray”, or narrow it down with the filters.",
+    message:
+      "Search by number, brand or color, like “112” or “richardson heather gray”, or narrow it down with the filters.",
     tab: "Design",
     targets: ["hat-search"],
   },
   {
     title: "Tap a hat to design",
-    message: "Pick a shape and a material, then add wording or a logo. Drag the patch to move it, pinch to size it and twist to turn it.",
+    message:
+      "Pick a shape and a material, then add wording or a logo. Drag the patch to move it, pinch to size it and twist to turn it.",
     tab: "Design",
     targets: ["hat-card"],
   },
@@ -43,26 +46,30 @@ export const STEPS: [Step, ...Step[]] = [
   },
   {
     title: "Orders stay private",
-    message: "Customers, prices and deposits are behind a PIN, so you can hand someone the phone to look at their hat.",
+    message:
+      "Customers, prices and deposits are behind a PIN, so you can hand someone the phone to look at their hat.",
     // Opening Orders would ask for a PIN in the middle of the tour.
     tab: "Saved",
     targets: ["tab-orders"],
   },
   {
     title: "Back up your shop",
-    message: "Everything stays on this device, and none of it goes to a cloud. If the device is lost, so is your shop, unless you keep a backup file somewhere else.",
+    message:
+      "Everything stays on this device, and none of it goes to a cloud. If the device is lost, so is your shop, unless you keep a backup file somewhere else.",
     tab: "Settings",
     targets: ["settings-backup", "tab-settings"],
   },
   {
     title: "Help is built in",
-    message: "Watch a whole job in the Quick Start video, search the articles, or tap the question mark on a screen.",
+    message:
+      "Watch a whole job in the Quick Start video, search the articles, or tap the question mark on a screen.",
     tab: "Settings",
     targets: ["settings-help", "tab-settings"],
   },
   {
     title: "Send crash reports?",
-    message: "If the app fails, a report tells us where in its code. It never holds designs, customers or orders. You can change this in Settings.",
+    message:
+      "If the app fails, a report tells us where in its code. It never holds designs, customers or orders. You can change this in Settings.",
     tab: "Settings",
     targets: [],
   },
