@@ -80,23 +80,28 @@ export function findBackdrop(pixels: Pixels): Backdrop | null {
   const border = spots.filter(({ onBorder }) => onBorder);
   if (border.length < 2 * last) return null;
 
+  // A logo that is cropped tight may cover most of the border, so four corners that agree decide it.
+  const corners = border.filter(({ terms }) => Math.abs(terms[3]!) === 1);
+  const agree = corners.length === 4 && corners.every(({ color }) => distance(color, corners[0]!.color) < 40);
   let alike: Spot[] = [];
-  for (const { color } of border) {
+  for (const { color } of agree ? corners : border) {
     const near = border.filter((spot) => distance(spot.color, color) < 24);
     if (near.length > alike.length) alike = near;
   }
   const middle = [0, 1, 2].map((at) => median(alike.map(({ color }) => color[at]!))) as Rgb;
   let surface = (_terms: number[]): Rgb => middle;
   const stray = ({ terms, color }: Spot): number => distance(color, surface(terms));
+  alike = border.filter((spot) => stray(spot) < 24);
   let grain = median(alike.map(stray));
   // Artwork made on a computer has an exactly flat background, and needs no surface.
-  for (let round = 0; round < 4 && grain > 0.7; round++) {
+  const uneven = grain > 0.7 && alike.length > border.length * 0.4;
+  for (let round = 0; uneven && round < 4; round++) {
     surface = fitSurface(alike);
     grain = median(alike.map(stray));
-    const reach = 6 + 4 * grain;
+    const reach = Math.min(24, 6 + 4 * grain);
     alike = spots.filter((spot) => stray(spot) < reach);
   }
-  return { colorAt: (across, down) => surface(termsAt(across, down)), grain };
+  return { colorAt: (across, down) => surface(termsAt(across, down)), grain: uneven ? grain : 0 };
 }
 
 /**

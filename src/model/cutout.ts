@@ -37,8 +37,8 @@ export interface CutoutPlan {
 
 interface Area {
   removed: boolean;
-  /** Set for an area of some other color than the background's. */
-  color?: Rgb;
+  /** Set for an area of some other color than the background's. In a shadow, each pixel has its own. */
+  color?: Rgb | "own";
   members: Int32Array;
 }
 
@@ -47,6 +47,8 @@ type Pause = () => Promise<void>;
 const FAR = 255;
 const BACKDROP_STEP_PX = 8;
 const EDGE_REACH_PX = 2;
+/** A change in `distance` over two pixels that is steeper than this is an edge. */
+const SHADOW_SLOPE = 24;
 /** Pixels as four bytes at once. Phones and browsers are all little-endian. */
 const OPAQUE = 0xff000000;
 const KEYED = OPAQUE | 0xff;
@@ -93,7 +95,7 @@ class AreaMap {
   constructor(
     private readonly width: number,
     height: number,
-    private readonly pause: Pause,
+    readonly pause: Pause,
   ) {
     this.labels = new Int32Array(width * height);
     this.queue = new Int32Array(width * height);
@@ -148,10 +150,14 @@ async function markBackground(
   const { width } = pixels;
   const onBorder = (index: number): boolean =>
     index < width || index >= distances.length - width || (index + 1) % width < 2;
+  const outer: Area[] = [];
   for (let index = 0; index < distances.length; index++) {
     if (map.labels[index] !== 0 || distances[index]! > tolerance) continue;
     const area = await map.add(index, distances, tolerance);
-    if (area.members.some(onBorder)) continue;
+    if (area.members.some(onBorder)) {
+      outer.push(area);
+      continue;
+    }
     // A broad area that is steadily a little off the background, such as cream on white, is part of the design.
     const tinted =
       area.members.length > distances.length / 1000 &&
@@ -159,6 +165,50 @@ async function markBackground(
         area.members.length / 10;
     area.removed = !keepEnclosed && !tinted;
   }
+  await markShadows(map, study, tolerance, outer);
+}
+
+/** Whether a pixel is the background in shade: of the same hue, somewhat darker, and with no edge across it. */
+function inShadow({ pixels, backdrop, distances }: CutoutStudy, index: number, tolerance: number): boolean {
+  const near = (step: number): number => distances[index + step] ?? distances[index]!;
+  const slope = Math.hypot(near(1) - near(-1), near(pixels.width) - near(-pixels.width));
+  if (slope > Math.min(SHADOW_SLOPE, tolerance * 1.2) || distances[index]! > tolerance * 6) return false;
+  const [{ data }, at] = [pixels, index * 4];
+  const light = (data[at + 1]! + 1) / (backdrop[at + 1]! + 1);
+  const cast = Math.max(
+    Math.abs(data[at]! - backdrop[at]! * light),
+    Math.abs(data[at + 2]! - backdrop[at + 2]! * light),
+  );
+  return light < 1 && light > 0.45 && cast < 16;
+}
+
+/** Follows the outer background into soft shadows, such as a drop shadow or that of the hand that took the photo. */
+async function markShadows(
+  map: AreaMap,
+  study: CutoutStudy,
+  tolerance: number,
+  outer: Area[],
+): Promise<void> {
+  const { labels } = map;
+  const { width } = study.pixels;
+  const label = map.areas.length + 1;
+  const shaded: number[] = [];
+  const visit = (index: number): void => {
+    if (!inShadow(study, index, tolerance)) return;
+    labels[index] = label;
+    shaded.push(index);
+  };
+  for (const members of [...outer.map((area) => area.members), shaded]) {
+    for (let next = 0; next < members.length; next++) {
+      if (next % 2048 === 0) await map.pause();
+      const index = members[next]!;
+      if (labels[index - 1] === 0 && index % width > 0) visit(index - 1);
+      if (labels[index + 1] === 0 && (index + 1) % width > 0) visit(index + 1);
+      if (labels[index - width] === 0) visit(index - width);
+      if (labels[index + width] === 0) visit(index + width);
+    }
+  }
+  map.areas.push({ removed: true, color: "own", members: Int32Array.from(shaded) });
 }
 
 /** The pixel under a tap, or the nearest within reach that is in a small area, which a finger easily misses. */
@@ -252,11 +302,12 @@ export async function planCutout(
   const rims: number[] = [];
   for (const { removed, color, members } of map.areas) {
     await pause();
-    const [zone, word] = [removed ? KEYED : OPAQUE, color && wordOf(color)];
+    const [zone, word] = [removed ? KEYED : OPAQUE, Array.isArray(color) && wordOf(color)];
     for (let at = 0; at < members.length; at++) {
       const index = members[at]!;
       zoneWords[index] = zone;
       if (word) keyWords[index] = word;
+      else if (color === "own") keyWords[index] = wordOf(colorOf(study.pixels, index));
       const rim =
         labels[index - 1]! < 0 ||
         labels[index + 1]! < 0 ||

@@ -80,10 +80,8 @@ function weld(patch: PatchDesign, art: Art, logo: PathCommand[]): PathCommand[] 
       welded = welded && path && Skia.Path.MakeFromOp(welded, path, operation);
       if (welded) keep(welded);
     };
-    const lay = (path: SkPath | null, color: string): void => {
-      const simple = path && Skia.Path.Simplify(path);
-      apply(simple && keep(simple), color === INK ? PathOp.Union : PathOp.Difference);
-    };
+    const lay = (path: SkPath | null, color: string): void =>
+      apply(path, color === INK ? PathOp.Union : PathOp.Difference);
     for (const layer of art) {
       if (!("text" in layer)) continue;
       const { text, font } = layer;

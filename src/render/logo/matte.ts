@@ -37,11 +37,12 @@ half4 main(float2 at) {
   float3 own = over(original, ground) - ground;
   float3 ink = own;
   float nearest = away(own);
-  for (int ring = 1; ring <= 2; ring++) {
+  for (int ring = 1; ring <= 3; ring++) {
     for (int spoke = 0; spoke < 8; spoke++) {
       float angle = float(spoke) * 0.7854;
-      float2 offset = floor(float2(cos(angle), sin(angle)) * reach * float(ring) * 0.5 + 0.5);
-      float3 other = over(picture.eval(at + offset), ground) - ground;
+      float2 offset = floor(float2(cos(angle), sin(angle)) * reach * float(ring) / 3.0 + 0.5);
+      float3 there = key.eval((at + offset) * toPlan).rgb;
+      float3 other = over(picture.eval(at + offset), there) - there;
       if (away(other) > away(ink)) ink = other;
       nearest = min(nearest, away(other));
     }
@@ -70,7 +71,7 @@ export function applyMatte(picture: SkImage, plan: CutoutPlan): SkImage {
     image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
   );
   // Edges in a large picture, and above all in a photo, are soft over more pixels.
-  const reach = Math.max(2, Math.max(width, height) / 400);
+  const reach = Math.max(3, Math.max(width, height) / 240);
   const uniforms = [plan.key.width / width, plan.key.height / height, (plan.tolerance + 0.5) / 255, reach];
   const shader = effect.makeShaderWithChildren(uniforms, inputs);
   const paint = Skia.Paint();
