@@ -13,7 +13,7 @@ import { paintImageOnCpu } from "@/render/surface";
 const HARD_EDGE = [1000, 0, 0, 0, -499.5];
 
 /** A patch over 5 in takes half as many, to bound the memory. */
-export const engravingPxPerIn = (longestIn: number): number => (longestIn > 5 ? 300 : 600);
+const engravingPxPerIn = (longestIn: number): number => (longestIn > 5 ? 300 : 600);
 
 /** The art in black on white, over the patch's whole box, with its real size written in the file. */
 export async function engravingPng(design: PatchDesign, scale: number): Promise<Uint8Array> {

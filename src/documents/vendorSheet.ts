@@ -34,7 +34,7 @@ const PX_PER_IN = 300;
 const MAX_PICTURE_PX = 1500;
 /** The most that the narrower of Letter and A4, and the shorter, can show at 1:1. */
 const PAGE_ROOM_IN = { width: 7, height: 8.6 };
-const HALF_PAGE_IN = 3.4;
+const HALF_PAGE_IN = 3.5;
 
 export interface VendorOrder {
   patch: PatchDesign;

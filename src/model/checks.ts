@@ -25,7 +25,7 @@ const LIMITS: Record<Material, { textMm: number; lineMm: number; colors: number;
 
 const SHARP_PX_PER_IN = 254;
 const MERROW_REACH_IN = 0.125;
-const SHARP_CORNER_RADIANS = 0.8;
+const SHARP_CORNER_RADIANS = 0.6;
 
 /** What the checks need to know of a layer's drawing. */
 export interface LayerMeasure {

@@ -3,6 +3,8 @@ import type { Point } from "./fields";
 import type { Box, Pixels } from "./pixels";
 
 export const MAX_TOLERANCE = 100;
+/** JavaScript only ever reads a copy of the picture at this size. */
+export const STUDY_PX = 400;
 
 /** What the user has set in Remove background. Positions are fractions of the whole picture. */
 export interface CutoutSettings {
@@ -170,8 +172,9 @@ async function markBackground(
 
 /** Whether a pixel is the background in shade: of the same hue, somewhat darker, and with no edge across it. */
 function inShadow({ pixels, backdrop, distances }: CutoutStudy, index: number, tolerance: number): boolean {
-  const near = (step: number): number => distances[index + step] ?? distances[index]!;
-  const slope = Math.hypot(near(1) - near(-1), near(pixels.width) - near(-pixels.width));
+  const change = (step: number): number =>
+    Math.abs((distances[index + step] ?? distances[index]!) - distances[index]!);
+  const slope = Math.hypot(change(1) + change(-1), change(pixels.width) + change(-pixels.width));
   if (slope > Math.min(SHADOW_SLOPE, tolerance * 1.2) || distances[index]! > tolerance * 6) return false;
   const [{ data }, at] = [pixels, index * 4];
   const light = (data[at + 1]! + 1) / (backdrop[at + 1]! + 1);
@@ -307,7 +310,12 @@ export async function planCutout(
       const index = members[at]!;
       zoneWords[index] = zone;
       if (word) keyWords[index] = word;
-      else if (color === "own") keyWords[index] = wordOf(colorOf(study.pixels, index));
+      // The faint rim of a shadow is within the tolerance, but only just, so grain would show through it.
+      else if (
+        color === "own" ||
+        (study.distances[index]! > tolerance / 2 && removed && inShadow(study, index, tolerance))
+      )
+        keyWords[index] = wordOf(colorOf(study.pixels, index));
       const rim =
         labels[index - 1]! < 0 ||
         labels[index + 1]! < 0 ||

@@ -1,18 +1,17 @@
+import { sameColor } from "./palettes";
 import type { PatchDesign, TextLayer } from "./patch";
 
 export const INK = "#000000";
 /** Left as the sheet is, over whatever lies beneath. */
-export const BARE = "#ffffff";
-
-const same = (one: string | null, other: string): boolean => one?.toLowerCase() === other.toLowerCase();
+const BARE = "#ffffff";
 
 /** Whether the picture shows some of a leather patch's art as printed in color, which a laser cannot do. */
 export function hasPrintedArt({ texts, logo, engraveColor, fillColor }: PatchDesign): boolean {
   const colors = texts.flatMap(({ content, color, outline }) =>
     content.trim() ? [color, outline?.color ?? color] : [],
   );
-  if (logo && (logo.mode === "original" || !same(logo.tint, engraveColor))) return true;
-  return colors.some((color) => !same(color, engraveColor) && !same(color, fillColor));
+  if (logo && (logo.mode === "original" || !sameColor(logo.tint, engraveColor))) return true;
+  return colors.some((color) => !sameColor(color, engraveColor) && !sameColor(color, fillColor));
 }
 
 /**
@@ -23,10 +22,10 @@ export function inOneColor(patch: PatchDesign, ink = INK, bare = BARE): PatchDes
   const recolored = (layer: TextLayer): TextLayer => {
     const { color, outline } = layer;
     const hollow =
-      same(color, patch.fillColor) ||
-      (!same(color, patch.engraveColor) && same(outline && outline.color, patch.engraveColor));
+      sameColor(color, patch.fillColor) ||
+      (!sameColor(color, patch.engraveColor) && sameColor(outline && outline.color, patch.engraveColor));
     const outlined =
-      outline && !same(outline.color, patch.fillColor) && (hollow || same(outline.color, color));
+      outline && !sameColor(outline.color, patch.fillColor) && (hollow || sameColor(outline.color, color));
     return {
       ...layer,
       color: hollow ? bare : ink,

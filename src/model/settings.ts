@@ -31,6 +31,7 @@ export const shopSettingsSchema = z.object({
   favoriteHatIds: z.array(idSchema),
   recentHatIds: z.array(idSchema),
   recentColors: z.array(hexSchema),
+  laserSheet: z.object({ widthIn: z.number().positive(), heightIn: z.number().positive() }),
 });
 
 /** What belongs to this device, and never enters or leaves by a backup. */
@@ -63,6 +64,7 @@ export const DEFAULT_SETTINGS: Settings = {
   favoriteHatIds: [],
   recentHatIds: [],
   recentColors: [],
+  laserSheet: { widthIn: 24, heightIn: 12 },
   tourDone: false,
   pinSet: false,
   crashReports: false,

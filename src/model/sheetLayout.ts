@@ -1,4 +1,8 @@
+import { z } from "zod";
+
 import type { Point } from "./fields";
+import type { Units } from "./settings";
+import { formatLength, parseLength } from "./units";
 
 /** Room left along the sheet's edges, and between patches. */
 const MARGIN_IN = 0.125;
@@ -41,4 +45,26 @@ export function planSheets(patch: SizeIn, sheet: SizeIn, quantity: number): Shee
     fullSheets: Math.floor(quantity / centers.length),
     leftOver: quantity % centers.length,
   };
+}
+
+const MAX_SHEET_IN = 60;
+const MAX_QUANTITY = 100_000;
+
+/** The sheet form's fields as typed, read into a count and inches. */
+export function sheetFormSchema(
+  units: Units,
+): z.ZodType<SizeIn & { quantity: number }, Record<"quantity" | keyof SizeIn, string>> {
+  const sideError = `Enter a size up to ${formatLength(MAX_SHEET_IN, units)}`;
+  const side = z
+    .string()
+    .transform((typed) => parseLength(typed, units) ?? 0)
+    .pipe(z.number().positive(sideError).max(MAX_SHEET_IN, sideError));
+  const countError = "Enter a whole number from 1 to 100,000";
+  const quantity = z
+    .string()
+    .trim()
+    .regex(/^(\d+|\d{1,3}[,. ]\d{3})$/, countError)
+    .transform((typed) => Number(typed.replace(/\D/g, "")))
+    .pipe(z.number().min(1, countError).max(MAX_QUANTITY, countError));
+  return z.object({ quantity, widthIn: side, heightIn: side });
 }

@@ -3,6 +3,7 @@ import { polygonArea, polygonHull } from "d3-polygon";
 
 import type { Point } from "@/model/fields";
 import type { PatchDesign } from "@/model/patch";
+import { simplified } from "@/model/sides";
 import { drawArt, loadArt } from "@/render/patch/art";
 import { ringsPath } from "@/render/patch/edges";
 import { fillPaint, strokePaint } from "@/render/patch/paints";
@@ -10,7 +11,7 @@ import { pause } from "@/render/pause";
 import { scoped } from "@/render/scope";
 
 import { paintPixels } from "./raster";
-import { thinned, traceShapes } from "./trace";
+import { traceShapes } from "./trace";
 
 /** The finished shape's diagonal, in the pixels that it is worked out in. */
 const SPAN_PX = 320;
@@ -28,7 +29,7 @@ function outerRings(reachPx: number, paint: (canvas: SkCanvas) => void): Point[]
   return traceShapes(pixels)
     .map(([outer]) => outer!)
     .filter((ring) => Math.abs(polygonArea(ring)) > SPECK_PX)
-    .map((ring) => thinned(ring, 0.12).map(([x, y]): Point => [x - half, y - half]));
+    .map((ring) => simplified(ring, 0.12).map(([x, y]): Point => [x - half, y - half]));
 }
 
 /** Grows rings by a distance, or shrinks them by a negative one, with round corners. */

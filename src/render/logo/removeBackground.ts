@@ -1,7 +1,7 @@
 import { ImageFormat, type SkImage } from "@shopify/react-native-skia";
 
 import { pictureInScreenshot } from "@/model/backdrop";
-import { planCutout, studyPicture, type CutoutSettings, type CutoutStudy } from "@/model/cutout";
+import { planCutout, STUDY_PX, studyPicture, type CutoutSettings, type CutoutStudy } from "@/model/cutout";
 import { WHOLE_PICTURE } from "@/model/crop";
 import type { Box } from "@/model/pixels";
 import { createQueue } from "@/platform/queue";
@@ -14,8 +14,6 @@ import { describeLogo, type LogoVerdict } from "./importLogo";
 import { applyMatte } from "./matte";
 import { pixelsOf, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
 
-/** JavaScript only ever reads a copy of this size. */
-const STUDY_PX = 400;
 const PREVIEW_PX = 720;
 
 export interface CutoutPreview {

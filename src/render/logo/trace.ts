@@ -1,10 +1,10 @@
 import { PathVerb, type PathCommand } from "@shopify/react-native-skia";
 import { contours } from "d3-contour";
 import fitCurve from "fit-curve";
-import simplify from "simplify-js";
 
 import type { Point } from "@/model/fields";
 import type { Pixels } from "@/model/pixels";
+import { simplified } from "@/model/sides";
 import { pause } from "@/render/pause";
 
 /** How far a fitted curve or line may stray from the traced edge. */
@@ -28,14 +28,6 @@ export function traceShapes({ width, height, data }: Pixels): Point[][][] {
   return coordinates.map((rings) => rings.map((ring) => ring.slice(1) as Point[]));
 }
 
-/** The fewest of a line's points that keep it within `tolerance`. */
-export const thinned = (points: Point[], tolerance: number): Point[] =>
-  simplify(
-    points.map(([x, y]) => ({ x, y })),
-    tolerance,
-    true,
-  ).map(({ x, y }) => [x, y]);
-
 function cornersOf(ring: Point[]): number[] {
   const turns = ring.map(([x, y], index) => {
     const [beforeX, beforeY] = ring.at(index - CORNER_SPAN)!;
@@ -54,7 +46,7 @@ function cornersOf(ring: Point[]): number[] {
 }
 
 function fitRun(run: Point[]): PathCommand[] {
-  if (thinned(run, FIT_ERROR_PX).length === 2) return [[PathVerb.Line, ...run.at(-1)!]];
+  if (simplified(run, FIT_ERROR_PX).length === 2) return [[PathVerb.Line, ...run.at(-1)!]];
   return fitCurve(run, FIT_ERROR_PX ** 2).map(([, ...points]) => [PathVerb.Cubic, ...points.flat()]);
 }
 
