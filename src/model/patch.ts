@@ -96,6 +96,9 @@ export const hasThreadBorder = ({ borderStyle }: Pick<PatchDesign, "borderStyle"
 export const usesBorderColor = (patch: Pick<PatchDesign, "borderStyle" | "material">): boolean =>
   hasThreadBorder(patch) || (patch.material === "pvc" && patch.borderStyle === "raw");
 
+export const isEngraved = (patch: Pick<PatchDesign, "material" | "engraveColor">, color: string): boolean =>
+  patch.material === "leather" && color.toLowerCase() === patch.engraveColor.toLowerCase();
+
 export const MATERIAL_LABELS: Record<Material, string> = {
   embroidered: "Embroidered",
   woven: "Woven",

@@ -3,7 +3,7 @@ import type { SkCanvas, SkRect } from "@shopify/react-native-skia";
 import type { Point } from "@/model/fields";
 import { LOGO_LAYER_ID, type LogoLayer, type PatchDesign, type TextLayer } from "@/model/patch";
 import { loadFont, type Font } from "@/render/lettering/font";
-import { outlineWidthIn, textBox, wordingPath } from "@/render/lettering/text";
+import { outlineWidthIn, textBox, wordingKey, wordingPath } from "@/render/lettering/text";
 import { scoped } from "@/render/scope";
 
 import { drawLogo, loadLogo, type Logo } from "./logo";
@@ -45,6 +45,12 @@ export async function loadArt(patch: PatchDesign): Promise<Art> {
   const logo = patch.logo ? [logoArt(patch.logo, patch)] : [];
   const layers = await Promise.all([...logo, ...patch.texts.map((text) => textArt(text, patch))]);
   return layers.filter((layer) => layer.box.width > 0);
+}
+
+/** Names everything about a layer but where it is and how it is turned. */
+export function lookKey(layer: ArtLayer): string {
+  if ("logo" in layer) return JSON.stringify([layer.box, { ...layer.logo.layer, x: 0, y: 0, rotation: 0 }]);
+  return JSON.stringify([wordingKey(layer.text, layer.font), layer.text.color, layer.text.outline]);
 }
 
 /** Draws one layer about the origin, unturned. */

@@ -10,6 +10,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import type { LogoLayer } from "@/model/patch";
+import { LUMA } from "@/model/pixels";
 import { images } from "@/platform/images";
 import { decodeImage } from "@/render/decode";
 import { recent } from "@/render/recent";
@@ -22,7 +23,6 @@ export interface Logo {
   bytes: Uint8Array;
 }
 
-const LUMA = [0.299, 0.587, 0.114];
 /** One-color art goes from clear to solid over a sixteenth of the brightness range, which keeps its edges smooth. */
 const THRESHOLD_SLOPE = 16;
 

@@ -1,0 +1,158 @@
+import type { Point } from "@/model/fields";
+
+import { dimmed, type Rgb } from "./paints";
+import { seededRandom } from "./random";
+import type { Thread } from "./threads";
+
+/** A place on the edge, and the way in from it: a step of 1 along `inward` is 1 inside the edge, at corners too. */
+interface Station {
+  at: Point;
+  inward: Point;
+}
+
+const STITCH_IN = 0.115;
+/** A turn sharper than this gets a needle hole of its own. */
+const CORNER_RADIANS = 0.6;
+const SURVEY_STEP_IN = 0.004;
+
+const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
+
+const inside = ({ at, inward }: Station, depth: number): Point => [
+  at[0] + inward[0] * depth,
+  at[1] + inward[1] * depth,
+];
+
+/** Cuts a line into equal steps of about `step`, and gives the start of each. */
+function divide(line: Point[], step: number): Point[] {
+  const lengths = line.slice(1).map((point, index) => distance(line[index]!, point));
+  const total = lengths.reduce((sum, length) => sum + length, 0);
+  const count = Math.max(1, Math.round(total / step));
+  let [side, passed] = [0, 0];
+  return Array.from({ length: count }, (_, index) => {
+    const along = (index * total) / count;
+    while (side < lengths.length - 1 && passed + lengths[side]! <= along) passed += lengths[side++]!;
+    const [from, to] = [line[side]!, line[side + 1]!];
+    const share = (along - passed) / (lengths[side] || 1);
+    return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+  });
+}
+
+/** The needle holes of a closed row: one at each corner, and evenly spaced between, so that the row closes. */
+export function needleHoles(ring: Point[]): Point[] {
+  const points = ring.filter((point, index) => distance(ring.at(index - 1)!, point) > 1e-3);
+  if (points.length < 3) return [];
+  const corners: number[] = [];
+  points.forEach((point, index) => {
+    const [before, after] = [points.at(index - 1)!, points[(index + 1) % points.length]!];
+    const turn =
+      Math.atan2(after[1] - point[1], after[0] - point[0]) -
+      Math.atan2(point[1] - before[1], point[0] - before[0]);
+    const crowded = [corners[0], corners.at(-1)].some(
+      (corner) => corner !== undefined && distance(points[corner]!, point) < STITCH_IN * 0.6,
+    );
+    if (Math.cos(turn) < Math.cos(CORNER_RADIANS) && !crowded) corners.push(index);
+  });
+  if (corners.length === 0) corners.push(0);
+  const twice = [...points, ...points];
+  const holes = corners.flatMap((corner, index) =>
+    divide(twice.slice(corner, (corners[index + 1] ?? corners[0]! + points.length) + 1), STITCH_IN),
+  );
+  return holes.length < 3 ? [] : holes;
+}
+
+/** A lockstitch never lies quite in line: each one leaves its hole on one side and enters the next on the other. */
+export function rowThreads(holes: Point[], color: Rgb): Thread[] {
+  const random = seededRandom(3);
+  return holes.map((from, index) => {
+    const to = holes[(index + 1) % holes.length]!;
+    const length = distance(from, to);
+    const [dx, dy] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
+    const [gap, slant] = [0.002 + 0.002 * random(), 0.002 + 0.004 * random()];
+    const [x, y] = [dx * gap - dy * slant, dy * gap + dx * slant];
+    return { from: [from[0] + x, from[1] + y], to: [to[0] - x, to[1] - y], color, arch: 0.45 };
+  });
+}
+
+/** Stations all around an edge, so spaced that threads `depthIn` long are never more than `pitchIn` apart. */
+function survey(edge: Point[], depthIn: number, pitchIn: number): Station[] {
+  const points = divide([...edge, edge[0]!], SURVEY_STEP_IN);
+  const area = edge.reduce(
+    (sum, [x, y], index) => sum + edge.at(index - 1)![0] * y - x * edge.at(index - 1)![1],
+    0,
+  );
+  const span = Math.min(Math.round((depthIn * 1.2) / SURVEY_STEP_IN), points.length >> 3);
+  const normal = (index: number, reach: number): Point => {
+    const [before, after] = [points.at(index - reach)!, points[(index + reach) % points.length]!];
+    const length = (distance(before, after) || 1) * Math.sign(area);
+    return [(before[1] - after[1]) / length, (after[0] - before[0]) / length];
+  };
+  // Threads lean over as they near a corner, and lengthen to meet in a miter.
+  const stations = points.map((at, index): Station => {
+    const [leaning, square] = [normal(index, span), normal(index, 1)];
+    const stretch = 1 / Math.max(0.55, leaning[0] * square[0] + leaning[1] * square[1]);
+    return { at, inward: [leaning[0] * stretch, leaning[1] * stretch] };
+  });
+  const strides = stations.map((station, index) => {
+    const before = stations.at(index - 1)!;
+    const stride = distance(inside(before, depthIn), inside(station, depthIn));
+    return Math.max(SURVEY_STEP_IN, Math.min(stride, 3 * SURVEY_STEP_IN));
+  });
+  const total = strides.reduce((sum, stride) => sum + stride, 0);
+  const pitch = total / Math.round(total / pitchIn);
+  let walked = 0;
+  return stations.filter(
+    (_, index) => Math.floor(walked / pitch + 0.5) < Math.floor((walked += strides[index]!) / pitch + 0.5),
+  );
+}
+
+/** Threads square to the edge, side by side. */
+export function satinBorder(edge: Point[], widthIn: number, pitchIn: number, color: Rgb): Thread[] {
+  const random = seededRandom(4);
+  return survey(edge, widthIn, pitchIn).map((station) => ({
+    from: inside(station, -0.006 - 0.005 * random()),
+    to: inside(station, widthIn + 0.006 * random()),
+    color,
+    arch: 0.55,
+  }));
+}
+
+/** Slanted threads wrapped over the edge, each locked by a link of the chain that runs along the inside. */
+export function merrowBorder(edge: Point[], widthIn: number, pitchIn: number, color: Rgb): Thread[] {
+  const random = seededRandom(5);
+  const stations = survey(edge, widthIn, pitchIn);
+  const ahead = (index: number, by: number): Station => stations[(index + by) % stations.length]!;
+  const wraps = stations.map((station, index): Thread => ({
+    from: inside(station, -0.014 - 0.005 * random()),
+    to: inside(ahead(index, 3), widthIn - 0.008 + 0.005 * random()),
+    color,
+    arch: 1,
+  }));
+  const chain = stations.flatMap((station, index): Thread[] =>
+    index % 2 === 0
+      ? [
+          {
+            from: inside(station, widthIn - 0.012),
+            to: inside(ahead(index, 3), widthIn),
+            color: dimmed(color, 0.92),
+            arch: 0.5,
+          },
+        ]
+      : [],
+  );
+  return [...chain, ...wraps];
+}
+
+/** The ends of yarns and fibers that a cut through cloth leaves. */
+export function frayedEdge(edge: Point[], color: Rgb): Thread[] {
+  const random = seededRandom(6);
+  return survey(edge, 0.02, 0.009).map((station) => {
+    const [x, y] = inside(station, -0.003 - 0.02 * random() ** 5);
+    const lift = 0.04 + 0.12 * random();
+    return {
+      from: inside(station, 0.008 + 0.012 * random()),
+      to: [x + (random() - 0.5) * 0.016, y + (random() - 0.5) * 0.016],
+      color: color.map((channel) => channel + (1 - channel) * lift) as Rgb,
+      arch: 0.1,
+    };
+  });
+}

@@ -1,0 +1,8 @@
+/** Numbers from 0 to 1 that are the same on every bake and every device. */
+export function seededRandom(seed: number): () => number {
+  let state = seed;
+  return () => {
+    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
+    return state / 2 ** 32;
+  };
+}
