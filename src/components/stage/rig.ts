@@ -1,0 +1,42 @@
+import type { SkPicture } from "@shopify/react-native-skia";
+import { useState } from "react";
+import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { type Camera, record } from "./camera";
+
+export interface Rig {
+  camera: SharedValue<Camera>;
+  picture: SharedValue<SkPicture>;
+  touching: SharedValue<boolean>;
+  gliding: SharedValue<boolean>;
+}
+
+/** A scale of 0 means that the stage has not been measured. */
+const UNSET: Camera = { x: 0, y: 0, scale: 0 };
+const GLIDE = { duration: 220 };
+
+/** The shared values that a live picture runs on. */
+export function useRig(): Rig {
+  const [blank] = useState(() => record(UNSET, () => {}));
+  const camera = useSharedValue(UNSET);
+  const picture = useSharedValue(blank);
+  const touching = useSharedValue(false);
+  const gliding = useSharedValue(false);
+  const [rig] = useState({ camera, picture, touching, gliding });
+  return rig;
+}
+
+/** Moves the camera smoothly, or at once if it has not been anywhere yet. */
+export function glide({ camera, gliding }: Rig, to: Camera): void {
+  "worklet";
+  const { x, y, scale } = camera.get();
+  if (scale === 0 || Math.abs(to.x - x) + Math.abs(to.y - y) + Math.abs(to.scale - scale) < 0.5) return camera.set(to);
+  camera.set(
+    withTiming(to, GLIDE, () => {
+      "worklet";
+      gliding.set(false);
+    }),
+  );
+  // Set last, because starting a glide ends the one before.
+  gliding.set(true);
+}
