@@ -1,0 +1,22 @@
+import type { HatFacts } from "./schema";
+
+/** The baked construction that is nearest to a model. */
+export function constructionOf({ name, style, construction }: HatFacts): string {
+  const { panels, structured, bill, back, closure, cuff, pom, visor, rope, foam } = construction;
+  if (style === "beanie") return pom ? "beanie-pom" : cuff ? "beanie-cuffed" : "beanie-uncuffed";
+  if (style === "bucket") return "bucket";
+  if (visor) return "visor";
+  if (name.includes("Camper")) return "camper";
+  if (foam) return "trucker-foam";
+  if (panels === 7 && bill === "flat") return "seven-panel";
+  if (style === "fitted") return bill === "flat" ? "fitted-flat" : "fitted-curved";
+  if (back === "mesh") {
+    if (bill === "flat") return "trucker-flat";
+    if (!structured) return "trucker-soft";
+    return panels === 5 ? "trucker-5" : "trucker-6";
+  }
+  if (rope) return "rope";
+  if (bill === "flat") return "snapback-flat";
+  if (!structured) return "dad";
+  return closure === "snapback" ? "structured" : "structured";
+}
