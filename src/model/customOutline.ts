@@ -56,6 +56,15 @@ export const withPointAfter = (points: Point[], index: number, point: Point): Po
   ...points.slice(index + 1),
 ];
 
+const FIRST_POINTS: Point[] = [[0, -1], [1, 1], [-1, 1]];
+
+/** Where a point goes that is added with no tap: at a corner of a first triangle, and then halfway along a side. */
+export function pointAfter(points: Point[], index: number): Point {
+  if (points.length < MIN_OUTLINE_POINTS) return FIRST_POINTS[points.length]!;
+  const [[fromX, fromY], [toX, toY]] = sidesOf(points)[index]!;
+  return [(fromX + toX) / 2, (fromY + toY) / 2];
+}
+
 /** The side that passes nearest to a point, if any passes within `reach`. */
 export function sideNear(points: Point[], point: Point, reach: number): number | null {
   const distances = sidesOf(points).map((side) => distanceToSide(point, side));

@@ -42,6 +42,13 @@ export const withPlacement = (mockup: Mockup, angle: Angle, placement: Placement
   placements: { ...mockup.placements, [angle]: placement },
 });
 
+/** Shows the patch at exactly its own size on the front, whose size is the one that gets made. */
+export function withFullSize(mockup: Mockup): Mockup {
+  const { front = { x: 0, y: 0, rotation: 0 }, angled } = mockup.placements;
+  const sized = withPlacement(mockup, "front", { ...front, scale: 1 });
+  return angled ? withPlacement(sized, "angled", { ...angled, scale: 1 }) : sized;
+}
+
 export function withoutPlacement(mockup: Mockup, angle: Angle): Mockup {
   const { [angle]: _removed, ...placements } = mockup.placements;
   return { ...mockup, placements };

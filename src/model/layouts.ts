@@ -194,6 +194,9 @@ export const LAYOUTS: Layout[] = [
 
 const SAMPLES = new Set(LAYOUTS.flatMap((layout) => layout.sample));
 
+export const ownWording = (patch: PatchDesign): string[] =>
+  patch.texts.map((text) => text.content).filter((content) => content.trim() && !SAMPLES.has(content));
+
 export const fontsOf = (layout: Layout): string[] =>
   [...layout.lines, ...layout.logo.lines].map((line) => line.font);
 
@@ -220,9 +223,7 @@ export function withLayout(
     x: 0.5 + x / widthIn,
     y: 0.5 + y / heightIn,
   });
-  const own = patch.texts
-    .map((text) => text.content)
-    .filter((content) => content.trim() && !SAMPLES.has(content));
+  const own = ownWording(patch);
   const sample = patch.logo ? layout.sample.filter((content) => content.length > 2) : layout.sample;
   const lines = linesFor(layout, patch.logo !== null, own.length || sample.length);
   const wording = own.length > 0 ? own : sample.slice(0, lines.length);

@@ -1,6 +1,8 @@
 import { colord, extend } from "colord";
 import a11y from "colord/plugins/a11y";
 
+import type { PatchDesign } from "./patch";
+
 extend([a11y]);
 
 export interface NamedColor {
@@ -83,6 +85,12 @@ export const THREADS = named({
   Gray: "#85878a",
   Charcoal: "#3c3e42",
 });
+
+/** The colors offered for text and logos. On leather the first is engraving, and the rest are printed on. */
+export const artPalette = ({ material, engraveColor }: PatchDesign): NamedColor[] =>
+  material === "leather"
+    ? [{ name: "Engraved", hex: engraveColor }, ...THREADS.filter(({ hex }) => !sameColor(hex, engraveColor))]
+    : THREADS;
 
 /** Below this ratio, art is hard to make out from across a room. */
 const MIN_ART_CONTRAST = 1.8;

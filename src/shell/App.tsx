@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { DraftOffer } from "@/components/DraftOffer";
 import { Tour } from "@/screens/tour/Tour";
 import { MessageHost } from "@/ui/MessageHost";
 import { typefaces } from "@/ui/typefaces";
@@ -27,6 +28,7 @@ export function App(): ReactNode {
               <ErrorBoundary>
                 <Navigation />
                 <Tour />
+                <DraftOffer />
               </ErrorBoundary>
               <MessageHost />
             </StartUp>

@@ -16,6 +16,7 @@ const Pending = (): ReactNode => null;
 // Every screen but the Catalog is a lazy import, so that the web loads only what is opened.
 
 // design
+const EditorScreen = lazy(() => import("@/screens/editor/EditorScreen"));
 
 // saved
 
@@ -65,6 +66,7 @@ export function Navigation(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
       <Stack.Screen name="Tabs" component={TabScreens} />
       {/* editor */}
+      <Stack.Screen name="Editor" component={EditorScreen} />
 
       {/* preview */}
 

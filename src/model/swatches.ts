@@ -1,0 +1,33 @@
+import { plainText } from "./artEdits";
+import { inkOf } from "./finishes";
+import type { PatchDesign } from "./patch";
+import { findShape, presetOutline, type ShapePreset, type Size } from "./shapes";
+
+/** A blank patch in the same finish. It holds nothing else of the design, so that equal finishes share a picture. */
+export function swatchOf(patch: PatchDesign, shape: ShapePreset, size: Size): PatchDesign {
+  const never = "1970-01-01T00:00:00.000Z";
+  return {
+    ...patch,
+    id: "swatch",
+    name: "",
+    shapeType: "preset",
+    presetId: shape.id,
+    outline: presetOutline(shape, size),
+    cornerRadiusIn: 0,
+    widthIn: size[0],
+    heightIn: size[1],
+    texts: [],
+    logo: null,
+    createdAt: never,
+    updatedAt: never,
+  };
+}
+
+/** So small that its grain, threads and border show in a tile. */
+export const closeUpOf = (patch: PatchDesign, sideIn: number): PatchDesign =>
+  swatchOf(patch, findShape("square")!, [sideIn, sideIn]);
+
+export function letteredCloseUpOf(patch: PatchDesign): PatchDesign {
+  const swatch = closeUpOf(patch, 1.2);
+  return { ...swatch, texts: [{ ...plainText(swatch, "letter", "R"), color: inkOf(patch), size: 0.6 }] };
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import Crop from "lucide-react-native/icons/crop";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { choiceOf, DEFAULT_HAT, findColorway, modelLabel } from "@/catalog/hats";
+import { ColorwayStrip } from "@/components/ColorwayStrip";
+import { HatPickerSheet } from "@/components/HatPickerSheet";
+import { withHat } from "@/model/edits";
+import type { Angle } from "@/model/hat";
+import type { HatChoice, Mockup } from "@/model/mockup";
+import { editMockup } from "@/store/editorSession";
+import { Button } from "@/ui/Button";
+import { Text } from "@/ui/Text";
+
+import { PlacementTool } from "./PlacementTool";
+import { Inset, Tools } from "./Tools";
+
+const wear = (choice: HatChoice): void => editMockup((mockup) => withHat(mockup, choice));
+
+export function ChangeHat({ mockup, label }: { mockup: Mockup; label: string }): ReactNode {
+  const [picking, setPicking] = useState(false);
+  const blank = findColorway(mockup);
+  return (
+    <>
+      <Button label={label} onPress={() => setPicking(true)} testID="hat-change" />
+      <HatPickerSheet
+        visible={picking}
+        value={blank ? choiceOf(blank) : DEFAULT_HAT}
+        onPick={(choice) => {
+          setPicking(false);
+          wear(choice);
+        }}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}
+
+function Hat({ mockup }: { mockup: Mockup }): ReactNode {
+  const navigation = useNavigation();
+  const blank = findColorway(mockup);
+  if (!blank) {
+    return (
+      <Inset row>
+        <Button icon={Crop} label="Adjust photo" onPress={() => navigation.navigate("HatPhoto", { mockup })} style={styles.fill} testID="photo-adjust" />
+        <ChangeHat mockup={mockup} label="Use a catalog hat" />
+      </Inset>
+    );
+  }
+  return (
+    <>
+      <Inset row>
+        <View style={styles.fill}>
+          <Text variant="strong" numberOfLines={1}>
+            {modelLabel(blank.hat)}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {blank.colorway.name}
+          </Text>
+        </View>
+        <ChangeHat mockup={mockup} label="Change hat" />
+      </Inset>
+      <ColorwayStrip value={choiceOf(blank)} onChange={wear} />
+    </>
+  );
+}
+
+export function HatPanel({ mockup, angle }: { mockup: Mockup; angle: Angle }): ReactNode {
+  return (
+    <Tools
+      tools={[
+        { name: mockup.baseType === "photo" ? "Photo" : "Colorway", controls: <Hat mockup={mockup} /> },
+        { name: "Placement", controls: <PlacementTool mockup={mockup} angle={angle} /> },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
