@@ -4,6 +4,9 @@ const { fileURLToPath } = require("node:url");
 require("react-native-gesture-handler/jestSetup");
 require("@shopify/react-native-skia/jestSetup");
 
+// The preset replaces this module with empty functions, over our stand-in.
+jest.unmock("expo-file-system/legacy");
+
 // There is no UI runtime to install into.
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings", () => ({
   installUIRuntimeBindings() {},

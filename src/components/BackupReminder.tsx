@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isBackupDue } from "@/model/backupReminder";
+import { DEFAULT_SETTINGS } from "@/model/settings";
 import { nowIso } from "@/platform/ids";
 import { saveErrorMessage } from "@/store/commit";
 import { storeState, useMemory } from "@/store/memory";
@@ -23,7 +24,7 @@ export function BackupReminder(): ReactNode {
   // A tab stays mounted for days, so the date is looked at again whenever it comes into view.
   useIsFocused();
   const standing = {
-    hasOrders: useSetting("nextOrderNumber") > 1,
+    hasOrders: useSetting("nextOrderNumber") > DEFAULT_SETTINGS.nextOrderNumber,
     hasNewWork: useMemory(() => hasNewWork(storeState().root)),
     lastBackupAt: useSetting("lastBackupAt"),
     putOffAt: useSetting("backupPutOffAt"),

@@ -9,7 +9,7 @@ import { exportBackup, markBackedUp, type ExportedBackup } from "@/store/backup/
 import { importBackup, restoreSafetyCopy } from "@/store/backup/importBackup";
 import type { Manifest, Report } from "@/store/backup/layout";
 import { readBackup } from "@/store/backup/readBackup";
-import { currentLock } from "@/store/lock";
+import { currentLock, useLock } from "@/store/lock";
 import { getSettings } from "@/store/settings";
 
 import { exportFailure, gapsIn, importFailure } from "./wording";
@@ -76,11 +76,6 @@ async function exported(report: Report): Promise<Step> {
   }
 }
 
-async function checked(report: Report): Promise<Step> {
-  const file = await backupFiles.pick();
-  return file ? { name: "checked", file, manifest: await readBackup(file, report) } : { name: "idle" };
-}
-
 const exportFailed = (error: unknown): Outcome => ({ tone: "danger", message: exportFailure(error) });
 const importFailed = (error: unknown): Outcome => ({
   tone: "danger",
@@ -99,6 +94,14 @@ export function useBackupJobs(): BackupJobs {
     },
     [],
   );
+
+  // A PIN reset wipes the orders, so no backup that was made or chosen before it may be left within reach.
+  const hasNoPin = useLock().state === "unset";
+  useEffect(() => {
+    if (!hasNoPin) return;
+    if (running.current) running.current.isCancelled = true;
+    setStep({ name: "idle" });
+  }, [hasNoPin]);
 
   function run(
     label: string,
@@ -123,7 +126,7 @@ export function useBackupJobs(): BackupJobs {
       }))
       .then((next) => {
         running.current = null;
-        setStep(next);
+        setStep(job.isCancelled && next.name !== "idle" ? { name: "idle" } : next);
       });
   }
 
@@ -132,7 +135,14 @@ export function useBackupJobs(): BackupJobs {
     startExport: () => run("Making and verifying the backup", exportFailed, exported),
     share: (made) => run("Sharing the backup", exportFailed, () => shared(made)),
     confirmSaved: (made) => run("Saving", exportFailed, () => recorded(made)),
-    chooseBackup: () => run("Checking the backup", importFailed, checked),
+    chooseBackup: () => {
+      const check = (file: LargeFile): void =>
+        run("Checking the backup", importFailed, async (report) => ({ name: "checked", file, manifest: await readBackup(file, report) }));
+      backupFiles.pick().then(
+        (file) => file && check(file),
+        (error: unknown) => setStep({ name: "idle", outcome: importFailed(error) }),
+      );
+    },
     replaceShop: (file) =>
       run("Importing the backup", importFailed, async (report) => {
         await importBackup(file, report);

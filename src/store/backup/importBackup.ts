@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from "@/model/settings";
 import type { LargeFile } from "@/platform/backupFiles.types";
 import { database } from "@/platform/database";
 import type { Write } from "@/platform/database.types";
@@ -23,7 +24,7 @@ function settingWrite(table: "settings" | "deviceSettings", shelf: Shelf, id: st
 async function keepOrderNumbers(shelf: Shelf): Promise<Write[]> {
   const id = "nextOrderNumber";
   const stored = await database.read(collectionOf("settings", shelf), id);
-  const theirs = Number((stored && fromStoredOrNull("settings", stored))?.value ?? 1);
+  const theirs = Number((stored && fromStoredOrNull("settings", stored))?.value ?? DEFAULT_SETTINGS[id]);
   const ours = getSettings()[id];
   return ours > theirs ? [settingWrite("settings", shelf, id, ours)] : [];
 }
