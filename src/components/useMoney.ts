@@ -6,7 +6,8 @@ import { moneyFormat } from "@/platform/locale";
 import { useSetting } from "@/store/settings";
 
 export interface Money extends MoneyFormat {
-  amount(this: void, cents: bigint | number): string;
+  /** A dash for an amount that is not known. */
+  amount(this: void, cents: bigint | number | undefined): string;
   day(this: void, date: string): string;
 }
 
@@ -17,7 +18,7 @@ export function useMoney(): Money {
     const format = moneyFormat(currency);
     return {
       ...format,
-      amount: (cents) => formatCents(cents, format),
+      amount: (cents) => (cents === undefined ? "—" : formatCents(cents, format)),
       day: (date) => formatDay(date, format.locale),
     };
   }, [currency]);

@@ -21,6 +21,7 @@ export interface PricedOrder {
 /** BigInts, because the largest order that the limits allow is past 2^53 cents. */
 export interface OrderTotals {
   subtotalCents: bigint;
+  discountCents: bigint;
   taxCents: bigint;
   totalCents: bigint;
   paidCents: bigint;
@@ -42,12 +43,13 @@ export const subtotalCents = (lines: readonly PricedLine[]): bigint => sum(lines
 /** The discount comes off before tax, and the tax is rounded once, half up. */
 export function orderTotals(order: PricedOrder): OrderTotals {
   const subtotal = subtotalCents(order.lines);
-  const taxable = subtotal - BigInt(order.discountCents);
+  const discountCents = BigInt(order.discountCents);
+  const taxable = subtotal - discountCents;
   const taxSteps = BigInt(Math.round(order.taxPercent * TAX_STEPS_PER_PERCENT));
   const taxCents = (taxable * taxSteps + TAX_STEPS_IN_WHOLE / 2n) / TAX_STEPS_IN_WHOLE;
   const totalCents = taxable + taxCents;
   const paidCents = sum(order.payments.map((payment) => BigInt(payment.amountCents)));
-  return { subtotalCents: subtotal, taxCents, totalCents, paidCents, balanceCents: totalCents - paidCents };
+  return { subtotalCents: subtotal, discountCents, taxCents, totalCents, paidCents, balanceCents: totalCents - paidCents };
 }
 
 /** The trade's usual deposit: half, with the odd cent left to the balance. */

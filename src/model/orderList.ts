@@ -1,14 +1,15 @@
 import { orderTotals } from "./money";
-import { hatCount, ORDER_STATUSES, type Order, type OrderStatus } from "./order";
+import { hatCount, type Order, type OrderStatus } from "./order";
+import { isOverdue, STATUS_LABELS } from "./status";
 
-/** What the list shows and searches, so that it never opens an order. Empty text stands for null. */
+/** What the list shows and searches, so that it never opens an order. */
 export type OrderCells = {
   number: number;
   customerName: string;
   phone: string;
   email: string;
   status: OrderStatus;
-  dueDate: string;
+  dueDate: string | null;
   hats: number;
   /** Digits, since a cell can't hold a BigInt. */
   totalCents: string;
@@ -41,7 +42,7 @@ export function orderCells(order: Order): OrderCells {
     phone,
     email,
     status,
-    dueDate: order.dueDate ?? "",
+    dueDate: order.dueDate,
     hats: hatCount(order.lines),
     totalCents: String(totalCents),
     balanceCents: String(balanceCents),
@@ -62,18 +63,25 @@ export function searchOrders<Row extends OrderCells>(rows: readonly Row[], query
   return rows.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
 }
 
-export function statusCounts(rows: readonly OrderCells[]): Record<OrderStatus, number> {
-  const counts = Object.fromEntries(ORDER_STATUSES.map((status) => [status, 0])) as Record<
-    OrderStatus,
-    number
-  >;
-  for (const { status } of rows) counts[status] += 1;
-  return counts;
-}
-
 /** A quote that nobody has approved and a cancelled order are not owed. */
 export function isOwed({ status, balanceCents }: OrderCells): boolean {
   return status !== "pending" && status !== "cancelled" && Number(balanceCents) > 0;
+}
+
+export const FILTER_LABELS = { all: "All", overdue: "Overdue", owed: "Balance due", ...STATUS_LABELS };
+
+export type OrderFilter = keyof typeof FILTER_LABELS;
+
+/** The rows under each filter, found in one pass. */
+export function groupOrders<Row extends OrderCells>(rows: readonly Row[], today: string): Record<OrderFilter, Row[]> {
+  const groups = Object.fromEntries(Object.keys(FILTER_LABELS).map((filter) => [filter, [] as Row[]])) as Record<OrderFilter, Row[]>;
+  for (const row of rows) {
+    groups.all.push(row);
+    groups[row.status].push(row);
+    if (isOverdue(row, today)) groups.overdue.push(row);
+    if (isOwed(row)) groups.owed.push(row);
+  }
+  return groups;
 }
 
 const MAX_SUGGESTIONS = 3;

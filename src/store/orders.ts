@@ -1,6 +1,6 @@
 import { designKey, freeze, orderAgain, type Frozen } from "@/model/approval";
 import type { Order, OrderLine, OrderStatus } from "@/model/order";
-import type { OrderEdits, OrderValues, PaymentEdits } from "@/model/orderForm";
+import type { OrderEdits, PaymentEdits } from "@/model/orderForm";
 import { withStatus } from "@/model/status";
 import { newId, nowIso } from "@/platform/ids";
 
@@ -148,7 +148,7 @@ export function reorder(sourceId: string): Promise<Order> {
   });
 }
 
-/** Deletes the order, if it was ever saved, with its draft and its frozen designs. */
+/** Deletes the order with its draft and its frozen designs. */
 export function deleteOrder(id: string): Promise<void> {
   return commit(async () => {
     const snapshots = (await readRows("approvedDesigns")).filter((row) => row.orderId === id);
@@ -158,9 +158,4 @@ export function deleteOrder(id: string): Promise<void> {
       ...snapshots.map((row) => remove("approvedDesigns", row.id)),
     ];
   });
-}
-
-/** Keeps typing that is not saved yet, or with null forgets it. */
-export function keepOrderDraft(id: string, values: OrderValues | null): Promise<void> {
-  return commit([values ? put("orderDrafts", { id, values, savedAt: nowIso() }) : remove("orderDrafts", id)]);
 }
