@@ -14,7 +14,10 @@ async function saveUntilKilled(home, fatalWrite) {
   let writes = 0;
   device.beforeWrite = () => ++writes === fatalWrite && process.kill(process.pid, "SIGKILL");
   for (let index = 0; ; index++) {
-    await commit([put("mockups", sampleMockup(index)), put("orders", { ...sampleOrder(index), notes: "n".repeat(9000) })]);
+    await commit([
+      put("mockups", sampleMockup(index)),
+      put("orders", { ...sampleOrder(index), notes: "n".repeat(9000) }),
+    ]);
     require("node:fs").writeSync(1, "saved\n");
   }
 }

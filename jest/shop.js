@@ -27,4 +27,7 @@ exports.storeImage = (text, extension = "png") => images.put(exports.imageBytes(
 exports.damage = (id, column, value) =>
   device.sqlite.prepare(`UPDATE records SET ${column} = ? WHERE id = ?`).run([value, id]);
 
-exports.fileOf = (bytes) => ({ sizeBytes: bytes.length, read: async (at, length) => bytes.slice(at, at + length) });
+exports.fileOf = (bytes) => ({
+  sizeBytes: bytes.length,
+  read: async (at, length) => bytes.slice(at, at + length),
+});

@@ -18,7 +18,10 @@ const expected = (steps: number[], i: number): number => 2 * (steps[i - 2] ?? 0)
 
 export function packView({ warp: { points, ...grid }, ...areas }: PatchSurface): PackedView {
   const steps = points.map((fraction) => Math.round(fraction * STEPS_PER_SIDE));
-  return { ...areas, warp: { ...grid, bends: steps.map((step, i) => step - expected(steps, i) || "").join() } };
+  return {
+    ...areas,
+    warp: { ...grid, bends: steps.map((step, i) => step - expected(steps, i) || "").join() },
+  };
 }
 
 export function unpackWarp({ bends, ...grid }: PackedView["warp"]): WarpGrid {

@@ -25,7 +25,7 @@ function loadView(image: string): HatView {
 export function viewsOf(construction: string): Colorway["views"] {
   const known = loaded.get(construction);
   if (known) return known;
-  const images = constructions[construction] ?? constructions["trucker-6"];
+  const images = constructions[construction];
   if (!images?.front) throw new Error(`The catalog has no pictures of a "${construction}" hat.`);
   const found: Colorway["views"] = { front: loadView(images.front) };
   for (const angle of ANGLES) {

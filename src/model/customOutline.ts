@@ -56,7 +56,11 @@ export const withPointAfter = (points: Point[], index: number, point: Point): Po
   ...points.slice(index + 1),
 ];
 
-const FIRST_POINTS: Point[] = [[0, -1], [1, 1], [-1, 1]];
+const FIRST_POINTS: Point[] = [
+  [0, -1],
+  [1, 1],
+  [-1, 1],
+];
 
 /** Where a point goes that is added with no tap: at a corner of a first triangle, and then halfway along a side. */
 export function pointAfter(points: Point[], index: number): Point {

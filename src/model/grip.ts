@@ -66,7 +66,11 @@ export function carried(warp: WarpGrid, { start, hand: first, held }: Grip, hand
 }
 
 /** Draws a pose to the center lines when it is within `withinIn` of them and, while it is twisted, to level. */
-export function snapped(pose: Placement, withinIn: number, twisting: boolean): { pose: Placement; snaps: Snaps } {
+export function snapped(
+  pose: Placement,
+  withinIn: number,
+  twisting: boolean,
+): { pose: Placement; snaps: Snaps } {
   "worklet";
   const square = Math.round(pose.rotation / 90) * 90 + 0;
   const snaps = {

@@ -49,7 +49,14 @@ export function orderTotals(order: PricedOrder): OrderTotals {
   const taxCents = (taxable * taxSteps + TAX_STEPS_IN_WHOLE / 2n) / TAX_STEPS_IN_WHOLE;
   const totalCents = taxable + taxCents;
   const paidCents = sum(order.payments.map((payment) => BigInt(payment.amountCents)));
-  return { subtotalCents: subtotal, discountCents, taxCents, totalCents, paidCents, balanceCents: totalCents - paidCents };
+  return {
+    subtotalCents: subtotal,
+    discountCents,
+    taxCents,
+    totalCents,
+    paidCents,
+    balanceCents: totalCents - paidCents,
+  };
 }
 
 /** The trade's usual deposit: half, with the odd cent left to the balance. */

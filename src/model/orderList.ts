@@ -73,8 +73,13 @@ export const FILTER_LABELS = { all: "All", overdue: "Overdue", owed: "Balance du
 export type OrderFilter = keyof typeof FILTER_LABELS;
 
 /** The rows under each filter, found in one pass. */
-export function groupOrders<Row extends OrderCells>(rows: readonly Row[], today: string): Record<OrderFilter, Row[]> {
-  const groups = Object.fromEntries(Object.keys(FILTER_LABELS).map((filter) => [filter, [] as Row[]])) as Record<OrderFilter, Row[]>;
+export function groupOrders<Row extends OrderCells>(
+  rows: readonly Row[],
+  today: string,
+): Record<OrderFilter, Row[]> {
+  const groups = Object.fromEntries(
+    Object.keys(FILTER_LABELS).map((filter) => [filter, [] as Row[]]),
+  ) as Record<OrderFilter, Row[]>;
   for (const row of rows) {
     groups.all.push(row);
     groups[row.status].push(row);

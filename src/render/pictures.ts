@@ -1,18 +1,19 @@
 import { type SkCanvas, Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { Angle } from "@/model/hat";
-import type { Mockup } from "@/model/mockup";
+import type { HatChoice, Mockup } from "@/model/mockup";
 import type { LogoLayer, PatchDesign } from "@/model/patch";
 import { encodeImage } from "@/platform/encode";
 import type { ImageFormat } from "@/platform/encode.types";
 
+import { loadHatLayer } from "./hat/hatLayer";
 import { drawLogo, loadLogo } from "./patch/logo";
 import { draw, drawWhole, type Scene, SHADOW_REACH_IN, type Sprite } from "./scene/draw";
 import { gathered, owned } from "./scene/leases";
 import { type Detail, FULL_DETAIL, loadScene } from "./scene/loadScene";
 import { leaseFace, leaseShadow } from "./scene/sprites";
 import { paintImage, paintImageOnCpu, paintTexture } from "./surface";
-import { anglesOf } from "./surfaces";
+import { anglesOf, colorwayOf } from "./surfaces";
 
 /** The studio tone is the stage's own, so that an export looks as the screen did. */
 export const BACKGROUNDS = { studio: "#e9e7e3", white: "#ffffff", transparent: "transparent" } as const;
@@ -29,7 +30,9 @@ export interface PictureOptions {
 const VIEW_SPAN_IN = 8;
 
 const detailFor = (sizePx: number): Detail =>
-  sizePx > FULL_DETAIL.sizePx / 2 ? FULL_DETAIL : { sizePx, pxPerIn: Math.ceil((1.2 * sizePx) / VIEW_SPAN_IN) };
+  sizePx > FULL_DETAIL.sizePx / 2
+    ? FULL_DETAIL
+    : { sizePx, pxPerIn: Math.ceil((1.2 * sizePx) / VIEW_SPAN_IN) };
 
 function fill(canvas: SkCanvas, { background, format }: Omit<PictureOptions, "sizePx">): void {
   // A JPEG has no transparency, and would turn it black.
@@ -45,7 +48,10 @@ function encoded(image: SkImage, format: ImageFormat): Promise<Uint8Array> {
 
 function paintScene(paint: typeof paintImage, scene: Scene, options: PictureOptions): SkImage {
   const { frame } = scene.surface;
-  const [width, height] = [Math.round(frame.width * options.sizePx), Math.round(frame.height * options.sizePx)];
+  const [width, height] = [
+    Math.round(frame.width * options.sizePx),
+    Math.round(frame.height * options.sizePx),
+  ];
   return paint(width, height, (canvas) => {
     fill(canvas, options);
     canvas.scale(width / frame.width, height / frame.height);
@@ -54,7 +60,11 @@ function paintScene(paint: typeof paintImage, scene: Scene, options: PictureOpti
 }
 
 /** One view: square for a catalog hat, and in its own proportions for a photo. */
-export async function mockupPicture(mockup: Mockup, angle: Angle, options: PictureOptions): Promise<Uint8Array> {
+export async function mockupPicture(
+  mockup: Mockup,
+  angle: Angle,
+  options: PictureOptions,
+): Promise<Uint8Array> {
   const { value: scene, release } = await loadScene(mockup, angle, detailFor(options.sizePx));
   try {
     return await encoded(paintScene(paintTexture, scene, options), options.format);
@@ -98,7 +108,10 @@ export async function allAnglesPicture(mockup: Mockup, options: PictureOptions):
 }
 
 /** The patch lying flat, in its own proportions. On a background it has a margin and casts a shadow. */
-export async function patchPicture(patch: PatchDesign, options: PictureOptions & { scale?: number }): Promise<Uint8Array> {
+export async function patchPicture(
+  patch: PatchDesign,
+  options: PictureOptions & { scale?: number },
+): Promise<Uint8Array> {
   const { sizePx, scale = 1 } = options;
   const shadowed = options.background !== "transparent";
   const marginIn = shadowed ? SHADOW_REACH_IN * 0.7 : 0.04;
@@ -117,7 +130,11 @@ export async function patchPicture(patch: PatchDesign, options: PictureOptions &
       for (const sprite of sprites.value) {
         const zoom = (pxPerIn * scale) / sprite.pxPerIn;
         const [across, down] = [sprite.width * zoom, sprite.height * zoom];
-        drawWhole(canvas, sprite.image, Skia.XYWHRect(Math.round((width - across) / 2), Math.round((height - down) / 2), across, down));
+        drawWhole(
+          canvas,
+          sprite.image,
+          Skia.XYWHRect(Math.round((width - across) / 2), Math.round((height - down) / 2), across, down),
+        );
       }
     });
     return await encoded(picture, options.format);
@@ -126,10 +143,28 @@ export async function patchPicture(patch: PatchDesign, options: PictureOptions &
   }
 }
 
+/** The bare hat from its angled view, for the catalog. */
+export async function hatPicture(choice: HatChoice, sizePx: number): Promise<Uint8Array> {
+  const { image, light } = await loadHatLayer(colorwayOf(choice), "angled", sizePx);
+  const picture = paintImageOnCpu(sizePx, sizePx, (canvas) => {
+    fill(canvas, { background: "studio", format: "jpg" });
+    canvas.drawImage(image, 0, 0);
+  });
+  image.dispose();
+  light.dispose();
+  return encoded(picture, "jpg");
+}
+
 /** The visible part of the logo as the patch colors it, on clear, no larger than `sizePx` or than its file. */
 export async function logoPicture(layer: LogoLayer, sizePx: number): Promise<Uint8Array> {
   const logo = await loadLogo(layer);
   const shrink = Math.min(1, sizePx / Math.max(layer.visible.width, layer.visible.height));
-  const [width, height] = [Math.ceil(layer.visible.width * shrink - 1e-6), Math.ceil(layer.visible.height * shrink - 1e-6)];
-  return encoded(paintTexture(width, height, (canvas) => drawLogo(canvas, logo, Skia.XYWHRect(0, 0, width, height))), "png");
+  const [width, height] = [
+    Math.ceil(layer.visible.width * shrink - 1e-6),
+    Math.ceil(layer.visible.height * shrink - 1e-6),
+  ];
+  return encoded(
+    paintTexture(width, height, (canvas) => drawLogo(canvas, logo, Skia.XYWHRect(0, 0, width, height))),
+    "png",
+  );
 }

@@ -16,7 +16,7 @@ export interface MadePatch {
 const SQUARE = { width: 1, height: 1 };
 const surfaces = recent<Surface>(16);
 
-export function colorwayOf(mockup: Mockup): Colorway {
+export function colorwayOf(mockup: Pick<Mockup, "hatModelId" | "colorwayId">): Colorway {
   const blank = findColorway(mockup);
   if (!blank) throw new Error("This mockup's hat is not in the catalog. Update the app to open it.");
   return blank.colorway;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { lazy, type ReactElement, type ReactNode, Suspense } from "react";
 
 import type { Routes, Tabs } from "@/components/routes";
+import { CatalogScreen } from "@/screens/catalog/CatalogScreen";
 import { Progress } from "@/ui/Progress";
 
 import { TabBar } from "./TabBar";
@@ -11,23 +12,18 @@ import { UpdateBar } from "./UpdateBar";
 const Tab = createBottomTabNavigator<Tabs>();
 const Stack = createNativeStackNavigator<Routes>();
 
-const Pending = (): ReactNode => null;
-
 // Every screen but the Catalog is a lazy import, so that the web loads only what is opened.
 
-// design
 const EditorScreen = lazy(() => import("@/screens/editor/EditorScreen"));
 
-// saved
-
-// orders
+const SavedScreen = lazy(() => import("@/screens/saved/SavedScreen"));
+const OrdersScreen = lazy(() => import("@/screens/orders/OrdersScreen"));
+const OrderScreen = lazy(() => import("@/screens/orders/OrderScreen"));
 const PricesScreen = lazy(() => import("@/screens/prices/PricesScreen"));
 const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
 
-// backup
 const Backup = lazy(() => import("@/screens/backup/BackupScreen"));
 
-// settings
 const SettingsScreen = lazy(() => import("@/screens/settings/SettingsScreen"));
 const ShopProfileScreen = lazy(() => import("@/screens/settings/ShopProfileScreen"));
 const FeedbackScreen = lazy(() => import("@/screens/settings/FeedbackScreen"));
@@ -50,11 +46,11 @@ function TabScreens(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenLayout={whileLoading}
     >
-      <Tab.Screen name="Design" component={Pending} />
+      <Tab.Screen name="Design" component={CatalogScreen} />
 
-      <Tab.Screen name="Saved" component={Pending} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
 
-      <Tab.Screen name="Orders" component={Pending} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
 
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
@@ -65,21 +61,14 @@ export function Navigation(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
       <Stack.Screen name="Tabs" component={TabScreens} />
-      {/* editor */}
       <Stack.Screen name="Editor" component={EditorScreen} />
 
-      {/* preview */}
-
-      {/* proof */}
-
-      {/* orders */}
+      <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Prices" component={PricesScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
 
-      {/* backup */}
       <Stack.Screen name="Backup" component={Backup} />
 
-      {/* settings */}
       <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

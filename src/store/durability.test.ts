@@ -40,22 +40,29 @@ describe("a commit", () => {
     expect(device.sqlite.prepare("PRAGMA synchronous").all()[0].synchronous).toBe(2);
   });
 
-  test.each([1, 2, 3, 4, 5, 6])("that fails at statement %i changes nothing, and a retry works", async (failing) => {
-    await commit([put("orders", sampleOrder(0))]);
-    const before = await wholeShop();
-    const changes = [put("mockups", sampleMockup(1)), remove("orders", "order-0"), put("orders", sampleOrder(1))];
-    let statements = 0;
-    device.beforeWrite = () => {
-      if (++statements === failing) throw new Error("disk I/O error");
-    };
+  test.each([1, 2, 3, 4, 5, 6])(
+    "that fails at statement %i changes nothing, and a retry works",
+    async (failing) => {
+      await commit([put("orders", sampleOrder(0))]);
+      const before = await wholeShop();
+      const changes = [
+        put("mockups", sampleMockup(1)),
+        remove("orders", "order-0"),
+        put("orders", sampleOrder(1)),
+      ];
+      let statements = 0;
+      device.beforeWrite = () => {
+        if (++statements === failing) throw new Error("disk I/O error");
+      };
 
-    await expect(commit(changes)).rejects.toThrow("disk I/O error");
-    expect(await wholeShop()).toEqual(before);
-    await openStore();
-    expect(await wholeShop()).toEqual(before);
-    await commit(changes);
-    expect(await idsIn("orders")).toEqual(["order-1"]);
-  });
+      await expect(commit(changes)).rejects.toThrow("disk I/O error");
+      expect(await wholeShop()).toEqual(before);
+      await openStore();
+      expect(await wholeShop()).toEqual(before);
+      await commit(changes);
+      expect(await idsIn("orders")).toEqual(["order-1"]);
+    },
+  );
 
   test("on a full database says so, loses nothing, and works once there is room", async () => {
     const long = (index) => put("orders", { ...sampleOrder(index), notes: "n".repeat(9000) });
@@ -72,21 +79,28 @@ describe("a commit", () => {
     expect(await idsIn("orders")).toEqual(["order-2", "order-1", "order-0"]);
   });
 
-  test.each([8, 9, 10, 11])("killed at write %i is whole or absent, and every earlier one is kept", async (fatalWrite) => {
-    device.erase();
-    const home = path.dirname(device.folder("documents"));
-    const { signal, stdout } = spawnSync(process.execPath, ["--import", "tsx", "jest/killedShop.ts", home, `${fatalWrite}`], {
-      env: { ...process.env, TSX_TSCONFIG_PATH: "tools/shop/phone.tsconfig.json" },
-      encoding: "utf8",
-    });
-    const saved = stdout.split("saved").length - 1;
-    expect([signal, saved]).toEqual(["SIGKILL", fatalWrite > 10 ? 2 : 1]);
+  test.each([8, 9, 10, 11])(
+    "killed at write %i is whole or absent, and every earlier one is kept",
+    async (fatalWrite) => {
+      device.erase();
+      const home = path.dirname(device.folder("documents"));
+      const { signal, stdout } = spawnSync(
+        process.execPath,
+        ["--import", "tsx", "jest/killedShop.ts", home, `${fatalWrite}`],
+        {
+          env: { ...process.env, TSX_TSCONFIG_PATH: "tools/shop/phone.tsconfig.json" },
+          encoding: "utf8",
+        },
+      );
+      const saved = stdout.split("saved").length - 1;
+      expect([signal, saved]).toEqual(["SIGKILL", fatalWrite > 10 ? 2 : 1]);
 
-    await openStore();
-    const { mockups, orders } = await wholeShop();
-    expect([mockups.length, orders.length]).toEqual([saved, saved]);
-    expect(mockups.at(-1)).toEqual(sampleMockup(0));
-  });
+      await openStore();
+      const { mockups, orders } = await wholeShop();
+      expect([mockups.length, orders.length]).toEqual([saved, saved]);
+      expect(mockups.at(-1)).toEqual(sampleMockup(0));
+    },
+  );
 
   test("refuses a record that could not be read back", async () => {
     await expect(commit([put("mockups", { ...sampleMockup(0), photoUri: "/etc/passwd" })])).rejects.toThrow(
@@ -139,7 +153,8 @@ describe("loading", () => {
   test("reads settings alone at start, and no document for a list", async () => {
     await commit([put("orders", sampleOrder(0)), put("mockups", sampleMockup(0))]);
     const reads = [];
-    device.beforeRead = (sql, [collection]) => void reads.push(`${collection}${sql.includes("document") ? " whole" : ""}`);
+    device.beforeRead = (sql, [collection]) =>
+      void reads.push(`${collection}${sql.includes("document") ? " whole" : ""}`);
     await openStore();
     await readRows("orders");
     expect(reads).toEqual(["root whole", "a/settings", "device/deviceSettings", "a/orders"]);
@@ -202,7 +217,9 @@ describe("images", () => {
 
 describe("the sweep", () => {
   test("removes only what no record names and this run has not touched", async () => {
-    const [saved, drafted, approved, shopLogoUri, opened] = await Promise.all(["a", "b", "c", "d", "e", "unused"].map((text) => storeImage(text)));
+    const [saved, drafted, approved, shopLogoUri, opened] = await Promise.all(
+      ["a", "b", "c", "d", "e", "unused"].map((text) => storeImage(text)),
+    );
     const approval = { id: "approved", orderId: "order-0", approvedAt: "2026-01-01T00:00:00Z" };
     await commit([
       put("mockups", sampleMockup(0, { logo: saved })),
@@ -219,7 +236,9 @@ describe("the sweep", () => {
     await commit([remove("mockups", "mockup-4")]);
     await tidyStorage();
 
-    expect((await images.list()).sort()).toEqual([saved, drafted, approved, shopLogoUri, opened, justImported].sort());
+    expect((await images.list()).sort()).toEqual(
+      [saved, drafted, approved, shopLogoUri, opened, justImported].sort(),
+    );
   });
 
   test("removes nothing while any record is unreadable", async () => {
@@ -235,7 +254,8 @@ describe("the sweep", () => {
 test("the purge removes shared files and the pickers' copies, and leaves the rest of the cache", async () => {
   const shared = fileURLToPath(await tempFiles.write("Invoice 12.pdf", imageBytes("invoice")));
   expect(path.basename(shared)).toBe("Invoice 12.pdf");
-  for (const folder of ["DocumentPicker", "ImagePicker", "fonts"]) fs.writeFileSync(path.join(device.folder(`cache/${folder}`), "file"), "");
+  for (const folder of ["DocumentPicker", "ImagePicker", "fonts"])
+    fs.writeFileSync(path.join(device.folder(`cache/${folder}`), "file"), "");
   await tempFiles.purge();
   expect(fs.readdirSync(device.folder("cache"))).toEqual(["fonts"]);
 });

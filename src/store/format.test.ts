@@ -45,7 +45,11 @@ async function expectTheSampleShop() {
     versions: [{ mockup: { id: "mockup-0", version: 1 } }],
     patches: [{ name: "Crew patch 0" }],
     orders: [
-      { number: 1002, dueDate: "2026-02-21", lines: [{ quantity: 13, unitPriceCents: 2200 }, { kind: "logo" }] },
+      {
+        number: 1002,
+        dueDate: "2026-02-21",
+        lines: [{ quantity: 13, unitPriceCents: 2200 }, { kind: "logo" }],
+      },
       { number: 1001, status: "approved", payments: [{ amountCents: 10_000 }] },
     ],
     approvedDesigns: [{ orderId: "order-0" }],
@@ -55,23 +59,26 @@ async function expectTheSampleShop() {
   expect([named.size, new Set(await images.list())]).toEqual([5, named]);
 }
 
-describe.each(Array.from({ length: FORMAT_VERSION }, (_, index) => `fixtures/format-${index + 1}`))("%s", (folder) => {
-  test("has a backup that imports", async () => {
-    await freshPhone();
-    await importBackup(fileOf(new Uint8Array(fs.readFileSync(`${folder}/backup.zip`))), () => {});
-    await expectTheSampleShop();
-  });
+describe.each(Array.from({ length: FORMAT_VERSION }, (_, index) => `fixtures/format-${index + 1}`))(
+  "%s",
+  (folder) => {
+    test("has a backup that imports", async () => {
+      await freshPhone();
+      await importBackup(fileOf(new Uint8Array(fs.readFileSync(`${folder}/backup.zip`))), () => {});
+      await expectTheSampleShop();
+    });
 
-  test("has a database that opens, with the list cells that this version expects", async () => {
-    device.erase();
-    fs.cpSync(`${folder}/documents`, device.folder("documents"), { recursive: true });
-    await openStore();
-    await expectTheSampleShop();
-    expect((await readDraft()).mockup.title).toBe("Crew hat 3");
-    for (const table of TABLE_NAMES) {
-      for (const { id, ...cells } of await readRows(table)) {
-        expect(cells).toEqual(JSON.parse(toStored(table, await readRecord(table, id)).cells));
+    test("has a database that opens, with the list cells that this version expects", async () => {
+      device.erase();
+      fs.cpSync(`${folder}/documents`, device.folder("documents"), { recursive: true });
+      await openStore();
+      await expectTheSampleShop();
+      expect((await readDraft()).mockup.title).toBe("Crew hat 3");
+      for (const table of TABLE_NAMES) {
+        for (const { id, ...cells } of await readRows(table)) {
+          expect(cells).toEqual(JSON.parse(toStored(table, await readRecord(table, id)).cells));
+        }
       }
-    }
-  });
-});
+    });
+  },
+);

@@ -8,7 +8,14 @@ import { freshPhone, imageBytes } from "../../jest/shop";
 import { sampleMockup, sampleOrder } from "../../tools/shop/sampleRecords";
 import { commit, put, remove } from "./commit";
 import { clearDraft, readDraft, saveDraft } from "./drafts";
-import { deleteMockup, duplicateMockup, linkedOrderCount, renameMockup, saveMockup, versionsOf } from "./mockups";
+import {
+  deleteMockup,
+  duplicateMockup,
+  linkedOrderCount,
+  renameMockup,
+  saveMockup,
+  versionsOf,
+} from "./mockups";
 import { openStore } from "./open";
 import { deletePatch, duplicatePatch, renamePatch, savePatch } from "./patches";
 import { readRecord, readRows, useRecord, useRows } from "./records";
@@ -16,7 +23,10 @@ import { readRecord, readRows, useRecord, useRows } from "./records";
 beforeEach(freshPhone);
 
 const save = (mockup) => saveMockup(mockup, imageBytes("thumbnail"));
-const turned = (mockup, rotation) => ({ ...mockup, placements: { front: { x: 0, y: 0, scale: 1, rotation } } });
+const turned = (mockup, rotation) => ({
+  ...mockup,
+  placements: { front: { x: 0, y: 0, scale: 1, rotation } },
+});
 
 describe("versions", () => {
   const unsaved = { ...sampleMockup(1), version: 0 };
@@ -46,8 +56,17 @@ describe("versions", () => {
 
 test("deleting a mockup unlinks its orders and drops its versions in one transaction, and keeps approved designs", async () => {
   for (const index of [1, 10]) await save(turned(await save(sampleMockup(index)), 5));
-  const approved = { id: "approved", orderId: "order-0", mockup: sampleMockup(1), approvedAt: "2026-01-01T00:00:00Z" };
-  await commit([put("orders", sampleOrder(0, "mockup-1", "approved")), put("orders", sampleOrder(1, "mockup-10")), put("approvedDesigns", approved)]);
+  const approved = {
+    id: "approved",
+    orderId: "order-0",
+    mockup: sampleMockup(1),
+    approvedAt: "2026-01-01T00:00:00Z",
+  };
+  await commit([
+    put("orders", sampleOrder(0, "mockup-1", "approved")),
+    put("orders", sampleOrder(1, "mockup-10")),
+    put("approvedDesigns", approved),
+  ]);
   await openStore();
   expect(await linkedOrderCount("mockup-1")).toBe(1);
 
@@ -90,19 +109,24 @@ test("a draft outlives a restart and other work, and goes with its own save", as
 describe("a list", () => {
   test("kept up change by change equals one loaded afresh", async () => {
     const step = fc.record({ index: fc.nat(7), minute: fc.option(fc.nat(3)) });
-    const property = fc.asyncProperty(fc.array(fc.array(step, { maxLength: 3 }), { maxLength: 8 }), async (commits) => {
-      await readRows("mockups");
-      for (const steps of commits) {
-        await commit(
-          steps.map(({ index, minute }) =>
-            minute === null ? remove("mockups", `mockup-${index}`) : put("mockups", { ...sampleMockup(index), updatedAt: sampleMockup(minute).updatedAt }),
-          ),
-        );
-      }
-      const kept = await readRows("mockups");
-      await openStore();
-      expect(kept).toEqual(await readRows("mockups"));
-    });
+    const property = fc.asyncProperty(
+      fc.array(fc.array(step, { maxLength: 3 }), { maxLength: 8 }),
+      async (commits) => {
+        await readRows("mockups");
+        for (const steps of commits) {
+          await commit(
+            steps.map(({ index, minute }) =>
+              minute === null
+                ? remove("mockups", `mockup-${index}`)
+                : put("mockups", { ...sampleMockup(index), updatedAt: sampleMockup(minute).updatedAt }),
+            ),
+          );
+        }
+        const kept = await readRows("mockups");
+        await openStore();
+        expect(kept).toEqual(await readRows("mockups"));
+      },
+    );
     await fc.assert(property, { seed: 6, numRuns: 15 });
   });
 
@@ -110,7 +134,11 @@ describe("a list", () => {
     await commit(Array.from({ length: 900 }, (_, index) => put("orders", sampleOrder(index))));
     await openStore();
     const loading = readRows("orders");
-    await commit([remove("orders", "order-0"), remove("orders", "order-899"), put("orders", sampleOrder(1000))]);
+    await commit([
+      remove("orders", "order-0"),
+      remove("orders", "order-899"),
+      put("orders", sampleOrder(1000)),
+    ]);
     await loading;
     const numbers = (await readRows("orders")).map(({ number }) => number);
     expect([numbers.length, numbers[0], numbers[1], numbers.at(-1)]).toEqual([899, 2001, 1899, 1002]);
@@ -119,7 +147,10 @@ describe("a list", () => {
   test("on screen shows a save at once and keeps its other rows as they were", async () => {
     await commit([put("mockups", sampleMockup(0)), put("mockups", sampleMockup(1))]);
     await openStore();
-    const { result } = await renderHook(() => ({ rows: useRows("mockups"), record: useRecord("mockups", "mockup-0") }));
+    const { result } = await renderHook(() => ({
+      rows: useRows("mockups"),
+      record: useRecord("mockups", "mockup-0"),
+    }));
     await waitFor(() => expect(result.current.rows).toHaveLength(2));
     const [untouched] = result.current.rows;
 

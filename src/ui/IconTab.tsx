@@ -6,7 +6,10 @@ import { Text } from "./Text";
 import { makeStyles } from "./theme";
 
 /** One tab of a bar: an icon over its name. */
-export function IconTab({ icon, ...tab }: Omit<TappableProps, "children" | "style"> & { icon: Glyph }): ReactNode {
+export function IconTab({
+  icon,
+  ...tab
+}: Omit<TappableProps, "children" | "style"> & { icon: Glyph }): ReactNode {
   const styles = useStyles();
   const ink = tab.selected ? "accent" : "muted";
   return (

@@ -12,10 +12,31 @@ export interface Construction {
   shares?: { with: string; angles: Angle[] };
 }
 
-const CURVED: BillShape = { lengthIn: 2.8, halfWidthIn: 3.45, archIn: 1.3, slope: 0.2, squareness: 0.68, stitchRows: 6 };
+const CURVED: BillShape = {
+  lengthIn: 2.8,
+  halfWidthIn: 3.45,
+  archIn: 1.3,
+  slope: 0.2,
+  squareness: 0.68,
+  stitchRows: 6,
+};
 const GENTLE: BillShape = { ...CURVED, halfWidthIn: 3.55, archIn: 0.9, slope: 0.18 };
-const ROUND: BillShape = { ...CURVED, halfWidthIn: 3.35, archIn: 1.4, slope: 0.24, squareness: 0.6, stitchRows: 4 };
-const FLAT: BillShape = { lengthIn: 2.85, halfWidthIn: 3.65, archIn: 0.2, slope: 0.1, squareness: 0.74, stitchRows: 8 };
+const ROUND: BillShape = {
+  ...CURVED,
+  halfWidthIn: 3.35,
+  archIn: 1.4,
+  slope: 0.24,
+  squareness: 0.6,
+  stitchRows: 4,
+};
+const FLAT: BillShape = {
+  lengthIn: 2.85,
+  halfWidthIn: 3.65,
+  archIn: 0.2,
+  slope: 0.1,
+  squareness: 0.74,
+  stitchRows: 8,
+};
 
 const MID: CrownShape = {
   heightIn: 4.6,
@@ -67,18 +88,38 @@ const DAD: Cap = {
   closure: "buckle",
 };
 
-const cap = (parts: Cap, shares?: Construction["shares"]): Construction => ({ build: () => buildCap(parts), shares });
-const butBack = (other: string): Construction["shares"] => ({ with: other, angles: ["front", "angled", "side", "top"] });
-const butRear = (other: string): Construction["shares"] => ({ with: other, angles: ["front", "angled", "top"] });
+const cap = (parts: Cap, shares?: Construction["shares"]): Construction => ({
+  build: () => buildCap(parts),
+  shares,
+});
+const butBack = (other: string): Construction["shares"] => ({
+  with: other,
+  angles: ["front", "angled", "side", "top"],
+});
+const butRear = (other: string): Construction["shares"] => ({
+  with: other,
+  angles: ["front", "angled", "top"],
+});
 const backOf = (other: string): Construction["shares"] => ({ with: other, angles: ["back"] });
 
 export const CONSTRUCTIONS: Record<string, Construction> = {
   "trucker-6": cap(TRUCKER),
   "trucker-5": cap(TRUCKER_5),
   "trucker-rope": cap({ ...TRUCKER_5, rope: true }, backOf("trucker-5")),
-  "trucker-foam": cap({ ...TRUCKER_5, crown: FOAM, bill: { ...GENTLE, squareness: 0.62, stitchRows: 8 }, front: smoothCloth, pucker: 1.3 }),
+  "trucker-foam": cap({
+    ...TRUCKER_5,
+    crown: FOAM,
+    bill: { ...GENTLE, squareness: 0.62, stitchRows: 8 },
+    front: smoothCloth,
+    pucker: 1.3,
+  }),
   "trucker-flat": cap({ ...SNAPBACK, back: mesh }),
-  "trucker-soft": cap({ ...DAD, crown: { ...LOW, slack: { front: 0.65, back: 0.6 } }, back: mesh, closure: "snapback" }),
+  "trucker-soft": cap({
+    ...DAD,
+    crown: { ...LOW, slack: { front: 0.65, back: 0.6 } },
+    back: mesh,
+    closure: "snapback",
+  }),
   "seven-panel": cap({ ...SNAPBACK, panels: "seven", back: mesh }, backOf("trucker-flat")),
   "snapback-flat": cap(SNAPBACK),
   structured: cap(STRUCTURED),
@@ -87,7 +128,12 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   rope: cap({ ...FIVE_PANEL, rope: true }, backOf("five-panel")),
   dad: cap(DAD),
   "dad-strap": cap({ ...DAD, closure: "hook-and-loop" }, butBack("dad")),
-  "fitted-curved": cap({ ...STRUCTURED, crown: { ...ROUNDED, heightIn: 4.7 }, bill: { ...ROUND, stitchRows: 8 }, closure: "fitted" }),
+  "fitted-curved": cap({
+    ...STRUCTURED,
+    crown: { ...ROUNDED, heightIn: 4.7 },
+    bill: { ...ROUND, stitchRows: 8 },
+    closure: "fitted",
+  }),
   "fitted-flat": cap({ ...SNAPBACK, closure: "fitted" }, butRear("snapback-flat")),
   "fitted-mesh": cap({ ...TRUCKER, closure: "fitted" }, butRear("trucker-6")),
   camper: cap({

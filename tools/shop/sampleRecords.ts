@@ -6,7 +6,13 @@ import type { LogoLayer, TextLayer } from "@/model/patch";
 export const SAMPLE_LOGO_PX = 256;
 
 const HAT = { hatModelId: "richardson-112", colorwayId: "heather-grey_black" };
-const CUSTOMERS = ["Peña Roofing", "Łódź Rowing Club", "Nguyễn & Sons", "Cedar Creek Ranch", "North Fork Brewing"];
+const CUSTOMERS = [
+  "Peña Roofing",
+  "Łódź Rowing Club",
+  "Nguyễn & Sons",
+  "Cedar Creek Ranch",
+  "North Fork Brewing",
+];
 
 const customerOf = (index: number): string => `${CUSTOMERS[index % CUSTOMERS.length]} ${index}`;
 const timeOf = (index: number): string => new Date(Date.UTC(2026, 0, 1, 9, index)).toISOString();
@@ -46,7 +52,11 @@ export function sampleMockup(index: number, { logo, photo, thumbnail }: SampleIm
 }
 
 /** The same index always gives the same order, numbered from 1001. */
-export function sampleOrder(index: number, mockupId: string | null = null, approvedDesignId: string | null = null): Order {
+export function sampleOrder(
+  index: number,
+  mockupId: string | null = null,
+  approvedDesignId: string | null = null,
+): Order {
   const hats: OrderLine = {
     id: "hats",
     kind: "hat",
@@ -70,8 +80,13 @@ export function sampleOrder(index: number, mockupId: string | null = null, appro
     dueDate: "2026-02-21",
     discountCents: 500,
     taxPercent: 8.25,
-    lines: [hats, { ...unlinked, id: "setup", kind: "logo", description: "Setup", quantity: 1, unitPriceCents: 3500 }],
-    payments: approvedDesignId ? [{ id: "deposit", amountCents: 10_000, date: "2026-01-02", note: "Deposit" }] : [],
+    lines: [
+      hats,
+      { ...unlinked, id: "setup", kind: "logo", description: "Setup", quantity: 1, unitPriceCents: 3500 },
+    ],
+    payments: approvedDesignId
+      ? [{ id: "deposit", amountCents: 10_000, date: "2026-01-02", note: "Deposit" }]
+      : [],
     approvedAt: approvedDesignId ? timeOf(index) : null,
     createdAt: timeOf(index),
     updatedAt: timeOf(index),

@@ -25,14 +25,26 @@ async function writeFixtures(): Promise<void> {
   await writeShopBackup(backupPath, { mockups: 3, photos: 1, patches: 1, orders: 2 });
 
   const zip = await readFile(backupPath);
-  await importBackup({ sizeBytes: zip.length, read: async (at, length) => zip.subarray(at, at + length) }, () => undefined);
+  await importBackup(
+    { sizeBytes: zip.length, read: async (at, length) => zip.subarray(at, at + length) },
+    () => undefined,
+  );
   await updateSettings({ tourDone: true, pinSet: true });
   await saveDraft(sampleMockup(3));
   const savedAt = "2026-06-01T12:00:00.000Z";
-  await commit([put("outbox", { id: "3f0e7a52-6c1d-4b8e-9a47-2d5c8e1b6f90", feedback: { message: "More visors" }, createdAt: savedAt })]);
+  await commit([
+    put("outbox", {
+      id: "3f0e7a52-6c1d-4b8e-9a47-2d5c8e1b6f90",
+      feedback: { message: "More visors" },
+      createdAt: savedAt,
+    }),
+  ]);
 
   device.sqlite.exec("PRAGMA wal_checkpoint(TRUNCATE)");
-  await cp(device.folder("documents"), path.join(folder, "documents"), { recursive: true, filter: (file) => !/-(wal|shm)$/.test(file) });
+  await cp(device.folder("documents"), path.join(folder, "documents"), {
+    recursive: true,
+    filter: (file) => !/-(wal|shm)$/.test(file),
+  });
   device.erase();
 }
 

@@ -22,8 +22,12 @@ const SNAPSHOT_EVERY = 10;
 
 const CAP = '<path d="M90 190a110 120 0 0 1 220 0l50 35H60z" fill="#3d4a5c"/>';
 
-function drawing(width: number, height: number, shapes: string): sharp.Sharp {
-  return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`));
+function drawing(width: number, height: number, shapes: string): ReturnType<typeof sharp> {
+  return sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`,
+    ),
+  );
 }
 
 /** Images are made again as they are written, so a large shop is never in memory. */
@@ -43,12 +47,18 @@ async function addRecords(writer: BackupWriter, makers: ImageMakers, size: ShopS
   const logo = nameImage(makers, "png", () => logoFile);
   // Bytes after a JPEG's end are ignored, so they make each copy a file of its own.
   const capNamed = (tag: string, bytes = 0): string =>
-    nameImage(makers, "jpg", () => Buffer.concat([capFile, Buffer.alloc(Math.max(tag.length, bytes - capFile.length), tag)]));
+    nameImage(makers, "jpg", () =>
+      Buffer.concat([capFile, Buffer.alloc(Math.max(tag.length, bytes - capFile.length), tag)]),
+    );
   const mockupAt = (index: number): RecordOf<"mockups"> => {
     const photo = index < photos ? capNamed(`photo ${index};`, photoBytes) : undefined;
-    return { ...sampleMockup(index, { logo, photo, thumbnail: capNamed(`mockup ${index}`) }), version: index % SNAPSHOT_EVERY ? 1 : 2 };
+    return {
+      ...sampleMockup(index, { logo, photo, thumbnail: capNamed(`mockup ${index}`) }),
+      version: index % SNAPSHOT_EVERY ? 1 : 2,
+    };
   };
-  const add = <Name extends TableName>(table: Name, record: RecordOf<Name>): Promise<void> => writer.addRecord(table, record);
+  const add = <Name extends TableName>(table: Name, record: RecordOf<Name>): Promise<void> =>
+    writer.addRecord(table, record);
   const isApproved = (index: number): boolean => mockups > 0 && index % SNAPSHOT_EVERY === 0;
 
   for (let index = 0; index < mockups; index++) await add("mockups", mockupAt(index));
@@ -67,9 +77,18 @@ async function addRecords(writer: BackupWriter, makers: ImageMakers, size: ShopS
   for (let index = 0; index < orders; index++) {
     if (!isApproved(index)) continue;
     const { id: orderId, createdAt: approvedAt } = sampleOrder(index);
-    await add("approvedDesigns", { id: `approved-${index}`, orderId, mockup: mockupAt(index % mockups), approvedAt });
+    await add("approvedDesigns", {
+      id: `approved-${index}`,
+      orderId,
+      mockup: mockupAt(index % mockups),
+      approvedAt,
+    });
   }
-  const settings = { nextOrderNumber: sampleOrder(orders).number, shopName: "Sample Hat Shop", shopLogoUri: logo };
+  const settings = {
+    nextOrderNumber: sampleOrder(orders).number,
+    shopName: "Sample Hat Shop",
+    shopLogoUri: logo,
+  };
   for (const [id, value] of Object.entries(settings)) await add("settings", { id, value });
 }
 

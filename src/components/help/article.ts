@@ -1,20 +1,11 @@
 export type ArticleId =
   | "catalog"
   | "editor"
-  | "logos"
   | "remove-background"
   | "checks"
-  | "export"
-  | "photo"
-  | "ai"
-  | "saved"
-  | "versions"
-  | "proof"
   | "production"
   | "orders"
   | "payments"
-  | "approval"
-  | "pin"
   | "backup"
   | "shop";
 

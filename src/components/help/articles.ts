@@ -1,7 +1,11 @@
 import type { Article, ArticleId } from "./article";
 import { DESIGNING } from "./designing";
+import { MAKING, RUNNING } from "./running";
 
-export const TOPICS: { title: string; articles: Article[] }[] = [{ title: "Designing", articles: DESIGNING }];
+export const TOPICS: { title: string; articles: Article[] }[] = [
+  { title: "Designing", articles: [...DESIGNING, ...MAKING] },
+  { title: "Running the shop", articles: RUNNING },
+];
 
 export const ARTICLES: Article[] = TOPICS.flatMap((topic) => topic.articles);
 

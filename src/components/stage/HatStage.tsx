@@ -47,7 +47,10 @@ function cameraFor(mockup: Mockup, angle: Angle, onPatch: boolean, size: Size): 
   const placement = onPatch && placementOn(mockup, angle, surface);
   if (!placement) return wholeCamera(surface, size);
   const { widthIn, heightIn } = mockup.patch;
-  return cameraOn(seenBounds(seatOf(surface, placement), widthIn * PATCH_FRAMING, heightIn * PATCH_FRAMING), size);
+  return cameraOn(
+    seenBounds(seatOf(surface, placement), widthIn * PATCH_FRAMING, heightIn * PATCH_FRAMING),
+    size,
+  );
 }
 
 /** The live hat. It fills its parent, and calls back once when a gesture ends. */
@@ -64,7 +67,12 @@ export function HatStage(props: Props): ReactNode {
     latest.current = props;
   });
   const finish = useCallback(({ layerId, pose }: Outcome) => {
-    const { mockup: { patch }, onPlace, onMoveLayer, onSelectLayer } = latest.current;
+    const {
+      mockup: { patch },
+      onPlace,
+      onMoveLayer,
+      onSelectLayer,
+    } = latest.current;
     if (!pose || layerId !== null) onSelectLayer?.(layerId);
     if (!pose) return;
     setGestures((count) => count + 1);
@@ -76,15 +84,19 @@ export function HatStage(props: Props): ReactNode {
   const { show, aimAt, redraw, ...fingers } = useStageGesture(rig, finish);
   const gesture = useFingers(fingers, `${testID}-touch`);
 
+  // oxlint-disable react/exhaustive-deps -- each finished gesture starts the steps again
   const steps = useMemo(() => {
-    void gestures;
     const quick = (): ReturnType<typeof loadStaged> => loadStaged(mockup, angle, QUICK_DETAIL);
     const sharp = (): ReturnType<typeof loadStaged> => loadStaged(mockup, angle, FULL_DETAIL);
     return onLayers ? [quick, sharp, () => loadStaged(mockup, angle, FULL_DETAIL, true)] : [quick, sharp];
   }, [mockup, angle, onLayers, gestures]);
+  // oxlint-enable react/exhaustive-deps
   const state = useLoadedScene({ steps, show, rig });
 
-  useEffect(() => scheduleOnUI(aimAt, { onLayers, selectedId: selectedLayerId }), [aimAt, onLayers, selectedLayerId]);
+  useEffect(
+    () => scheduleOnUI(aimAt, { onLayers, selectedId: selectedLayerId }),
+    [aimAt, onLayers, selectedLayerId],
+  );
   useEffect(() => {
     if (size) scheduleOnUI(glide, rig, cameraFor(mockup, angle, onLayers, size));
   }, [rig, mockup, angle, onLayers, size]);
@@ -95,5 +107,14 @@ export function HatStage(props: Props): ReactNode {
   );
 
   const label = `${hatLabel(mockup)} with the patch, ${ANGLE_LABELS[angle].toLowerCase()} view`;
-  return <StageFrame {...state} label={label} picture={rig.picture} gesture={gesture} onSize={setSize} testID={testID} />;
+  return (
+    <StageFrame
+      {...state}
+      label={label}
+      picture={rig.picture}
+      gesture={gesture}
+      onSize={setSize}
+      testID={testID}
+    />
+  );
 }

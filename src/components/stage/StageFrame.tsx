@@ -20,7 +20,16 @@ interface Props extends LoadState {
 }
 
 /** The studio that a live picture stands in. It fills its parent. */
-export function StageFrame({ label, picture, gesture, onSize, visible, settled, problem, testID }: Props): ReactNode {
+export function StageFrame({
+  label,
+  picture,
+  gesture,
+  onSize,
+  visible,
+  settled,
+  problem,
+  testID,
+}: Props): ReactNode {
   return (
     <View style={styles.stage}>
       <GestureDetector gesture={gesture}>
@@ -31,7 +40,9 @@ export function StageFrame({ label, picture, gesture, onSize, visible, settled, 
           aria-busy={!settled}
           collapsable={false}
           style={StyleSheet.absoluteFill}
-          onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && onSize({ width: layout.width, height: layout.height })}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width * layout.height > 0 && onSize({ width: layout.width, height: layout.height })
+          }
           testID={testID}
         >
           <LiveCanvas picture={picture} />
@@ -42,7 +53,9 @@ export function StageFrame({ label, picture, gesture, onSize, visible, settled, 
           <Notice tone="danger" message={problem} />
         </View>
       ) : (
-        !visible && <ActivityIndicator aria-label="Drawing the hat" color={palettes.light.muted} style={styles.note} />
+        !visible && (
+          <ActivityIndicator aria-label="Drawing the hat" color={palettes.light.muted} style={styles.note} />
+        )
       )}
     </View>
   );

@@ -33,7 +33,11 @@ function onSeat({ offset }: Seat, hand: Hand): Hand {
 /** The other way from `placed`. */
 function inPatch(placement: Placement, xIn: number, yIn: number): Point {
   "worklet";
-  return turned((xIn - placement.x) / placement.scale, (yIn - placement.y) / placement.scale, -placement.rotation);
+  return turned(
+    (xIn - placement.x) / placement.scale,
+    (yIn - placement.y) / placement.scale,
+    -placement.rotation,
+  );
 }
 
 /** The smallest layer under a point of the picture, since a large one can always be reached elsewhere. */
@@ -67,7 +71,12 @@ export function hold(scene: Scene, handle: Handle | null, pose: Placement, hand:
   }
   const seat = seatOf(scene.surface, scene.placement!);
   const [x, y] = placed(seat.placement, pose.x, pose.y);
-  return { handle, pose, snaps: NO_SNAPS, grip: takeGrip(seat.warp, { ...pose, x, y }, onSeat(seat, hand), 0) };
+  return {
+    handle,
+    pose,
+    snaps: NO_SNAPS,
+    grip: takeGrip(seat.warp, { ...pose, x, y }, onSeat(seat, hand), 0),
+  };
 }
 
 export function follow(scene: Scene, drag: Drag, hand: Hand): Drag {
@@ -76,7 +85,11 @@ export function follow(scene: Scene, drag: Drag, hand: Hand): Drag {
   const twisting = hand.spread > 0;
   if (!drag.handle) {
     // A photo has no center line to speak of.
-    const { pose, snaps } = snapped(carried(surface.warp, drag.grip, hand), surface.bend ? 0 : PATCH_SNAP_IN, twisting);
+    const { pose, snaps } = snapped(
+      carried(surface.warp, drag.grip, hand),
+      surface.bend ? 0 : PATCH_SNAP_IN,
+      twisting,
+    );
     return { ...drag, pose: clampPlacement(pose, surface), snaps };
   }
   const seat = seatOf(surface, scene.placement!);
@@ -100,6 +113,8 @@ export function dragged({ scene, handles, pieces }: Staged, { handle, pose }: Dr
   const rotation = wrapDegrees(pose.rotation - handle.rotation);
   const [x, y] = turned(handle.center[0] * pose.scale, handle.center[1] * pose.scale, rotation);
   const shift = { x: pose.x - x, y: pose.y - y, scale: pose.scale, rotation };
-  const posed = pieces.map((piece, index) => (handles[index - 1]?.id === handle.id ? { ...piece, shift } : piece));
+  const posed = pieces.map((piece, index) =>
+    handles[index - 1]?.id === handle.id ? { ...piece, shift } : piece,
+  );
   return { ...scene, sprites: [scene.sprites[0]!, ...posed] };
 }

@@ -1,4 +1,11 @@
-import { PaintStyle, PointMode, type SkCanvas, Skia, type SkPoint, StrokeCap } from "@shopify/react-native-skia";
+import {
+  PaintStyle,
+  PointMode,
+  type SkCanvas,
+  Skia,
+  type SkPoint,
+  StrokeCap,
+} from "@shopify/react-native-skia";
 
 import type { Point } from "@/model/fields";
 import type { Snaps } from "@/model/grip";
@@ -30,7 +37,11 @@ function curve(seat: Seat, corners: Point[]): SkPoint[] {
     const [fromX, fromY] = corners[corner - 1]!;
     const [toX, toY] = corners[corner]!;
     for (let step = 0; step <= STEPS; step++) {
-      const [x, y] = seen(seat, fromX + ((toX - fromX) * step) / STEPS, fromY + ((toY - fromY) * step) / STEPS);
+      const [x, y] = seen(
+        seat,
+        fromX + ((toX - fromX) * step) / STEPS,
+        fromY + ((toY - fromY) * step) / STEPS,
+      );
       points.push({ x, y });
     }
   }
@@ -43,14 +54,28 @@ function linesOf({ patchSize }: Scene, { selection, snaps }: Marks): Point[][] {
   const right = patchSize.widthIn / 2 + GUIDE_OVERRUN_IN;
   const bottom = patchSize.heightIn / 2 + GUIDE_OVERRUN_IN;
   const level = selection?.pose.y ?? 0;
-  if (snaps?.x) lines.push([[0, -bottom], [0, bottom]]);
-  if (snaps?.y || snaps?.level) lines.push([[-right, level], [right, level]]);
+  if (snaps?.x)
+    lines.push([
+      [0, -bottom],
+      [0, bottom],
+    ]);
+  if (snaps?.y || snaps?.level)
+    lines.push([
+      [-right, level],
+      [right, level],
+    ]);
   if (selection) {
     const { box, pose } = selection;
     const margin = BOX_MARGIN_IN / pose.scale;
     const [left, top] = [box.x - margin, box.y - margin];
     const [end, foot] = [box.x + box.width + margin, box.y + box.height + margin];
-    const corners: Point[] = [[left, top], [end, top], [end, foot], [left, foot], [left, top]];
+    const corners: Point[] = [
+      [left, top],
+      [end, top],
+      [end, foot],
+      [left, foot],
+      [left, top],
+    ];
     lines.push(corners.map(([x, y]) => placed(pose, x, y)));
   }
   return lines;
@@ -68,7 +93,10 @@ export function drawMarks(canvas: SkCanvas, scene: Scene, marks: Marks, point: n
   paint.setStyle(Stroke);
   paint.setStrokeCap(Round);
   // A pale line under a bright one reads on any color of patch.
-  for (const [color, width] of [["#ffffff", 2.5], [ACCENT, 1.25]] as const) {
+  for (const [color, width] of [
+    ["#ffffff", 2.5],
+    [ACCENT, 1.25],
+  ] as const) {
     paint.setColor(Skia.Color(color));
     paint.setStrokeWidth(width * point);
     for (const points of curves) canvas.drawPoints(Polygon, points, paint);

@@ -30,7 +30,8 @@ export function useRig(): Rig {
 export function glide({ camera, gliding }: Rig, to: Camera): void {
   "worklet";
   const { x, y, scale } = camera.get();
-  if (scale === 0 || Math.abs(to.x - x) + Math.abs(to.y - y) + Math.abs(to.scale - scale) < 0.5) return camera.set(to);
+  if (scale === 0 || Math.abs(to.x - x) + Math.abs(to.y - y) + Math.abs(to.scale - scale) < 0.5)
+    return camera.set(to);
   camera.set(
     withTiming(to, GLIDE, () => {
       "worklet";

@@ -26,7 +26,12 @@ export interface Staged {
 
 const PIECES_PX_PER_IN = 180;
 
-export function loadStaged(mockup: Mockup, angle: Angle, detail: Detail, inPieces = false): Promise<Lease<Staged>> {
+export function loadStaged(
+  mockup: Mockup,
+  angle: Angle,
+  detail: Detail,
+  inPieces = false,
+): Promise<Lease<Staged>> {
   return gathered(async (hold) => {
     const { patch } = mockup;
     const scene = hold(await loadScene(mockup, angle, detail));

@@ -27,7 +27,11 @@ const REST_MS = 260;
 
 const rest = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
-function handOver<Shown>(show: Loading<Shown>["show"], shown: Shown | null, before: Lease<Shown> | null): void {
+function handOver<Shown>(
+  show: Loading<Shown>["show"],
+  shown: Shown | null,
+  before: Lease<Shown> | null,
+): void {
   const release = (): void => before?.release();
   // The UI thread may be drawing the last scene right now, so its images live until that thread has let go.
   scheduleOnUI(() => {

@@ -55,7 +55,9 @@ export function useStageGesture(rig: Rig, finish: (outcome: Outcome) => void): S
       const scene = held ? dragged(now, held) : now.scene;
       const { onLayers, selectedId } = aim.get();
       const handle = onLayers ? (held?.handle ?? now.handles.find(({ id }) => id === selectedId)) : undefined;
-      const selection = handle ? { box: handle.box, pose: held?.handle ? held.pose : restingPose(handle) } : null;
+      const selection = handle
+        ? { box: handle.box, pose: held?.handle ? held.pose : restingPose(handle) }
+        : null;
       const snaps = held && touching.get() ? held.snaps : null;
       picture.set(
         record(view, (canvas) => {
@@ -83,7 +85,10 @@ export function useStageGesture(rig: Rig, finish: (outcome: Outcome) => void): S
       if (!starting) return drag.set(before && hold(now.scene, before.handle, before.pose, hand));
 
       const { onLayers, selectedId } = aim.get();
-      if (!onLayers) return drag.set(hold(now.scene, null, before && !before.handle ? before.pose : now.scene.placement, hand));
+      if (!onLayers)
+        return drag.set(
+          hold(now.scene, null, before && !before.handle ? before.pose : now.scene.placement, hand),
+        );
       const handle = handleAt(now, hand.center) ?? now.handles.find(({ id }) => id === selectedId);
       drag.set(handle ? hold(now.scene, handle, restingPose(handle), hand) : null);
     };
@@ -109,7 +114,10 @@ export function useStageGesture(rig: Rig, finish: (outcome: Outcome) => void): S
       touching.set(false);
       if (now && down) {
         drag.set(null);
-        scheduleOnRN(finish, { layerId: handleAt(now, inPicture(camera.get(), down))?.id ?? null, pose: null });
+        scheduleOnRN(finish, {
+          layerId: handleAt(now, inPicture(camera.get(), down))?.id ?? null,
+          pose: null,
+        });
       } else if (last) {
         scheduleOnRN(finish, { layerId: last.handle?.id ?? null, pose: last.pose });
       }

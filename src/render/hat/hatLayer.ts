@@ -20,7 +20,9 @@ export async function loadHatLayer(colorway: Colorway, angle: Angle, sizePx: num
     loadBundledImage(files.light),
   ]);
   try {
-    const paint = paintImage(sizePx, sizePx, (canvas) => drawTinted(canvas, { tones, parts }, colorway.parts, sizePx));
+    const paint = paintImage(sizePx, sizePx, (canvas) =>
+      drawTinted(canvas, { tones, parts }, colorway.parts, sizePx),
+    );
     return { image: paint, light };
   } catch (error) {
     light.dispose();

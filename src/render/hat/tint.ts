@@ -97,7 +97,12 @@ export interface BakedView {
 }
 
 /** Draws a view in a colorway's fabrics over the square from the origin to `sizePx`. */
-export function drawTinted(canvas: SkCanvas, view: BakedView, fabrics: Colorway["parts"], sizePx: number): void {
+export function drawTinted(
+  canvas: SkCanvas,
+  view: BakedView,
+  fabrics: Colorway["parts"],
+  sizePx: number,
+): void {
   effect ??= Skia.RuntimeEffect.Make(SOURCE);
   if (!effect) throw new Error("The hat's shader did not compile.");
 

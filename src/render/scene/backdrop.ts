@@ -35,12 +35,15 @@ async function loadPhoto(name: string, sizePx: number): Promise<Backdrop> {
     const photo = keep(decodeImage(bytes));
     const shrink = Math.min(1, sizePx / Math.max(photo.width(), photo.height()));
     const [width, height] = [Math.ceil(photo.width() * shrink), Math.ceil(photo.height() * shrink)];
-    const image = paintImage(width, height, (canvas) => drawWhole(canvas, photo, Skia.XYWHRect(0, 0, width, height)));
+    const image = paintImage(width, height, (canvas) =>
+      drawWhole(canvas, photo, Skia.XYWHRect(0, 0, width, height)),
+    );
     return { image, tones: tonesOf(image) };
   });
 }
 
-const subjectOf = (mockup: Mockup, angle: Angle): string => mockup.photoUri ?? `${mockup.hatModelId} ${mockup.colorwayId} ${angle}`;
+const subjectOf = (mockup: Mockup, angle: Angle): string =>
+  mockup.photoUri ?? `${mockup.hatModelId} ${mockup.colorwayId} ${angle}`;
 
 export const leaseBackdrop = (mockup: Mockup, angle: Angle, sizePx: number): Promise<Lease<Backdrop>> =>
   backdrops.take(subjectOf(mockup, angle), String(sizePx), () =>

@@ -28,7 +28,11 @@ export const FULL_DETAIL: Detail = { sizePx: 2048, pxPerIn: 300 };
 export const QUICK_DETAIL: Detail = { sizePx: 512, pxPerIn: 110, hurried: true };
 
 const SPARE_MESHES = 8;
-const meshes = createLeases<SkVertices>(SPARE_MESHES, () => 1, (mesh) => mesh.dispose());
+const meshes = createLeases<SkVertices>(
+  SPARE_MESHES,
+  () => 1,
+  (mesh) => mesh.dispose(),
+);
 const meshNames = new WeakMap<WarpGrid, string>();
 let meshCount = 0;
 
@@ -39,22 +43,47 @@ function leaseMesh(warp: WarpGrid): Promise<Lease<SkVertices>> {
 
 /** A crown is round, so the farther a patch is from the middle of the picture, the more it faces away. */
 function leanOf({ photoFit }: Mockup, surface: Surface, placement: Placement): number {
-  const lean = photoFit ? Math.sin(facingAt(photoFit, 0)) : (project(surface.warp, placement.x, placement.y)[0] - 0.5) * 5;
+  const lean = photoFit
+    ? Math.sin(facingAt(photoFit, 0))
+    : (project(surface.warp, placement.x, placement.y)[0] - 0.5) * 5;
   return Math.round(Math.min(1, Math.max(-1, lean)) * 4) / 4;
 }
 
-function lightFromPhoto({ photoFit, patch }: Mockup, tones: Tones, surface: Surface, placement: Placement): SkImage {
+function lightFromPhoto(
+  { photoFit, patch }: Mockup,
+  tones: Tones,
+  surface: Surface,
+  placement: Placement,
+): SkImage {
   const { x, y, width, height } = seenBounds(seatOf(surface, placement), patch.widthIn, patch.heightIn);
   const { frame } = surface;
-  const under = { x: x / frame.width, y: y / frame.height, width: width / frame.width, height: height / frame.height };
+  const under = {
+    x: x / frame.width,
+    y: y / frame.height,
+    width: width / frame.width,
+    height: height / frame.height,
+  };
   return photoLight(tones, photoFit!, under, patch.widthIn * placement.scale);
 }
 
-async function spritesOf(mockup: Mockup, surface: Surface, placement: Placement, detail: Detail, hold: Hold): Promise<Sprite[]> {
+async function spritesOf(
+  mockup: Mockup,
+  surface: Surface,
+  placement: Placement,
+  detail: Detail,
+  hold: Hold,
+): Promise<Sprite[]> {
   const { patch } = mockup;
   const { scale, rotation } = placement;
-  const face = hold((detail.hurried && leaseAnyFace(patch)) || (await leaseFace(patch, scale, detail.pxPerIn)));
-  const stance = { scale, rotation: Math.round(rotation / 10) * 10, lean: leanOf(mockup, surface, placement), thicknessIn: face.thicknessIn };
+  const face = hold(
+    (detail.hurried && leaseAnyFace(patch)) || (await leaseFace(patch, scale, detail.pxPerIn)),
+  );
+  const stance = {
+    scale,
+    rotation: Math.round(rotation / 10) * 10,
+    lean: leanOf(mockup, surface, placement),
+    thicknessIn: face.thicknessIn,
+  };
   return [hold(await leaseShadow(patch, stance)), face];
 }
 
@@ -64,10 +93,17 @@ export function loadScene(mockup: Mockup, wanted: Angle, detail: Detail): Promis
     const angle = availableAngle(mockup, wanted);
     const surface = surfaceOf(mockup, angle);
     const placement = placementOn(mockup, angle, surface);
-    const backdrop = hold((detail.hurried && leaseAnyBackdrop(mockup, angle)) || (await leaseBackdrop(mockup, angle, detail.sizePx)));
+    const backdrop = hold(
+      (detail.hurried && leaseAnyBackdrop(mockup, angle)) ||
+        (await leaseBackdrop(mockup, angle, detail.sizePx)),
+    );
     const { image } = backdrop;
     const light =
-      "light" in backdrop ? backdrop.light : placement ? hold(owned(lightFromPhoto(mockup, backdrop.tones, surface, placement))) : image;
+      "light" in backdrop
+        ? backdrop.light
+        : placement
+          ? hold(owned(lightFromPhoto(mockup, backdrop.tones, surface, placement)))
+          : image;
     return {
       surface,
       image,

@@ -18,14 +18,21 @@ type Rgb = [number, number, number];
 export type Tones = Rgb[];
 
 const brightness = ([red, green, blue]: Rgb): number => 0.3 * red + 0.59 * green + 0.11 * blue;
-const rank = (values: number[], part: number): number => [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) * part)]!;
+const rank = (values: number[], part: number): number =>
+  [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) * part)]!;
 const within = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
 export function tonesOf(photo: SkImage): Tones {
   const pixels = scoped((keep) =>
-    keep(paintImageOnCpu(SIDE, SIDE, (canvas) => drawWhole(canvas, photo, Skia.XYWHRect(0, 0, SIDE, SIDE)))).readPixels(0, 0, RGBA),
+    keep(
+      paintImageOnCpu(SIDE, SIDE, (canvas) => drawWhole(canvas, photo, Skia.XYWHRect(0, 0, SIDE, SIDE))),
+    ).readPixels(0, 0, RGBA),
   )!;
-  return CELLS.map((cell) => [pixels[cell * 4]! / 255, pixels[cell * 4 + 1]! / 255, pixels[cell * 4 + 2]! / 255]);
+  return CELLS.map((cell) => [
+    pixels[cell * 4]! / 255,
+    pixels[cell * 4 + 1]! / 255,
+    pixels[cell * 4 + 2]! / 255,
+  ]);
 }
 
 /** The room's light: how bright the photo's highlights are, and a little of their color. */
@@ -44,7 +51,8 @@ function roomLight(tones: Tones): Rgb {
  */
 export function photoLight(tones: Tones, fit: PhotoFit, under: Box, widthIn: number): SkImage {
   const across = (cell: number): number => (((cell % SIDE) + 0.5) / SIDE - under.x) / under.width - 0.5;
-  const down = (cell: number): number => ((Math.floor(cell / SIDE) + 0.5) / SIDE - under.y) / under.height - 0.5;
+  const down = (cell: number): number =>
+    ((Math.floor(cell / SIDE) + 0.5) / SIDE - under.y) / under.height - 0.5;
   const near = CELLS.filter((cell) => Math.abs(across(cell)) < 0.7 && Math.abs(down(cell)) < 0.7);
   const level = (cell: number): number => Math.log(brightness(tones[cell]!) + 0.08);
   const usual = near.length > 0 ? rank(near.map(level), 0.5) : 0;

@@ -24,11 +24,17 @@ const WIDEST_PX = 420;
 
 /** What lies under a patch's face: its shadow on the cloth, and its own side. The caller disposes of the image. */
 export function bakeShadow(patch: PatchDesign, { scale, rotation, lean, thicknessIn }: Stance): PatchLayer {
-  const [widthIn, heightIn] = [patch.widthIn * scale + 2 * SHADOW_REACH_IN, patch.heightIn * scale + 2 * SHADOW_REACH_IN];
+  const [widthIn, heightIn] = [
+    patch.widthIn * scale + 2 * SHADOW_REACH_IN,
+    patch.heightIn * scale + 2 * SHADOW_REACH_IN,
+  ];
   const pxPerIn = WIDEST_PX / Math.max(widthIn, heightIn);
   const [width, height] = [Math.ceil(widthIn * pxPerIn), Math.ceil(heightIn * pxPerIn)];
   const bound = patch.borderStyle === "merrow" || patch.borderStyle === "satin";
-  const sideColor = dimmed(rgbOf(bound ? patch.borderColor : patch.fillColor), patch.material === "leather" ? 0.3 : 0.5);
+  const sideColor = dimmed(
+    rgbOf(bound ? patch.borderColor : patch.fillColor),
+    patch.material === "leather" ? 0.3 : 0.5,
+  );
   const side = { x: -lean * thicknessIn, y: 0.12 * thicknessIn };
 
   const image = scoped((keep) =>
@@ -51,7 +57,8 @@ export function bakeShadow(patch: PatchDesign, { scale, rotation, lean, thicknes
       cast(0.6 * thicknessIn, 0.015 + 0.55 * thicknessIn, 0.36);
       cast(0.18 * thicknessIn, 0.011, 0.5);
       const sidePaint = fillPaint(keep, sideColor);
-      for (let step = 1; step <= SIDE_STEPS; step++) stamp((side.x * step) / SIDE_STEPS, (side.y * step) / SIDE_STEPS, sidePaint);
+      for (let step = 1; step <= SIDE_STEPS; step++)
+        stamp((side.x * step) / SIDE_STEPS, (side.y * step) / SIDE_STEPS, sidePaint);
     }),
   );
   return { image, pxPerIn, thicknessIn };

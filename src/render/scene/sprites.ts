@@ -25,23 +25,37 @@ const spriteOf = ({ image, pxPerIn, thicknessIn }: PatchLayer, scale: number): B
 });
 
 /** Names what a patch looks like, whatever it is called and whenever it was saved. */
-const lookOf = (patch: PatchDesign): string => JSON.stringify({ ...patch, id: 0, name: 0, createdAt: 0, updatedAt: 0 });
+const lookOf = (patch: PatchDesign): string =>
+  JSON.stringify({ ...patch, id: 0, name: 0, createdAt: 0, updatedAt: 0 });
 
 export const bare = (patch: PatchDesign): PatchDesign => ({ ...patch, texts: [], logo: null });
 
 export const leaseFace = (patch: PatchDesign, scale: number, pxPerIn: number): Promise<Lease<Baked>> =>
-  baked.take(lookOf(patch), `${scale} ${pxPerIn}`, async () => spriteOf(await bakePatch(patch, { scale, pxPerIn }), scale));
+  baked.take(lookOf(patch), `${scale} ${pxPerIn}`, async () =>
+    spriteOf(await bakePatch(patch, { scale, pxPerIn }), scale),
+  );
 
 /** This very design at whatever size it was last baked. */
 export const leaseAnyFace = (patch: PatchDesign): Lease<Baked> | undefined => baked.takeAny(lookOf(patch));
 
 /** One text or logo layer in the patch's material, on clear. Editing another layer does not bake it again. */
-export function leaseLayer(patch: PatchDesign, only: string, scale: number, pxPerIn: number): Promise<Lease<Baked>> {
-  const alone = { ...patch, texts: patch.texts.filter(({ id }) => id === only), logo: only === LOGO_LAYER_ID ? patch.logo : null };
+export function leaseLayer(
+  patch: PatchDesign,
+  only: string,
+  scale: number,
+  pxPerIn: number,
+): Promise<Lease<Baked>> {
+  const alone = {
+    ...patch,
+    texts: patch.texts.filter(({ id }) => id === only),
+    logo: only === LOGO_LAYER_ID ? patch.logo : null,
+  };
   return baked.take(`layer ${lookOf(alone)}`, `${scale} ${pxPerIn}`, async () =>
     spriteOf(await bakePatch(alone, { scale, pxPerIn, only }), scale),
   );
 }
 
 export const leaseShadow = (patch: PatchDesign, stance: Stance): Promise<Lease<Baked>> =>
-  baked.take(`shadow ${lookOf(bare(patch))}`, JSON.stringify(stance), async () => spriteOf(bakeShadow(patch, stance), stance.scale));
+  baked.take(`shadow ${lookOf(bare(patch))}`, JSON.stringify(stance), async () =>
+    spriteOf(bakeShadow(patch, stance), stance.scale),
+  );

@@ -137,7 +137,11 @@ export function useBackupJobs(): BackupJobs {
     confirmSaved: (made) => run("Saving", exportFailed, () => recorded(made)),
     chooseBackup: () => {
       const check = (file: LargeFile): void =>
-        run("Checking the backup", importFailed, async (report) => ({ name: "checked", file, manifest: await readBackup(file, report) }));
+        run("Checking the backup", importFailed, async (report) => ({
+          name: "checked",
+          file,
+          manifest: await readBackup(file, report),
+        }));
       backupFiles.pick().then(
         (file) => file && check(file),
         (error: unknown) => setStep({ name: "idle", outcome: importFailed(error) }),

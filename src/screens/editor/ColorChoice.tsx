@@ -29,7 +29,10 @@ interface Props {
 
 function remember(hex: string): void {
   updateSettings(({ recentColors }) => ({
-    recentColors: [hex, ...recentColors.filter((other) => !sameColor(other, hex))].slice(0, MAX_RECENT_COLORS),
+    recentColors: [hex, ...recentColors.filter((other) => !sameColor(other, hex))].slice(
+      0,
+      MAX_RECENT_COLORS,
+    ),
     // The color is on the patch either way, and Save is where a full disk is reported.
   })).catch(() => {});
 }
@@ -39,7 +42,15 @@ function Mixer({ label, value, onChange, onDone }: Props & { onDone(this: void):
   const [start] = useState(value);
   const leave = useEffectEvent(() => value !== start && remember(value));
   useEffect(() => () => void leave(), []);
-  return <ColorMixer label={label} value={value} onChange={(hex) => onChange(hex, label)} onRelease={finishRun} onDone={onDone} />;
+  return (
+    <ColorMixer
+      label={label}
+      value={value}
+      onChange={(hex) => onChange(hex, label)}
+      onRelease={finishRun}
+      onDone={onDone}
+    />
+  );
 }
 
 export function ColorChoice(props: Props): ReactNode {
@@ -63,7 +74,11 @@ export function ColorChoice(props: Props): ReactNode {
           </Text>
         </Inset>
         <Strip gap={0} wraps={!children}>
-          <Tappable label="Custom color" onPress={() => setMixing(true)} style={[styles.ring, !current && styles.selected]}>
+          <Tappable
+            label="Custom color"
+            onPress={() => setMixing(true)}
+            style={[styles.ring, !current && styles.selected]}
+          >
             <View style={styles.swatch}>
               <Icon glyph={Pipette} size={18} />
             </View>

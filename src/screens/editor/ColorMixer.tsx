@@ -122,7 +122,13 @@ export function ColorMixer({ label, value, onChange, onRelease, onDone }: Props)
         <Button label="Done" onPress={() => finishTyping() && onDone()} testID="color-done" />
       </Inset>
       <Inset>
-        <Pad colors={HUES} at={[hsv.h / 360, 0.5]} height={TOUCH_TARGET} onPick={(x) => mix({ h: x * 359 })} onRelease={onRelease} />
+        <Pad
+          colors={HUES}
+          at={[hsv.h / 360, 0.5]}
+          height={TOUCH_TARGET}
+          onPick={(x) => mix({ h: x * 359 })}
+          onRelease={onRelease}
+        />
       </Inset>
       <Inset>
         <Pad

@@ -67,7 +67,13 @@ export function Dock(session: EditorSession): ReactNode {
   const tabs = (
     <View role="tablist" style={[styles.tabs, wide ? styles.tabsAbove : styles.tabsBelow]}>
       {PANELS.map(({ id, ...tab }) => (
-        <IconTab key={id} {...tab} selected={id === session.panel} onPress={() => show(id)} testID={`panel-${id}`} />
+        <IconTab
+          key={id}
+          {...tab}
+          selected={id === session.panel}
+          onPress={() => show(id)}
+          testID={`panel-${id}`}
+        />
       ))}
     </View>
   );

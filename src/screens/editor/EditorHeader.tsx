@@ -31,7 +31,12 @@ function Names({ mockup, onClose }: { mockup: Mockup; onClose(this: void): void 
     onClose();
   }
   return (
-    <Sheet visible title="Title and customer" onClose={close} footer={<Button kind="primary" label="Done" onPress={close} testID="names-done" />}>
+    <Sheet
+      visible
+      title="Title and customer"
+      onClose={close}
+      footer={<Button kind="primary" label="Done" onPress={close} testID="names-done" />}
+    >
       <TextField
         label="Title"
         value={mockup.title}
@@ -75,7 +80,12 @@ export function EditorHeader({ mockup, angle, saved, saving, save }: Props): Rea
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} testID="back" />
-      <Tappable label={`${title}, ${customer}. Edit title and customer`} onPress={() => setOpen("names")} style={styles.names} testID="mockup-names">
+      <Tappable
+        label={`${title}, ${customer}. Edit title and customer`}
+        onPress={() => setOpen("names")}
+        style={styles.names}
+        testID="mockup-names"
+      >
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
@@ -83,7 +93,7 @@ export function EditorHeader({ mockup, angle, saved, saving, save }: Props): Rea
           {mockup.customerName ?? (mockup.title ? "Add customer" : customer)}
         </Text>
       </Tappable>
-      <EditorMenu mockup={mockup} angle={angle} ensureSaved={async () => saved || save()} />
+      <EditorMenu mockup={mockup} ensureSaved={async () => saved || save()} />
       <IconButton icon={Share} label="Export" onPress={() => setOpen("export")} testID="export" />
       <Button
         kind={saved ? "secondary" : "primary"}

@@ -8,7 +8,12 @@ import { findColorway } from "@/catalog/hats";
 import type { ScreenProps } from "@/components/routes";
 import { LOGO_LAYER_ID } from "@/model/patch";
 import { availableAngle } from "@/render/surfaces";
-import { type EditorSession, editorSession, hasUnsavedChanges, useEditorSession } from "@/store/editorSession";
+import {
+  type EditorSession,
+  editorSession,
+  hasUnsavedChanges,
+  useEditorSession,
+} from "@/store/editorSession";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { makeStyles, useIsWide } from "@/ui/theme";
@@ -27,7 +32,11 @@ function onShow(session: EditorSession): EditorSession {
   const { texts, logo } = history.present.patch;
   const text = texts.find(({ id }) => id === selectedLayerId) ?? texts[0];
   const layerId = panel === "text" ? text?.id : panel === "logo" && logo ? LOGO_LAYER_ID : null;
-  return { ...session, angle: availableAngle(history.present, session.angle), selectedLayerId: layerId ?? null };
+  return {
+    ...session,
+    angle: availableAngle(history.present, session.angle),
+    selectedLayerId: layerId ?? null,
+  };
 }
 
 function Editor({ session, onBack }: { session: EditorSession; onBack(this: void): void }): ReactNode {
@@ -42,7 +51,11 @@ function Editor({ session, onBack }: { session: EditorSession; onBack(this: void
   if (mockup.baseType === "catalog" && !findColorway(mockup)) {
     return (
       <Screen title="Editor" onBack={onBack}>
-        <EmptyState icon={TriangleAlert} title="This hat is not in the catalog" message="The patch is safe. Put it on another hat, or update the app.">
+        <EmptyState
+          icon={TriangleAlert}
+          title="This hat is not in the catalog"
+          message="The patch is safe. Put it on another hat, or update the app."
+        >
           <ChangeHat mockup={mockup} label="Choose a hat" />
         </EmptyState>
       </Screen>
@@ -50,7 +63,13 @@ function Editor({ session, onBack }: { session: EditorSession; onBack(this: void
   }
   const shown = onShow(session);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <EditorHeader mockup={mockup} angle={shown.angle} saved={!unsaved && mockup.version > 0} {...saver} />
       <View style={[styles.body, wide && styles.beside]}>
         <StageArea {...shown} />
@@ -65,7 +84,10 @@ export default function EditorScreen({ navigation }: ScreenProps<"Editor">): Rea
   // A discarded session stays on show while the screen slides away.
   const [last, setLast] = useState(session);
   if (session && session !== last) setLast(session);
-  useEffect(() => navigation.addListener("focus", () => editorSession() ?? navigation.goBack()), [navigation]);
+  useEffect(
+    () => navigation.addListener("focus", () => editorSession() ?? navigation.goBack()),
+    [navigation],
+  );
   return last && <Editor session={session ?? last} onBack={() => navigation.goBack()} />;
 }
 

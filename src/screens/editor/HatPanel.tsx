@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-import Crop from "lucide-react-native/icons/crop";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,6 +11,7 @@ import { editMockup } from "@/store/editorSession";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 
+import { PhotoFitControls } from "./PhotoFitControls";
 import { PlacementTool } from "./PlacementTool";
 import { Inset, Tools } from "./Tools";
 
@@ -38,12 +37,11 @@ export function ChangeHat({ mockup, label }: { mockup: Mockup; label: string }):
 }
 
 function Hat({ mockup }: { mockup: Mockup }): ReactNode {
-  const navigation = useNavigation();
   const blank = findColorway(mockup);
   if (!blank) {
     return (
-      <Inset row>
-        <Button icon={Crop} label="Adjust photo" onPress={() => navigation.navigate("HatPhoto", { mockup })} style={styles.fill} testID="photo-adjust" />
+      <Inset>
+        {mockup.photoFit && <PhotoFitControls fit={mockup.photoFit} />}
         <ChangeHat mockup={mockup} label="Use a catalog hat" />
       </Inset>
     );

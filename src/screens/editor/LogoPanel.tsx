@@ -6,7 +6,14 @@ import { Platform, StyleSheet, View } from "react-native";
 
 import { DrawnImage } from "@/components/pictures";
 import { useLogoImport } from "@/components/useLogoImport";
-import { MAX_LOGO_SCALE, MIN_LOGO_SCALE, withLogo, withLogoFitted, withNewLogo, withoutLayer } from "@/model/artEdits";
+import {
+  MAX_LOGO_SCALE,
+  MIN_LOGO_SCALE,
+  withLogo,
+  withLogoFitted,
+  withNewLogo,
+  withoutLayer,
+} from "@/model/artEdits";
 import { inkOf } from "@/model/finishes";
 import { artPalette, showsOn } from "@/model/palettes";
 import { LOGO_LAYER_ID, LOGO_MODES, type LogoLayer, type PatchDesign } from "@/model/patch";
@@ -40,7 +47,8 @@ interface Props {
   logo: LogoLayer;
 }
 
-const set = (change: Partial<LogoLayer>, run?: string): void => editPatch((patch) => withLogo(patch, change), run);
+const set = (change: Partial<LogoLayer>, run?: string): void =>
+  editPatch((patch) => withLogo(patch, change), run);
 
 /** The file as it came, on a dark ground if it would be lost on a light one. */
 function Preview({ logo }: Pick<Props, "logo">): ReactNode {
@@ -50,7 +58,10 @@ function Preview({ logo }: Pick<Props, "logo">): ReactNode {
   useEffect(() => void learnTone({ fileUri, visible }).then(setTone, () => {}), [fileUri, visible]);
   const pale = tone !== null && !showsOn(tone.hex, palettes.light.stage);
   return (
-    <View style={[styles.preview, { backgroundColor: pale ? palettes.light.muted : palettes.light.stage }]} testID="logo-preview">
+    <View
+      style={[styles.preview, { backgroundColor: pale ? palettes.light.muted : palettes.light.stage }]}
+      testID="logo-preview"
+    >
       <DrawnImage
         label="Your logo"
         cacheKey={`logo|${fileUri}`}
@@ -64,7 +75,11 @@ function Preview({ logo }: Pick<Props, "logo">): ReactNode {
 function File({ logo }: { logo: LogoLayer | null }): ReactNode {
   const { pick, busy, notice } = useLogoImport((file) => {
     learnTone(file)
-      .then((tone) => editArt((patch) => withNewLogo(patch, file, { ...tone, threshold: file.threshold, invert: file.invert }, measureText)))
+      .then((tone) =>
+        editArt((patch) =>
+          withNewLogo(patch, file, { ...tone, threshold: file.threshold, invert: file.invert }, measureText),
+        ),
+      )
       .catch(toastError);
   });
   function open(source: "gallery" | "files"): void {
@@ -78,7 +93,14 @@ function File({ logo }: { logo: LogoLayer | null }): ReactNode {
   const buttons = (
     <>
       {hasGallery && (
-        <Button kind={kind} icon={Images} label={logo ? "Replace from Photos" : "Choose from Photos"} disabled={busy} onPress={() => open("gallery")} testID="logo-gallery" />
+        <Button
+          kind={kind}
+          icon={Images}
+          label={logo ? "Replace from Photos" : "Choose from Photos"}
+          disabled={busy}
+          onPress={() => open("gallery")}
+          testID="logo-gallery"
+        />
       )}
       <Button
         kind={hasGallery ? "secondary" : kind}
@@ -108,7 +130,8 @@ function File({ logo }: { logo: LogoLayer | null }): ReactNode {
       {!logo && (
         <Inset>
           <Text variant="caption" color="muted">
-            Use a PNG with a transparent background. If yours has a background, choose it anyway and you can remove it.
+            Use a PNG with a transparent background. If yours has a background, choose it anyway and you can
+            remove it.
           </Text>
         </Inset>
       )}
@@ -122,7 +145,11 @@ function Colors({ patch, logo }: Props): ReactNode {
     <Inset>
       <Segmented
         label="Logo colors"
-        options={LOGO_MODES.map((value) => ({ value, label: MODE_LABELS[value], testID: `logo-mode-${value}` }))}
+        options={LOGO_MODES.map((value) => ({
+          value,
+          label: MODE_LABELS[value],
+          testID: `logo-mode-${value}`,
+        }))}
         value={logo.mode}
         onChange={(mode) => set({ mode, tint })}
       />
@@ -131,7 +158,12 @@ function Colors({ patch, logo }: Props): ReactNode {
   if (logo.mode === "original") return modes;
   return (
     <>
-      <ColorChoice label="Logo color" value={tint} palette={artPalette(patch)} onChange={(hex, run) => set({ tint: hex }, run)}>
+      <ColorChoice
+        label="Logo color"
+        value={tint}
+        palette={artPalette(patch)}
+        onChange={(hex, run) => set({ tint: hex }, run)}
+      >
         {modes}
       </ColorChoice>
       {logo.mode === "oneColor" && (
@@ -166,7 +198,11 @@ function Position({ patch, logo }: Props): ReactNode {
         onChange={(scale) => set({ scale }, "size")}
       />
       <LayerPose id={LOGO_LAYER_ID} layer={logo} />
-      <Button kind="plain" label="Fit inside the patch" onPress={() => editArt((to) => withLogoFitted(to, measureText))} />
+      <Button
+        kind="plain"
+        label="Fit inside the patch"
+        onPress={() => editArt((to) => withLogoFitted(to, measureText))}
+      />
     </Inset>
   );
 }

@@ -10,7 +10,7 @@ import { roundCorners } from "@/model/outline";
 import { MAX_PATCH_IN, type PatchDesign } from "@/model/patch";
 import { sidesOf } from "@/model/sides";
 import { encodeImage } from "@/platform/encode";
-import { consume } from "@/render/logo/raster";
+import { scoped } from "@/render/scope";
 import { drawArt, loadArt } from "@/render/patch/art";
 import { paintImageOnCpu } from "@/render/surface";
 import { DragSurface } from "@/ui/DragSurface";
@@ -37,7 +37,7 @@ async function drawBoardArt(patch: PatchDesign): Promise<Uint8Array> {
     canvas.scale(pxPerIn, pxPerIn);
     drawArt(canvas, art);
   });
-  return consume(picture, (image) => encodeImage(image, "png"));
+  return scoped((keep) => encodeImage(keep(picture), "png"));
 }
 
 interface Props {
@@ -74,7 +74,9 @@ export function OutlineBoard(props: Props): ReactNode {
     }
     const after = sideNear(points, at, SIDE_REACH * pxIn) ?? selected;
     const from: Point = [snapped(at[0]), snapped(at[1])];
-    held.current = props.onInsert(after, from) ? { index: after + 1, from, down: [x, y], moved: false } : null;
+    held.current = props.onInsert(after, from)
+      ? { index: after + 1, from, down: [x, y], moved: false }
+      : null;
   }
 
   function move(x: number, y: number): void {
@@ -82,10 +84,15 @@ export function OutlineBoard(props: Props): ReactNode {
     if (!drag) return;
     const [byX, byY] = [x - drag.down[0], y - drag.down[1]];
     drag.moved ||= Math.hypot(byX, byY) > TAP_SLOP;
-    if (drag.moved) props.onMove(drag.index, [snapped(drag.from[0] + byX * pxIn), snapped(drag.from[1] + byY * pxIn)]);
+    if (drag.moved)
+      props.onMove(drag.index, [snapped(drag.from[0] + byX * pxIn), snapped(drag.from[1] + byY * pxIn)]);
   }
 
-  const frame = { width: sidePx, height: sidePx, viewBox: `${-halfIn} ${-halfIn} ${2 * halfIn} ${2 * halfIn}` };
+  const frame = {
+    width: sidePx,
+    height: sidePx,
+    viewBox: `${-halfIn} ${-halfIn} ${2 * halfIn} ${2 * halfIn}`,
+  };
   const grid = Array.from({ length: (2 * halfIn) / GRID_IN + 1 }, (_, line) => line * GRID_IN - halfIn);
   const edge = points.length < 3 ? points : roundCorners(points, props.cornerRadiusIn);
   return (
@@ -94,11 +101,23 @@ export function OutlineBoard(props: Props): ReactNode {
       onLayout={({ nativeEvent: { layout } }) => setSidePx(Math.min(layout.width, layout.height) - 16)}
     >
       {sidePx > 0 && (
-        <DragSurface aria-hidden style={{ width: sidePx, height: sidePx }} onDown={down} onMove={move} onUp={props.onRelease} testID="outline-board">
+        <DragSurface
+          aria-hidden
+          style={{ width: sidePx, height: sidePx }}
+          onDown={down}
+          onMove={move}
+          onUp={props.onRelease}
+          testID="outline-board"
+        >
           <View style={styles.layer}>
             <Svg {...frame}>
               {grid.map((at) => (
-                <G key={at} stroke={colors.outline} strokeOpacity={at % 1 === 0 ? 0.55 : 0.2} strokeWidth={pxIn}>
+                <G
+                  key={at}
+                  stroke={colors.outline}
+                  strokeOpacity={at % 1 === 0 ? 0.55 : 0.2}
+                  strokeWidth={pxIn}
+                >
                   <Line x1={at} x2={at} y1={-halfIn} y2={halfIn} />
                   <Line y1={at} y2={at} x1={-halfIn} x2={halfIn} />
                 </G>
@@ -107,13 +126,20 @@ export function OutlineBoard(props: Props): ReactNode {
             </Svg>
           </View>
           <View style={styles.layer}>
-            <DrawnImage cacheKey={`board|${JSON.stringify(patch)}`} draw={() => drawBoardArt(patch)} style={styles.art} />
+            <DrawnImage
+              cacheKey={`board|${JSON.stringify(patch)}`}
+              draw={() => drawBoardArt(patch)}
+              style={styles.art}
+            />
           </View>
           <View style={styles.layer}>
             <Svg {...frame}>
               {sidesOf(points).map(([[x1, y1], [x2, y2]], index) => {
                 const faulty = props.faultySides.includes(index);
-                const pen = { stroke: faulty ? colors.danger : colors.text, strokeWidth: (faulty ? 4 : 1.5) * pxIn };
+                const pen = {
+                  stroke: faulty ? colors.danger : colors.text,
+                  strokeWidth: (faulty ? 4 : 1.5) * pxIn,
+                };
                 return <Line key={index} {...{ x1, y1, x2, y2 }} {...pen} />;
               })}
               {points.map(([cx, cy], index) => (
@@ -135,7 +161,13 @@ export function OutlineBoard(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, overflow: "hidden", alignItems: "center", justifyContent: "center", backgroundColor: colors.stage },
+  room: {
+    flex: 1,
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.stage,
+  },
   layer: { position: "absolute", inset: 0, pointerEvents: "none" },
   art: { flex: 1 },
 });

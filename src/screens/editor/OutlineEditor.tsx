@@ -8,7 +8,13 @@ import { StyleSheet, View } from "react-native";
 
 import { withTextsFitted } from "@/model/artEdits";
 import { clamp } from "@/model/clamp";
-import { MAX_OUTLINE_POINTS, MIN_OUTLINE_POINTS, outlineProblem, pointAfter, withPointAfter } from "@/model/customOutline";
+import {
+  MAX_OUTLINE_POINTS,
+  MIN_OUTLINE_POINTS,
+  outlineProblem,
+  pointAfter,
+  withPointAfter,
+} from "@/model/customOutline";
 import type { Point } from "@/model/fields";
 import { endRun, record, startHistory, undo } from "@/model/history";
 import type { PatchDesign } from "@/model/patch";
@@ -30,7 +36,13 @@ import { boardSpanIn, OUTLINE_STEP_IN, OutlineBoard } from "./OutlineBoard";
 import { NudgeRow } from "./PoseControls";
 
 /** Draws a custom outline. It may cross itself on the way, but only a sound one reaches the patch. */
-export function OutlineEditor({ patch, onClose }: { patch: PatchDesign; onClose(this: void): void }): ReactNode {
+export function OutlineEditor({
+  patch,
+  onClose,
+}: {
+  patch: PatchDesign;
+  onClose(this: void): void;
+}): ReactNode {
   const units = useSetting("units");
   const [history, setHistory] = useState(() => startHistory(cornersOf(patch)));
   const [cornerRadiusIn, setCornerRadiusIn] = useState(patch.cornerRadiusIn);
@@ -69,30 +81,63 @@ export function OutlineEditor({ patch, onClose }: { patch: PatchDesign; onClose(
   }
 
   async function leave(): Promise<void> {
-    const question = { title: "Discard this outline?", confirmLabel: "Discard", cancelLabel: "Keep drawing", danger: true };
+    const question = {
+      title: "Discard this outline?",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep drawing",
+      danger: true,
+    };
     if (history.past.length === 0 || (await confirm(question))) onClose();
   }
 
   const { width, height } = boundsOf(points);
   const guidance = drawing
     ? `Tap each corner in turn. ${problem?.message}`
-    : (problem?.message ?? `${formatSize(width, height, units)}. Drag a point to move it, or tap a side to add one.`);
+    : (problem?.message ??
+      `${formatSize(width, height, units)}. Drag a point to move it, or tap a side to add one.`);
   const controls = (
     <>
-      <Text variant="caption" color={problem && !drawing ? "danger" : "muted"} aria-live="polite" style={styles.guidance} testID="outline-guidance">
+      <Text
+        variant="caption"
+        color={problem && !drawing ? "danger" : "muted"}
+        aria-live="polite"
+        style={styles.guidance}
+        testID="outline-guidance"
+      >
         {guidance}
       </Text>
       <View>
         <View style={styles.row}>
-          <IconButton icon={ChevronLeft} label="Previous point" disabled={selected < 0} onPress={() => step(-1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous point"
+            disabled={selected < 0}
+            onPress={() => step(-1)}
+          />
           <Text variant="caption" figures aria-live="polite">
             Point {selected + 1} of {points.length}
           </Text>
-          <IconButton icon={ChevronRight} label="Next point" disabled={selected < 0} onPress={() => step(1)} />
-          <Button kind="plain" label="Start over" onPress={() => change(() => [])} style={styles.last} testID="outline-clear" />
+          <IconButton
+            icon={ChevronRight}
+            label="Next point"
+            disabled={selected < 0}
+            onPress={() => step(1)}
+          />
+          <Button
+            kind="plain"
+            label="Start over"
+            onPress={() => change(() => [])}
+            style={styles.last}
+            testID="outline-clear"
+          />
         </View>
         <NudgeRow disabled={selected < 0} onNudge={nudge}>
-          <IconButton boxed icon={Plus} label="Add a point after this one" onPress={() => insert(selected, pointAfter(points, selected))} />
+          <IconButton
+            boxed
+            icon={Plus}
+            label="Add a point after this one"
+            onPress={() => insert(selected, pointAfter(points, selected))}
+          />
           <IconButton
             boxed
             icon={Trash}
@@ -111,7 +156,13 @@ export function OutlineEditor({ patch, onClose }: { patch: PatchDesign; onClose(
           onChange={setCornerRadiusIn}
         />
       </View>
-      <Button kind="primary" label="Use this outline" disabled={problem !== null} onPress={apply} testID="outline-apply" />
+      <Button
+        kind="primary"
+        label="Use this outline"
+        disabled={problem !== null}
+        onPress={apply}
+        testID="outline-apply"
+      />
     </>
   );
 
@@ -121,7 +172,14 @@ export function OutlineEditor({ patch, onClose }: { patch: PatchDesign; onClose(
       title="Custom outline"
       layout="fill"
       onClose={() => void leave()}
-      actions={<IconButton icon={Undo2} label="Undo" disabled={history.past.length === 0} onPress={() => setHistory(undo)} />}
+      actions={
+        <IconButton
+          icon={Undo2}
+          label="Undo"
+          disabled={history.past.length === 0}
+          onPress={() => setHistory(undo)}
+        />
+      }
       footer={controls}
     >
       <OutlineBoard

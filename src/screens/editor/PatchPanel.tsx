@@ -55,7 +55,9 @@ export function PatchPanel({ patch }: { patch: PatchDesign }): ReactNode {
           label={sheet.name}
           size="small"
           patch={withSheet(withMaterial(lettered, "leather", null), sheet, null)}
-          selected={sameColor(sheet.hex, patch.fillColor) && sameColor(sheet.engraveColor, patch.engraveColor)}
+          selected={
+            sameColor(sheet.hex, patch.fillColor) && sameColor(sheet.engraveColor, patch.engraveColor)
+          }
           onPress={() => editArt((to) => withSheet(to, sheet, toneOf(to.logo)))}
           testID={`sheet-${id}`}
         />
@@ -105,7 +107,11 @@ export function PatchPanel({ patch }: { patch: PatchDesign }): ReactNode {
     </ColorChoice>
   );
   const border = usesBorderColor(patch) ? (
-    <ColorChoice label="Border color" value={patch.borderColor} onChange={(borderColor, run) => set({ borderColor }, run)}>
+    <ColorChoice
+      label="Border color"
+      value={patch.borderColor}
+      onChange={(borderColor, run) => set({ borderColor }, run)}
+    >
       {borders}
     </ColorChoice>
   ) : (
@@ -115,7 +121,11 @@ export function PatchPanel({ patch }: { patch: PatchDesign }): ReactNode {
     patch.stitchType === "none" ? (
       stitches
     ) : (
-      <ColorChoice label="Stitch color" value={patch.stitchColor} onChange={(stitchColor, run) => set({ stitchColor }, run)}>
+      <ColorChoice
+        label="Stitch color"
+        value={patch.stitchColor}
+        onChange={(stitchColor, run) => set({ stitchColor }, run)}
+      >
         {stitches}
       </ColorChoice>
     );

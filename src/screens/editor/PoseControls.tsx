@@ -57,7 +57,14 @@ export function NudgeRow({ disabled, onNudge, children }: NudgeProps): ReactNode
   return (
     <View style={styles.row}>
       {ARROWS.map(({ way, icon, x, y }) => (
-        <IconButton key={way} boxed icon={icon} label={`Nudge ${way}`} disabled={disabled} onPress={() => onNudge(x, y)} />
+        <IconButton
+          key={way}
+          boxed
+          icon={icon}
+          label={`Nudge ${way}`}
+          disabled={disabled}
+          onPress={() => onNudge(x, y)}
+        />
       ))}
       <View style={styles.rest}>{children}</View>
     </View>

@@ -32,7 +32,11 @@ export function SavedPatchSheet({ onClose }: { onClose(this: void): void }): Rea
     <Sheet visible title="Apply a saved patch" layout="fill" onClose={onClose}>
       {!rows && <Progress label="Opening the library" />}
       {rows?.length === 0 && (
-        <EmptyState icon={Library} title="No saved patches yet" message="Choose “Save patch to library” from the menu, and the patch can go on any hat." />
+        <EmptyState
+          icon={Library}
+          title="No saved patches yet"
+          message="Choose “Save patch to library” from the menu, and the patch can go on any hat."
+        />
       )}
       {rows && rows.length > 0 && (
         <FlashList
@@ -42,7 +46,12 @@ export function SavedPatchSheet({ onClose }: { onClose(this: void): void }): Rea
             const name = item.name || "Untitled patch";
             const detail = `${MATERIAL_LABELS[item.material]}, ${formatSize(item.widthIn, item.heightIn, units)}`;
             return (
-              <Tappable label={`${name}, ${detail}`} onPress={() => void apply(item.id).catch(toastError)} style={styles.row} testID="library-patch">
+              <Tappable
+                label={`${name}, ${detail}`}
+                onPress={() => void apply(item.id).catch(toastError)}
+                style={styles.row}
+                testID="library-patch"
+              >
                 <StoredImage name={item.thumbnailUri} style={styles.picture} />
                 <View style={styles.words}>
                   <Text variant="strong" numberOfLines={2}>

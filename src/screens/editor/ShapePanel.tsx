@@ -84,7 +84,13 @@ function Custom({ patch }: { patch: PatchDesign }): ReactNode {
   return (
     <>
       <Inset row>
-        <Button icon={PenTool} label="Draw outline" onPress={() => setDrawing(true)} style={{ flex: 1 }} testID="outline-draw" />
+        <Button
+          icon={PenTool}
+          label="Draw outline"
+          onPress={() => setDrawing(true)}
+          style={{ flex: 1 }}
+          testID="outline-draw"
+        />
         <Button
           icon={Scissors}
           label="Cut to logo"

@@ -49,7 +49,11 @@ function SideField({ label, inches, units, onChange }: SideProps): ReactNode {
       label={label}
       value={typed ?? lengthText(inches, units)}
       trailing={units}
-      error={refused ? `Use ${lengthText(MIN_PATCH_IN, units)} to ${formatLength(MAX_PATCH_IN, units)}.` : undefined}
+      error={
+        refused
+          ? `Use ${lengthText(MIN_PATCH_IN, units)} to ${formatLength(MAX_PATCH_IN, units)}.`
+          : undefined
+      }
       onChangeText={setTyped}
       onBlur={finish}
       // The iPhone's decimal pad has no return key, and neither pad has the slash of "2 1/4".

@@ -14,7 +14,14 @@ import { LOGO_LAYER_ID } from "@/model/patch";
 import { overhangs, placementOn } from "@/model/placement";
 import { formatSize } from "@/model/units";
 import { anglesOf, surfaceOf } from "@/render/surfaces";
-import { editMockup, type EditorSession, editPatch, redoEdit, setView, undoEdit } from "@/store/editorSession";
+import {
+  editMockup,
+  type EditorSession,
+  editPatch,
+  redoEdit,
+  setView,
+  undoEdit,
+} from "@/store/editorSession";
 import { useSetting } from "@/store/settings";
 import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
@@ -59,8 +66,20 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
         />
         <View style={[styles.lane, styles.top]}>
           <View style={styles.plate}>
-            <IconButton icon={Undo2} label="Undo" disabled={history.past.length === 0} onPress={undoEdit} testID="undo" />
-            <IconButton icon={Redo2} label="Redo" disabled={history.future.length === 0} onPress={redoEdit} testID="redo" />
+            <IconButton
+              icon={Undo2}
+              label="Undo"
+              disabled={history.past.length === 0}
+              onPress={undoEdit}
+              testID="undo"
+            />
+            <IconButton
+              icon={Redo2}
+              label="Redo"
+              disabled={history.future.length === 0}
+              onPress={redoEdit}
+              testID="redo"
+            />
           </View>
           {placement && (
             <View style={styles.plate}>
@@ -78,7 +97,10 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
         </View>
         <View style={[styles.lane, styles.bottom]}>
           {!placement && (
-            <Chip label="Left off this view. Put it back" onPress={() => editMockup((to) => withLeftOff(to, angle, false))} />
+            <Chip
+              label="Left off this view. Put it back"
+              onPress={() => editMockup((to) => withLeftOff(to, angle, false))}
+            />
           )}
           {placement && !onPatch && overhangs(patch, placement, surface) && (
             <View role="status" style={styles.warning} testID="overhang-warning">
@@ -91,8 +113,19 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
           {angles.length > 1 && !onPatch && (
             <View role="group" aria-label="Angle" style={styles.plate}>
               {angles.map((view) => (
-                <Tappable key={view} label={ANGLE_LABELS[view]} selected={view === angle} onPress={() => setView({ angle: view })} style={styles.angle} testID={`angle-${view}`}>
-                  <Text variant="label" color={view === angle ? "accent" : "muted"} maxFontSizeMultiplier={1.3}>
+                <Tappable
+                  key={view}
+                  label={ANGLE_LABELS[view]}
+                  selected={view === angle}
+                  onPress={() => setView({ angle: view })}
+                  style={styles.angle}
+                  testID={`angle-${view}`}
+                >
+                  <Text
+                    variant="label"
+                    color={view === angle ? "accent" : "muted"}
+                    maxFontSizeMultiplier={1.3}
+                  >
                     {ANGLE_LABELS[view]}
                   </Text>
                   <View style={[styles.mark, view === angle && styles.marked]} />
@@ -112,9 +145,20 @@ const styles = StyleSheet.create({
   top: { top: space.xs, flexDirection: "row", justifyContent: "space-between" },
   bottom: { bottom: 0, alignItems: "center" },
   // The stage's own tone: unseen beside a hat, and a ground for the controls once the picture is behind them.
-  plate: { flexDirection: "row", alignItems: "center", borderRadius: radius.control, backgroundColor: `${colors.stage}e0` },
+  plate: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radius.control,
+    backgroundColor: `${colors.stage}e0`,
+  },
   size: { paddingLeft: space.md },
-  angle: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.md, justifyContent: "center", gap: 2 },
+  angle: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    justifyContent: "center",
+    gap: 2,
+  },
   mark: { height: 2 },
   marked: { backgroundColor: colors.accent },
   warning: {

@@ -28,7 +28,10 @@ interface Props {
 }
 
 const refit = (id: string, change: Partial<TextLayer>, run?: string): void =>
-  editArt((patch) => withFittedText(patch, id, change, measureText), { run, fonts: change.font ? [change.font] : [] });
+  editArt((patch) => withFittedText(patch, id, change, measureText), {
+    run,
+    fonts: change.font ? [change.font] : [],
+  });
 
 function Fonts({ text }: Pick<Props, "text">): ReactNode {
   return (
@@ -79,7 +82,9 @@ function Lettering({ patch, text }: Props): ReactNode {
         min={-0.2}
         max={1}
         step={0.01}
-        onChange={(letterSpacing) => refit(text.id, { letterSpacing: Number(letterSpacing.toFixed(2)) }, "spacing")}
+        onChange={(letterSpacing) =>
+          refit(text.id, { letterSpacing: Number(letterSpacing.toFixed(2)) }, "spacing")
+        }
       />
       <Toggle
         label="Shrink to fit as I type"

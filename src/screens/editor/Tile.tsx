@@ -28,7 +28,13 @@ interface Props {
 }
 
 /** A choice that is shown as well as named. */
-export function Tile({ label, size, cacheKey, draw, ...press }: Props & { cacheKey: string; draw: DrawImage }): ReactNode {
+export function Tile({
+  label,
+  size,
+  cacheKey,
+  draw,
+  ...press
+}: Props & { cacheKey: string; draw: DrawImage }): ReactNode {
   const styles = useStyles();
   return (
     <Tappable label={label} style={{ width: PICTURES[size].width }} {...press}>

@@ -59,7 +59,11 @@ export function Tools({ tools }: { tools: [Tool, ...Tool[]] }): ReactNode {
           ))}
         </ScrollView>
       )}
-      <ScrollView key={current.name} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
+      <ScrollView
+        key={current.name}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.controls}
+      >
         {current.controls}
       </ScrollView>
     </>

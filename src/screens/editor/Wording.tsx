@@ -3,7 +3,14 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import { NEW_WORDING, plainText, withFittedText, withNewText, withoutLayer, wordingOf } from "@/model/artEdits";
+import {
+  NEW_WORDING,
+  plainText,
+  withFittedText,
+  withNewText,
+  withoutLayer,
+  wordingOf,
+} from "@/model/artEdits";
 import { MAX_TEXT_LAYERS, MAX_TEXT_LENGTH, type PatchDesign, type TextLayer } from "@/model/patch";
 import { newId } from "@/platform/ids";
 import { finishRun, setView } from "@/store/editorSession";
@@ -88,10 +95,20 @@ export function Wording({ patch, text }: { patch: PatchDesign; text: TextLayer |
       {text && (
         <Strip wraps>
           {patch.texts.map(({ id, content }) => (
-            <Chip key={id} label={content.trim() || "Empty line"} selected={id === text.id} onPress={() => select(id)} />
+            <Chip
+              key={id}
+              label={content.trim() || "Empty line"}
+              selected={id === text.id}
+              onPress={() => select(id)}
+            />
           ))}
           {patch.texts.length < MAX_TEXT_LAYERS && (
-            <Chip label="Add a line" leading={<Icon glyph={Plus} size={16} />} onPress={addLine} testID="text-add" />
+            <Chip
+              label="Add a line"
+              leading={<Icon glyph={Plus} size={16} />}
+              onPress={addLine}
+              testID="text-add"
+            />
           )}
         </Strip>
       )}

@@ -6,13 +6,14 @@ import { oneColorStart } from "@/model/oneColorStart";
 import { brightnessAt } from "@/model/pixels";
 import { images } from "@/platform/images";
 import { decodeImage } from "@/render/decode";
-import { consume, samplePixels } from "@/render/logo/raster";
+import { samplePixels } from "@/render/logo/raster";
+import { scoped } from "@/render/scope";
 
 const SAMPLE_PX = 128;
 
 export async function readLogoTone({ fileUri, visible }: LogoFile): Promise<LogoTone> {
   const file = decodeImage(await images.read(fileUri));
-  const pixels = consume(file, (image) => samplePixels(image, visible, SAMPLE_PX));
+  const pixels = scoped((keep) => samplePixels(keep(file), visible, SAMPLE_PX));
   const start = oneColorStart(pixels);
   const { data } = pixels;
   const sum = { r: 0, g: 0, b: 0, light: 0, weight: Number.EPSILON };

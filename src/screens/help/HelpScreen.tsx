@@ -1,4 +1,3 @@
-import CirclePlay from "lucide-react-native/icons/circle-play";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -47,13 +46,6 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNo
       </View>
       {found === null ? (
         <>
-          <Section title="New here?">
-            <ListRow
-              icon={CirclePlay}
-              title="Quick Start video"
-              onPress={() => navigation.navigate("QuickStart")}
-            />
-          </Section>
           {TOPICS.map(({ title, articles }) => (
             <Section key={title} title={title}>
               {articles.map((article) => row(article, article.summary))}

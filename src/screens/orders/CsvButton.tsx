@@ -53,16 +53,30 @@ export function CsvButton({ rows }: { rows: readonly RowOf<"orders">[] }): React
   const count = `${rows.length.toLocaleString("en-US")} ${rows.length === 1 ? "order" : "orders"}`;
   return (
     <>
-      <IconButton icon={FileSpreadsheet} label="Export as CSV" disabled={rows.length === 0} onPress={() => setVisible(true)} testID="orders-csv" />
+      <IconButton
+        icon={FileSpreadsheet}
+        label="Export as CSV"
+        disabled={rows.length === 0}
+        onPress={() => setVisible(true)}
+        testID="orders-csv"
+      />
       <Sheet
         visible={visible}
         title="Export as CSV"
         onClose={() => setVisible(false)}
-        footer={<Button kind="primary" label={`${share.verb} ${count}`} busy={busy} onPress={() => run(send)} testID="orders-csv-share" />}
+        footer={
+          <Button
+            kind="primary"
+            label={`${share.verb} ${count}`}
+            busy={busy}
+            onPress={() => run(send)}
+            testID="orders-csv-share"
+          />
+        }
       >
         <Text color="muted">
-          A spreadsheet for the bookkeeper, with one row for each order now in the list: customer, totals, tax,
-          payments and balance. Search or filter first to export fewer.
+          A spreadsheet for the bookkeeper, with one row for each order now in the list: customer, totals,
+          tax, payments and balance. Search or filter first to export fewer.
         </Text>
         {busy && <Progress label="Reading orders" fraction={fraction} />}
       </Sheet>

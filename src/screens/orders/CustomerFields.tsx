@@ -19,15 +19,25 @@ import { Part } from "./Part";
 import type { OrderEditor } from "./useOrderEditor";
 
 function LinkButton({ icon, label, link }: { icon: Glyph; label: string; link: string }): ReactNode {
-  const open = (): void => void Linking.openURL(link).catch(() => toastError("This device has no app for that."));
+  const open = (): void =>
+    void Linking.openURL(link).catch(() => toastError("This device has no app for that."));
   return <IconButton icon={icon} color="accent" label={label} onPress={open} style={styles.link} />;
 }
 
-function Suggestions({ typed, onPick }: { typed: string; onPick(this: void, customer: Customer): void }): ReactNode {
+function Suggestions({
+  typed,
+  onPick,
+}: {
+  typed: string;
+  onPick(this: void, customer: Customer): void;
+}): ReactNode {
   const rows = useRows("orders");
   const name = useDeferredValue(typed);
   const customers = useMemo(
-    () => suggestCustomers(rows ?? [], name).filter((known) => known.customerName !== name || known.phone || known.email),
+    () =>
+      suggestCustomers(rows ?? [], name).filter(
+        (known) => known.customerName !== name || known.phone || known.email,
+      ),
     [rows, name],
   );
   if (customers.length === 0) return null;
@@ -55,7 +65,8 @@ export function CustomerFields({ editor: { form, order } }: { editor: OrderEdito
   const write = email.includes("@") && emailLink(email, order ? `Order ${order.number}` : "Your order");
 
   function fill(customer: Customer): void {
-    for (const key of ["customerName", "phone", "email"] as const) form.setValue(key, customer[key], { shouldValidate: true });
+    for (const key of ["customerName", "phone", "email"] as const)
+      form.setValue(key, customer[key], { shouldValidate: true });
   }
 
   // The owner's own name and number are what autofill would offer, so it is off.

@@ -29,7 +29,10 @@ export function DateInput({ label, value, onChange, testID }: DateInputProps): R
     Keyboard.dismiss();
     const start = value ?? calendarDate(nowIso());
     if (Platform.OS === "ios") return setMarked(start);
-    DateTimePickerAndroid.open({ value: noonOf(start), onValueChange: (_, date) => onChange(calendarDate(date)) });
+    DateTimePickerAndroid.open({
+      value: noonOf(start),
+      onValueChange: (_, date) => onChange(calendarDate(date)),
+    });
   }
 
   function accept(): void {
@@ -40,13 +43,30 @@ export function DateInput({ label, value, onChange, testID }: DateInputProps): R
   const shown = value === null ? "None" : day(value);
   return (
     <>
-      <Tappable label={`${label}, ${shown}`} onPress={open} style={[FILLS_BOX, value !== null && styles.set]} testID={testID}>
+      <Tappable
+        label={`${label}, ${shown}`}
+        onPress={open}
+        style={[FILLS_BOX, value !== null && styles.set]}
+        testID={testID}
+      >
         <Text color={value === null ? "muted" : "text"}>{shown}</Text>
         {value === null && <Icon glyph={Calendar} color="muted" size={20} />}
       </Tappable>
-      {value !== null && <IconButton icon={X} color="muted" label={`Clear ${label.toLowerCase()}`} onPress={() => onChange(null)} />}
+      {value !== null && (
+        <IconButton
+          icon={X}
+          color="muted"
+          label={`Clear ${label.toLowerCase()}`}
+          onPress={() => onChange(null)}
+        />
+      )}
       {marked !== null && (
-        <Sheet visible title={label} onClose={() => setMarked(null)} footer={<Button kind="primary" label="Done" onPress={accept} />}>
+        <Sheet
+          visible
+          title={label}
+          onClose={() => setMarked(null)}
+          footer={<Button kind="primary" label="Done" onPress={accept} />}
+        >
           <DateTimePicker
             display="inline"
             value={noonOf(marked)}

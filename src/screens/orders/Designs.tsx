@@ -64,7 +64,12 @@ function DesignNotice({ editor, design }: { editor: OrderEditor; design: OrderDe
               <Version caption="Latest" mockup={revised} />
             </View>
           )}
-          <Button label={order.approvedAt ? approval : "Use the latest design"} busy={busy} onPress={() => run(adopt)} testID="approve-again" />
+          <Button
+            label={order.approvedAt ? approval : "Use the latest design"}
+            busy={busy}
+            onPress={() => run(adopt)}
+            testID="approve-again"
+          />
         </>
       )}
     </Notice>
@@ -73,7 +78,9 @@ function DesignNotice({ editor, design }: { editor: OrderEditor; design: OrderDe
 
 /** Flags each design that is not the one the customer approved. */
 export function DesignNotices({ editor, designs }: Props): ReactNode {
-  return [...designs.values()].map((design) => <DesignNotice key={design.key} editor={editor} design={design} />);
+  return [...designs.values()].map((design) => (
+    <DesignNotice key={design.key} editor={editor} design={design} />
+  ));
 }
 
 export function DesignCards({ editor, designs }: Props): ReactNode {
@@ -105,12 +112,23 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
             <Text variant="caption" color={design.approvedAt ? "success" : "muted"}>
               {standing(design)}
             </Text>
-            <Button icon={Scissors} label="Production files" onPress={() => run(() => openFiles(design.key))} style={styles.files} testID="order-production" />
+            <Button
+              icon={Scissors}
+              label="Production files"
+              onPress={() => run(() => openFiles(design.key))}
+              style={styles.files}
+              testID="order-production"
+            />
           </View>
         </View>
       ))}
       {making && (
-        <Sheet visible title="Production files" actions={<HelpButton article="production" />} onClose={() => setMaking(null)}>
+        <Sheet
+          visible
+          title="Production files"
+          actions={<HelpButton article="production" />}
+          onClose={() => setMaking(null)}
+        >
           <Notice
             tone={making.design.approvedAt ? "success" : "warning"}
             message={`${standing(making.design)}. ${making.quantity.toLocaleString("en-US")} to make.`}

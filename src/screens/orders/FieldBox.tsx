@@ -6,7 +6,15 @@ import { makeStyles } from "@/ui/theme";
 import { radius, space, TOUCH_TARGET } from "@/ui/tokens";
 
 /** The label, frame and error of a text field, for a value that is picked. */
-export function FieldBox({ label, error, children }: { label: string; error?: string; children: ReactNode }): ReactNode {
+export function FieldBox({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.field}>

@@ -27,7 +27,10 @@ import type { OrderForm } from "./useOrderEditor";
 export type LineSheet = "menu" | "mockup" | "blank" | "size";
 
 /** The line's values come one by one, so that typing in one line draws no other. */
-interface Props extends Pick<LineValues, "id" | "kind" | "description" | "variant" | "quantity" | "unitPriceCents" | "blank"> {
+interface Props extends Pick<
+  LineValues,
+  "id" | "kind" | "description" | "variant" | "quantity" | "unitPriceCents" | "blank"
+> {
   form: OrderForm;
   index: number;
   mockup: Mockup | undefined;
@@ -50,9 +53,21 @@ function Links({ index, kind, blank, mockup, onSheet }: Props): ReactNode {
         testID="line-mockup"
       />
       {kind === "hat" && (
-        <Chip label={blank ? hatLabel(blank) : "Choose a blank"} trailingIcon={ChevronDown} onPress={() => onSheet(index, "blank")} testID="line-blank" />
+        <Chip
+          label={blank ? hatLabel(blank) : "Choose a blank"}
+          trailingIcon={ChevronDown}
+          onPress={() => onSheet(index, "blank")}
+          testID="line-blank"
+        />
       )}
-      {hasSizes && <Chip label={blank.size || "Size"} trailingIcon={ChevronDown} onPress={() => onSheet(index, "size")} testID="line-size" />}
+      {hasSizes && (
+        <Chip
+          label={blank.size || "Size"}
+          trailingIcon={ChevronDown}
+          onPress={() => onSheet(index, "size")}
+          testID="line-size"
+        />
+      )}
     </>
   );
 }
@@ -64,7 +79,9 @@ function Fields(props: Props & { total: string; priceCents: number | undefined }
   const { control } = form;
   const path = `lines.${index}` as const;
   const errors = useFormState({ control, name: path }).errors.lines?.[index];
-  const messages = [errors?.variant, errors?.quantity, errors?.unitPriceCents].flatMap((error) => error?.message ?? []);
+  const messages = [errors?.variant, errors?.quantity, errors?.unitPriceCents].flatMap(
+    (error) => error?.message ?? [],
+  );
   const narrow = { control, hideError: true };
   return (
     <View style={styles.card} role="group" aria-label={`Line ${index + 1}`} testID="line">
@@ -75,7 +92,12 @@ function Fields(props: Props & { total: string; priceCents: number | undefined }
         <Text variant="strong" figures testID="line-total">
           {total}
         </Text>
-        <IconButton icon={Ellipsis} label={`More for line ${index + 1}`} onPress={() => onSheet(index, "menu")} testID="line-more" />
+        <IconButton
+          icon={Ellipsis}
+          label={`More for line ${index + 1}`}
+          onPress={() => onSheet(index, "menu")}
+          testID="line-more"
+        />
       </View>
       <View style={styles.row}>
         <LinePicture mockup={mockup} blank={blank} size={PICTURE_SIZE} />
@@ -89,8 +111,21 @@ function Fields(props: Props & { total: string; priceCents: number | undefined }
         />
       </View>
       <View style={styles.numbers}>
-        <FormField {...narrow} name={`${path}.variant`} label="Size or color" containerStyle={styles.variant} testID="line-variant" />
-        <FormField {...narrow} {...WHOLE_FIELD} name={`${path}.quantity`} label="Quantity" containerStyle={styles.quantity} testID="line-quantity" />
+        <FormField
+          {...narrow}
+          name={`${path}.variant`}
+          label="Size or color"
+          containerStyle={styles.variant}
+          testID="line-variant"
+        />
+        <FormField
+          {...narrow}
+          {...WHOLE_FIELD}
+          name={`${path}.quantity`}
+          label="Quantity"
+          containerStyle={styles.quantity}
+          testID="line-quantity"
+        />
         <FormField
           {...narrow}
           {...DECIMAL_FIELD}
@@ -112,7 +147,11 @@ function Fields(props: Props & { total: string; priceCents: number | undefined }
         {kind === "hat" && suggestedCents !== undefined && suggestedCents !== priceCents && (
           <Chip
             label={`Use ${amount(suggestedCents)}`}
-            onPress={() => form.setValue(`${path}.unitPriceCents`, centsText(suggestedCents, decimalSeparator), { shouldValidate: true })}
+            onPress={() =>
+              form.setValue(`${path}.unitPriceCents`, centsText(suggestedCents, decimalSeparator), {
+                shouldValidate: true,
+              })
+            }
             testID="line-suggestion"
           />
         )}
@@ -134,7 +173,9 @@ export const LineCard = memo(function LineCard(props: Props): ReactNode {
   }, [open, id, onOpen]);
   if (open) return <Fields {...props} total={total} priceCents={priced?.unitPriceCents} />;
 
-  const detail = [`${props.quantity} × ${amount(priced.unitPriceCents)}`, props.variant].filter(Boolean).join(" · ");
+  const detail = [`${props.quantity} × ${amount(priced.unitPriceCents)}`, props.variant]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Tappable
       label={`Edit line ${props.index + 1}, ${lineLabel(props)}, ${detail}, ${total}`}
@@ -166,7 +207,13 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  summary: { flexDirection: "row", alignItems: "center", gap: space.md, paddingTop: space.sm, paddingBottom: space.sm },
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+  },
   header: { flexDirection: "row", alignItems: "center", marginRight: -space.md, marginBottom: -space.sm },
   row: { flexDirection: "row", gap: space.md },
   words: { flex: 1 },

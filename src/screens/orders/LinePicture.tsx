@@ -27,7 +27,9 @@ function Worn({ mockup, blank }: { mockup: Mockup; blank: OrderLine["blank"] }):
   return (
     <DrawnImage
       cacheKey={`order ${mockup.id} ${mockup.updatedAt} ${worn.hatModelId} ${worn.colorwayId}`}
-      draw={() => mockupPicture(worn, "front", { sizePx: PICTURE_PX, background: "transparent", format: "png" })}
+      draw={() =>
+        mockupPicture(worn, "front", { sizePx: PICTURE_PX, background: "transparent", format: "png" })
+      }
       style={styles.fill}
     />
   );

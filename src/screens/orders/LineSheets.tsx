@@ -32,19 +32,33 @@ interface Props {
 }
 
 /** Words that the app filled in follow the hat, and words that the user typed stay. */
-function withHat(line: LineValues, before: Mockup | undefined, hat: HatChoice | Mockup, after = before): Partial<LineValues> {
+function withHat(
+  line: LineValues,
+  before: Mockup | undefined,
+  hat: HatChoice | Mockup,
+  after = before,
+): Partial<LineValues> {
   const filled = line.blank && hatWords(line.blank, before);
   const { blank, ...words } = hatWords(hat, after);
-  const follow = (key: keyof typeof words): string => (line[key] === "" || line[key] === filled?.[key] ? words[key] : line[key]);
+  const follow = (key: keyof typeof words): string =>
+    line[key] === "" || line[key] === filled?.[key] ? words[key] : line[key];
   const size = line.blank?.size ?? "";
   const keepsSize = blank && findColorway(blank)?.hat.sizes.includes(size);
-  return { blank: keepsSize ? { ...blank, size } : blank, description: follow("description"), variant: follow("variant") };
+  return {
+    blank: keepsSize ? { ...blank, size } : blank,
+    description: follow("description"),
+    variant: follow("variant"),
+  };
 }
 
 function menuItems({ number, line, onChange, onDuplicate, onRemove }: Props): MenuItem[] {
   async function remove(): Promise<void> {
     const untouched = dequal(line, newLineValues(line.id, line.kind));
-    if (untouched || (await confirm({ title: `Remove line ${number}?`, confirmLabel: "Remove", danger: true }))) onRemove();
+    if (
+      untouched ||
+      (await confirm({ title: `Remove line ${number}?`, confirmLabel: "Remove", danger: true }))
+    )
+      onRemove();
   }
   const unlink = (): void => onChange({ mockupId: null, approvedDesignId: null });
   return [
@@ -82,7 +96,10 @@ export function LineSheets(props: Props): ReactNode {
       return <HatPickerSheet visible value={blank ?? DEFAULT_HAT} onPick={pickBlank} onClose={onClose} />;
     case "size": {
       const sizes = (blank && findColorway(blank)?.hat.sizes) ?? [];
-      const items = sizes.map((size) => ({ title: size, onPress: () => onChange({ blank: blank && { ...blank, size } }) }));
+      const items = sizes.map((size) => ({
+        title: size,
+        onPress: () => onChange({ blank: blank && { ...blank, size } }),
+      }));
       return <Menu visible title="Size" items={items} onClose={onClose} />;
     }
   }

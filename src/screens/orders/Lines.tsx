@@ -30,31 +30,66 @@ const MOST_LINES_OPEN = 4;
 
 const pageOf = (index: number): number => Math.max(0, Math.floor(index / PAGE_LINES));
 
-function Pager({ page, count, onPage }: { page: number; count: number; onPage(this: void, page: number): void }): ReactNode {
+function Pager({
+  page,
+  count,
+  onPage,
+}: {
+  page: number;
+  count: number;
+  onPage(this: void, page: number): void;
+}): ReactNode {
   if (count <= PAGE_LINES) return null;
   const last = Math.min(count, (page + 1) * PAGE_LINES);
   return (
     <View style={styles.row}>
-      <IconButton boxed icon={ChevronLeft} label="Earlier lines" disabled={page === 0} onPress={() => onPage(page - 1)} />
+      <IconButton
+        boxed
+        icon={ChevronLeft}
+        label="Earlier lines"
+        disabled={page === 0}
+        onPress={() => onPage(page - 1)}
+      />
       <Text color="muted" centered figures style={styles.fill}>
         Lines {page * PAGE_LINES + 1}–{last} of {count}
       </Text>
-      <IconButton boxed icon={ChevronRight} label="Later lines" disabled={last === count} onPress={() => onPage(page + 1)} />
+      <IconButton
+        boxed
+        icon={ChevronRight}
+        label="Later lines"
+        disabled={last === count}
+        onPress={() => onPage(page + 1)}
+      />
     </View>
   );
 }
 
-export function Lines({ form, lines, designs }: { form: OrderForm; lines: LineValues[]; designs: OrderDesigns }): ReactNode {
+export function Lines({
+  form,
+  lines,
+  designs,
+}: {
+  form: OrderForm;
+  lines: LineValues[];
+  designs: OrderDesigns;
+}): ReactNode {
   const { control } = form;
   const { fields, insert, remove, update } = useFieldArray({ control, name: "lines", keyName: "key" });
   const { errors } = useFormState({ control, name: "lines" });
-  const [opened, setOpened] = useState(() => new Set(lines.length <= MOST_LINES_OPEN ? lines.map(({ id }) => id) : []));
+  const [opened, setOpened] = useState(
+    () => new Set(lines.length <= MOST_LINES_OPEN ? lines.map(({ id }) => id) : []),
+  );
   const [wantedPage, setPage] = useState(0);
   const [active, setActive] = useState<{ index: number; sheet: LineSheet } | null>(null);
-  const open = useCallback((id: string) => setOpened((ids) => (ids.has(id) ? ids : new Set(ids).add(id))), []);
+  const open = useCallback(
+    (id: string) => setOpened((ids) => (ids.has(id) ? ids : new Set(ids).add(id))),
+    [],
+  );
   const showSheet = useCallback((index: number, sheet: LineSheet) => setActive({ index, sheet }), []);
 
-  const hats = hatCount(lines.map(({ kind, quantity }) => ({ kind, quantity: parseQuantity(quantity) ?? 0 })));
+  const hats = hatCount(
+    lines.map(({ kind, quantity }) => ({ kind, quantity: parseQuantity(quantity) ?? 0 })),
+  );
   const suggestedCents = breakFor(useSetting("priceBreaks"), hats)?.unitPriceCents;
   const page = Math.min(wantedPage, pageOf(fields.length - 1));
   const wrongElsewhere = fields.findIndex((_, index) => errors.lines?.[index] && pageOf(index) !== page);
@@ -74,7 +109,8 @@ export function Lines({ form, lines, designs }: { form: OrderForm; lines: LineVa
       {fields.slice(page * PAGE_LINES, (page + 1) * PAGE_LINES).map((field, offset) => {
         const index = page * PAGE_LINES + offset;
         const typed = lines[index];
-        const { id, kind, description, variant, quantity, unitPriceCents } = typed?.id === field.id ? typed : field;
+        const { id, kind, description, variant, quantity, unitPriceCents } =
+          typed?.id === field.id ? typed : field;
         return (
           <LineCard
             key={id}
@@ -88,7 +124,13 @@ export function Lines({ form, lines, designs }: { form: OrderForm; lines: LineVa
         );
       })}
       {pager}
-      {wrongElsewhere >= 0 && <Button kind="danger" label={`Fix line ${wrongElsewhere + 1}`} onPress={() => setPage(pageOf(wrongElsewhere))} />}
+      {wrongElsewhere >= 0 && (
+        <Button
+          kind="danger"
+          label={`Fix line ${wrongElsewhere + 1}`}
+          onPress={() => setPage(pageOf(wrongElsewhere))}
+        />
+      )}
       <View style={styles.row}>
         {(["hat", "logo"] as const).map((kind) => (
           <Button
@@ -102,7 +144,11 @@ export function Lines({ form, lines, designs }: { form: OrderForm; lines: LineVa
           />
         ))}
       </View>
-      {full && <Text variant="caption" color="muted">An order holds at most {MAX_LINES} lines.</Text>}
+      {full && (
+        <Text variant="caption" color="muted">
+          An order holds at most {MAX_LINES} lines.
+        </Text>
+      )}
       <PriceSuggestion form={form} lines={lines} hats={hats} />
       {active && activeLine && (
         <LineSheets

@@ -23,7 +23,11 @@ interface Props {
   order: Order;
 }
 
-function useReorder({ editor, order }: Props): { icon: Glyph; title: string; onPress(this: void): Promise<void> } {
+function useReorder({ editor, order }: Props): {
+  icon: Glyph;
+  title: string;
+  onPress(this: void): Promise<void>;
+} {
   const navigation = useNavigation();
   async function onPress(): Promise<void> {
     const again = await editor.save(reorder);
@@ -32,7 +36,9 @@ function useReorder({ editor, order }: Props): { icon: Glyph; title: string; onP
     toast(`Order ${again.number} made from order ${order.number}`);
   }
   const wentAhead = order.approvedAt !== null && order.status !== "cancelled";
-  return wentAhead ? { icon: Repeat, title: "Reorder", onPress } : { icon: Copy, title: "Duplicate", onPress };
+  return wentAhead
+    ? { icon: Repeat, title: "Reorder", onPress }
+    : { icon: Copy, title: "Duplicate", onPress };
 }
 
 /** A closed order is opened mostly to be made again, so there the action stands on the page. */

@@ -15,7 +15,6 @@ import { CustomerFields } from "./CustomerFields";
 import { DesignCards, DesignNotices } from "./Designs";
 import { Lines } from "./Lines";
 import { OrderMenu, ReorderButton } from "./OrderMenu";
-import { Paperwork } from "./Paperwork";
 import { Part } from "./Part";
 import { Payments } from "./Payments";
 import { SaveBar } from "./SaveBar";
@@ -28,7 +27,10 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
   const { decimalSeparator } = useMoney();
   const { form, order } = editor;
   const { control } = form;
-  const [lines, discountCents, taxPercent] = useWatch({ control, name: ["lines", "discountCents", "taxPercent"] });
+  const [lines, discountCents, taxPercent] = useWatch({
+    control,
+    name: ["lines", "discountCents", "taxPercent"],
+  });
   const totals = typedTotals({ lines, discountCents, taxPercent }, order?.payments ?? [], decimalSeparator);
   const designs = useOrderDesigns(lines);
 
@@ -39,7 +41,6 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
       actions={
         <>
           <HelpButton article="orders" />
-          <Paperwork editor={editor} />
           {order && <OrderMenu editor={editor} order={order} />}
         </>
       }
@@ -49,7 +50,10 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
       testID="order-screen"
     >
       {editor.restored && (
-        <Notice message="These changes were not saved last time, so they have been put back." testID="order-restored">
+        <Notice
+          message="These changes were not saved last time, so they have been put back."
+          testID="order-restored"
+        >
           <Button label="Discard changes" onPress={() => void editor.discard()} />
         </Notice>
       )}

@@ -24,14 +24,21 @@ export const OrderRow = memo(function OrderRow({ row, today, onOpen }: Props): R
   const { amount, day } = useMoney();
   const [totalCents, balanceCents] = [BigInt(row.totalCents), BigInt(row.balanceCents)];
   const overdue = isOverdue(row, today);
-  const due = row.dueDate && `${overdue ? "Overdue since" : "Due"} ${row.dueDate === today ? "today" : day(row.dueDate)}`;
+  const due =
+    row.dueDate &&
+    `${overdue ? "Overdue since" : "Due"} ${row.dueDate === today ? "today" : day(row.dueDate)}`;
   const hasPayments = balanceCents !== totalCents && row.status !== "cancelled";
   const paid = balanceCents < 0 ? `${amount(-balanceCents)} overpaid` : "Paid";
   const balance = (isOwed(row) || hasPayments) && (balanceCents > 0 ? `${amount(balanceCents)} due` : paid);
   const facts = [`#${row.number}`, row.hats > 0 && hatsText(row.hats)].filter(Boolean).join(" · ");
   const spoken = [row.customerName, facts, amount(totalCents), STATUS_LABELS[row.status], due, balance];
   return (
-    <Tappable label={spoken.filter(Boolean).join(", ")} onPress={() => onOpen(row.id)} style={styles.row} testID="order-row">
+    <Tappable
+      label={spoken.filter(Boolean).join(", ")}
+      onPress={() => onOpen(row.id)}
+      style={styles.row}
+      testID="order-row"
+    >
       <View style={styles.line}>
         <Text variant="strong" numberOfLines={1} style={styles.fill}>
           {row.customerName}

@@ -28,7 +28,9 @@ function Opening({ navigation, route }: ScreenProps<"Order">): ReactNode {
   const { decimalSeparator } = useMoney();
   const [result, setResult] = useState<OpenedOrder | { problem: string }>();
   useEffect(() => {
-    openOrder(route.params, decimalSeparator).then(setResult, (error) => setResult({ problem: reasonOf(error) }));
+    openOrder(route.params, decimalSeparator).then(setResult, (error) =>
+      setResult({ problem: reasonOf(error) }),
+    );
   }, [route.params, decimalSeparator]);
 
   if (result && "id" in result) return <Editing key={result.id} opened={result} />;

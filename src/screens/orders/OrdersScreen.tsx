@@ -80,13 +80,21 @@ function Orders(): ReactNode {
       return (
         <>
           {top}
-          <EmptyState icon={ClipboardList} title="No orders yet" message="Start one here, or from a saved mockup to have its hats filled in." />
+          <EmptyState
+            icon={ClipboardList}
+            title="No orders yet"
+            message="Start one here, or from a saved mockup to have its hats filled in."
+          />
         </>
       );
     }
     if (shown.length === 0) {
       return (
-        <EmptyState icon={SearchX} title="No orders match" message="Try another name, phone, email, order number or status.">
+        <EmptyState
+          icon={SearchX}
+          title="No orders match"
+          message="Try another name, phone, email, order number or status."
+        >
           <Button label="Show all orders" onPress={showAll} />
         </EmptyState>
       );

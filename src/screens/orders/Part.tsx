@@ -6,7 +6,15 @@ import { makeStyles } from "@/ui/theme";
 import { space } from "@/ui/tokens";
 
 /** One titled part of the order form. */
-export function Part({ title, note, children }: { title: string; note?: string; children: ReactNode }): ReactNode {
+export function Part({
+  title,
+  note,
+  children,
+}: {
+  title: string;
+  note?: string;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.part}>
@@ -46,7 +54,13 @@ export function AmountRow({ label, amount, strong, testID }: AmountProps): React
 }
 
 const useStyles = makeStyles((colors) => ({
-  part: { gap: space.md, marginTop: space.xs, paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.rule },
+  part: {
+    gap: space.md,
+    marginTop: space.xs,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
   heading: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.md },
   amount: { flexShrink: 1, textAlign: "right" },
 }));

@@ -21,7 +21,15 @@ import { FieldBox } from "./FieldBox";
 import type { OrderEditor } from "./useOrderEditor";
 
 /** Closing it keeps what is typed, for the next time it opens. */
-export function PaymentSheet({ editor, order, onClose }: { editor: OrderEditor; order: Order; onClose(this: void): void }): ReactNode {
+export function PaymentSheet({
+  editor,
+  order,
+  onClose,
+}: {
+  editor: OrderEditor;
+  order: Order;
+  onClose(this: void): void;
+}): ReactNode {
   const { amount, currency, decimalSeparator } = useMoney();
   const { control, getValues, handleSubmit, reset, setValue } = editor.paymentForm;
   const { field: date, fieldState } = useController({ control, name: "date" });
@@ -29,7 +37,11 @@ export function PaymentSheet({ editor, order, onClose }: { editor: OrderEditor; 
   const { busy, run } = useTask();
   const { totalCents, balanceCents } = orderTotals(order);
   const offers = [
-    { label: "Half down", note: "Deposit", cents: order.payments.length === 0 ? depositCents(totalCents) : 0n },
+    {
+      label: "Half down",
+      note: "Deposit",
+      cents: order.payments.length === 0 ? depositCents(totalCents) : 0n,
+    },
     { label: "Balance", note: "", cents: balanceCents },
   ].filter(({ cents }) => cents > 0);
 
@@ -51,7 +63,15 @@ export function PaymentSheet({ editor, order, onClose }: { editor: OrderEditor; 
       title="Record a payment"
       onClose={onClose}
       actions={<HelpButton article="payments" />}
-      footer={<Button kind="primary" label="Record payment" busy={busy} onPress={() => run(record)} testID="payment-save" />}
+      footer={
+        <Button
+          kind="primary"
+          label="Record payment"
+          busy={busy}
+          onPress={() => run(record)}
+          testID="payment-save"
+        />
+      }
     >
       <View>
         <FormField
@@ -66,16 +86,30 @@ export function PaymentSheet({ editor, order, onClose }: { editor: OrderEditor; 
         />
         <View style={styles.row}>
           {offers.map((offer) => (
-            <Chip key={offer.label} label={`${offer.label} · ${amount(offer.cents)}`} onPress={() => take(offer)} />
+            <Chip
+              key={offer.label}
+              label={`${offer.label} · ${amount(offer.cents)}`}
+              onPress={() => take(offer)}
+            />
           ))}
         </View>
       </View>
       <View style={styles.row}>
         <FieldBox label="Paid on" error={fieldState.error?.message}>
-          <DateInput label="Paid on" value={date.value || null} onChange={(day) => date.onChange(day ?? "")} />
+          <DateInput
+            label="Paid on"
+            value={date.value || null}
+            onChange={(day) => date.onChange(day ?? "")}
+          />
         </FieldBox>
       </View>
-      <FormField control={control} name="note" label="Note" placeholder="Cash, card, check number" testID="payment-note" />
+      <FormField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Cash, card, check number"
+        testID="payment-note"
+      />
     </Sheet>
   );
 }

@@ -19,7 +19,15 @@ import { AmountRow, Part } from "./Part";
 import { PaymentSheet } from "./PaymentSheet";
 import type { OrderEditor } from "./useOrderEditor";
 
-export function Payments({ editor, order, totals }: { editor: OrderEditor; order: Order; totals: Partial<OrderTotals> }): ReactNode {
+export function Payments({
+  editor,
+  order,
+  totals,
+}: {
+  editor: OrderEditor;
+  order: Order;
+  totals: Partial<OrderTotals>;
+}): ReactNode {
   const { amount, day } = useMoney();
   const { paymentForm, save } = editor;
   const [paying, setPaying] = useState(false);
@@ -35,7 +43,8 @@ export function Payments({ editor, order, totals }: { editor: OrderEditor; order
 
   async function remove(payment: Payment): Promise<void> {
     const title = `Remove the payment of ${amount(payment.amountCents)}?`;
-    if (await confirm({ title, confirmLabel: "Remove", danger: true })) await save((id) => removePayment(id, payment.id));
+    if (await confirm({ title, confirmLabel: "Remove", danger: true }))
+      await save((id) => removePayment(id, payment.id));
   }
 
   return (
@@ -49,11 +58,21 @@ export function Payments({ editor, order, totals }: { editor: OrderEditor; order
             </Text>
           </View>
           <Text figures>{amount(payment.amountCents)}</Text>
-          <IconButton icon={Trash} color="muted" label={`Remove the payment of ${amount(payment.amountCents)}`} onPress={() => void remove(payment)} />
+          <IconButton
+            icon={Trash}
+            color="muted"
+            label={`Remove the payment of ${amount(payment.amountCents)}`}
+            onPress={() => void remove(payment)}
+          />
         </View>
       ))}
       {order.payments.length > 0 && (
-        <AmountRow label={overpaid ? "Overpaid" : "Balance due"} amount={amount(overpaid ? -balanceCents : balanceCents)} strong testID="order-balance" />
+        <AmountRow
+          label={overpaid ? "Overpaid" : "Balance due"}
+          amount={amount(overpaid ? -balanceCents : balanceCents)}
+          strong
+          testID="order-balance"
+        />
       )}
       <Button icon={Plus} label="Record a payment" onPress={() => void open()} testID="payment-add" />
       {paying && <PaymentSheet editor={editor} order={order} onClose={() => setPaying(false)} />}

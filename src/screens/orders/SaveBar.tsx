@@ -12,7 +12,13 @@ import { useTask } from "@/ui/useTask";
 
 import type { OrderEditor } from "./useOrderEditor";
 
-export function SaveBar({ editor, totals }: { editor: OrderEditor; totals: Partial<OrderTotals> }): ReactNode {
+export function SaveBar({
+  editor,
+  totals,
+}: {
+  editor: OrderEditor;
+  totals: Partial<OrderTotals>;
+}): ReactNode {
   const { amount } = useMoney();
   const { busy, run } = useTask();
   const saved = editor.order !== null && !editor.unsaved;

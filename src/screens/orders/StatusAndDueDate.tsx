@@ -61,7 +61,12 @@ export function StatusAndDueDate({ editor: { form, order, save } }: { editor: Or
     <View style={styles.row}>
       <FieldBox label="Status">
         {moves.length > 0 ? (
-          <Tappable label={`Status, ${STATUS_LABELS[status]}`} onPress={() => setPicking(true)} style={FILLS_BOX} testID="order-status">
+          <Tappable
+            label={`Status, ${STATUS_LABELS[status]}`}
+            onPress={() => setPicking(true)}
+            style={FILLS_BOX}
+            testID="order-status"
+          >
             <StatusTag status={status} />
             <Icon glyph={ChevronDown} color="muted" size={20} />
           </Tappable>

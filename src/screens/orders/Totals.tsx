@@ -10,7 +10,13 @@ import { space } from "@/ui/tokens";
 import { AmountRow, Part } from "./Part";
 import type { OrderControl } from "./useOrderEditor";
 
-export function Totals({ control, totals }: { control: OrderControl; totals: Partial<OrderTotals> }): ReactNode {
+export function Totals({
+  control,
+  totals,
+}: {
+  control: OrderControl;
+  totals: Partial<OrderTotals>;
+}): ReactNode {
   const { amount, currency, decimalSeparator } = useMoney();
   const { subtotalCents, discountCents, taxCents, totalCents } = totals;
   return (
@@ -27,11 +33,22 @@ export function Totals({ control, totals }: { control: OrderControl; totals: Par
           containerStyle={styles.field}
           testID="order-discount"
         />
-        <FormField {...DECIMAL_FIELD} control={control} name="taxPercent" label="Tax" placeholder="0" trailing="%" containerStyle={styles.field} testID="order-tax" />
+        <FormField
+          {...DECIMAL_FIELD}
+          control={control}
+          name="taxPercent"
+          label="Tax"
+          placeholder="0"
+          trailing="%"
+          containerStyle={styles.field}
+          testID="order-tax"
+        />
       </View>
       <View style={styles.sums}>
         <AmountRow label="Subtotal" amount={amount(subtotalCents)} />
-        {discountCents !== undefined && discountCents > 0 && <AmountRow label="Discount" amount={amount(-discountCents)} />}
+        {discountCents !== undefined && discountCents > 0 && (
+          <AmountRow label="Discount" amount={amount(-discountCents)} />
+        )}
         <AmountRow label="Tax" amount={amount(taxCents)} />
         <AmountRow label="Total" amount={amount(totalCents)} strong />
       </View>

@@ -24,7 +24,9 @@ type HatWords = Pick<LineValues, "description" | "variant" | "blank">;
 /** What a hat line says about a blank until the user words it differently. */
 export function hatWords(choice: Record<keyof HatChoice, string | null>, mockup?: Mockup): HatWords {
   const found = findColorway(choice);
-  const patch = mockup ? ` with ${MATERIAL_LABELS[mockup.patch.material].replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())} patch` : "";
+  const patch = mockup
+    ? ` with ${MATERIAL_LABELS[mockup.patch.material].replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())} patch`
+    : "";
   if (!found) return { description: `Hat${patch}`, variant: "", blank: null };
   const { hat, colorway } = found;
   const size = hat.sizes.length === 1 ? (hat.sizes[0] ?? "") : "";
@@ -48,7 +50,10 @@ export async function openOrder(
   separator: MoneyFormat["decimalSeparator"],
 ): Promise<OpenedOrder> {
   const nothing = { customerName: "", phone: null, email: null, notes: "", dueDate: null, discountCents: 0 };
-  const empty = orderValues({ ...nothing, taxPercent: getSettings().defaultTaxPercent, lines: [] }, separator);
+  const empty = orderValues(
+    { ...nothing, taxPercent: getSettings().defaultTaxPercent, lines: [] },
+    separator,
+  );
   if (!params) return { id: newId(), order: null, values: empty, draft: null };
 
   if ("fromMockupId" in params) {

@@ -44,7 +44,10 @@ export interface OrderEditor {
 const NUMBER_FIELD = /quantity|Cents|Percent/;
 
 /** The form changes its values in place. */
-const copyOf = (values: OrderValues): OrderValues => ({ ...values, lines: values.lines.map((line) => ({ ...line, blank: line.blank && { ...line.blank } })) });
+const copyOf = (values: OrderValues): OrderValues => ({
+  ...values,
+  lines: values.lines.map((line) => ({ ...line, blank: line.blank && { ...line.blank } })),
+});
 
 /** All that is typed into an order. It lives above the PIN gate, so a lock loses none of it. */
 export function useOrderEditor(opened: OpenedOrder): OrderEditor {
@@ -83,7 +86,8 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
   const onTyped = useEffectEvent((name?: Parameters<OrderForm["getFieldState"]>[0]) => {
     noteChange();
     // A wrong number blanks the total at once, so its error can't wait for the field to be left.
-    if (name && NUMBER_FIELD.test(name) && form.getValues(name) !== "") void form.trigger([name, "discountCents"]);
+    if (name && NUMBER_FIELD.test(name) && form.getValues(name) !== "")
+      void form.trigger([name, "discountCents"]);
     else if (name === "lines" && form.getValues("discountCents") !== "") void form.trigger("discountCents");
   });
   const unsavedValues = useEffectEvent(() => (isUnsaved() ? copyOf(form.getValues()) : null));

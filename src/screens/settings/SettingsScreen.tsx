@@ -3,7 +3,6 @@ import Constants from "expo-constants";
 import Archive from "lucide-react-native/icons/archive";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Bug from "lucide-react-native/icons/bug";
-import CirclePlay from "lucide-react-native/icons/circle-play";
 import Info from "lucide-react-native/icons/info";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import MessageSquare from "lucide-react-native/icons/message-square";
@@ -110,12 +109,6 @@ export default function SettingsScreen(): ReactNode {
 
       <Section title="Help">
         <View ref={tourTarget("settings-help")} collapsable={false}>
-          <ListRow
-            icon={CirclePlay}
-            title="Quick Start video"
-            onPress={() => navigation.navigate("QuickStart")}
-            testID="settings-video"
-          />
           <ListRow
             icon={BookOpen}
             title="Help articles"

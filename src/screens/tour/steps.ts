@@ -14,7 +14,7 @@ export const STEPS: [Step, ...Step[]] = [
   {
     title: "Welcome to Hat Mockup",
     message:
-      "Put a patch on a real hat while your customer watches, send a proof and take the order. Every job starts in Design.",
+      "Put a patch on a real hat while your customer watches, send the picture and take the order. Every job starts in Design.",
     tab: "Design",
     targets: ["tab-design"],
   },
@@ -61,8 +61,7 @@ export const STEPS: [Step, ...Step[]] = [
   },
   {
     title: "Help is built in",
-    message:
-      "Watch a whole job in the Quick Start video, search the articles, or tap the question mark on a screen.",
+    message: "Search the articles, or tap the question mark on a screen.",
     tab: "Settings",
     targets: ["settings-help", "tab-settings"],
   },

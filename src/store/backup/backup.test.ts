@@ -43,9 +43,18 @@ async function fillShop() {
   await commit([
     put("orders", sampleOrder(0, first.id, "approved")),
     put("orders", sampleOrder(1)),
-    put("approvedDesigns", { id: "approved", orderId: "order-0", mockup: first, approvedAt: first.updatedAt }),
+    put("approvedDesigns", {
+      id: "approved",
+      orderId: "order-0",
+      mockup: first,
+      approvedAt: first.updatedAt,
+    }),
   ]);
-  await updateSettings({ shopName: "Hats & Co", shopLogoUri: await storeImage("shop"), nextOrderNumber: 1003 });
+  await updateSettings({
+    shopName: "Hats & Co",
+    shopLogoUri: await storeImage("shop"),
+    nextOrderNumber: 1003,
+  });
   await updateSettings({ pinSet: true, crashReports: true, tourDone: true });
   await saveDraft({ ...sampleMockup(5), title: "Only a draft" });
 }
@@ -57,7 +66,9 @@ async function exported() {
 }
 
 async function everything() {
-  const files = await Promise.all((await images.list()).sort().map(async (name) => [name, await images.read(name)]));
+  const files = await Promise.all(
+    (await images.list()).sort().map(async (name) => [name, await images.read(name)]),
+  );
   return { shop: await wholeShop(), files };
 }
 
@@ -83,7 +94,8 @@ const withJson = (name, change) =>
     files[name] = strToU8(JSON.stringify(value));
   });
 
-const mapFiles = (change) => (files) => Object.fromEntries(Object.entries(files).map(([name, bytes]) => change(name, bytes)));
+const mapFiles = (change) => (files) =>
+  Object.fromEntries(Object.entries(files).map(([name, bytes]) => change(name, bytes)));
 const anImage = (files) => Object.keys(files).find((name) => name.startsWith("images/"));
 
 function flipped(at) {
@@ -109,14 +121,22 @@ test("a fresh phone gets every record and image, and nothing that belongs to the
 
   expect(await everything()).toEqual(source);
   expect(source.files).toHaveLength(7);
-  expect(getSettings()).toMatchObject({ shopName: "Hats & Co", pinSet: false, crashReports: false, tourDone: false });
+  expect(getSettings()).toMatchObject({
+    shopName: "Hats & Co",
+    pinSet: false,
+    crashReports: false,
+    tourDone: false,
+  });
   expect(await readDraft()).toBeNull();
   expect(Buffer.from(zip).toString()).not.toMatch(/pinSet|crashReports|Only a draft/);
 });
 
 test.each([
   ["compressed", () => rezipped(() => {}, { level: 9 })],
-  ["with Windows' backslashes", () => rezipped(mapFiles((name, bytes) => [`My backup\\${name.replace("/", "\\")}`, bytes]))],
+  [
+    "with Windows' backslashes",
+    () => rezipped(mapFiles((name, bytes) => [`My backup\\${name.replace("/", "\\")}`, bytes])),
+  ],
   [
     "in a folder beside a Mac's extra files",
     () =>
@@ -131,7 +151,10 @@ test.each([
     "with its JSON saved by Notepad",
     () =>
       rezipped(
-        mapFiles((name, bytes) => [name, name.endsWith(".json") ? strToU8(`\uFEFF${strFromU8(bytes).replaceAll("\n", "\r\n")}`) : bytes]),
+        mapFiles((name, bytes) => [
+          name,
+          name.endsWith(".json") ? strToU8(`\uFEFF${strFromU8(bytes).replaceAll("\n", "\r\n")}`) : bytes,
+        ]),
       ),
   ],
   [
@@ -180,21 +203,65 @@ describe("over a shop with work in it", () => {
 
   test.each([
     ["is cut short", () => zip.slice(0, zip.length - 30), "cut short"],
-    ["has a flipped byte in a record", () => flipped(Buffer.from(zip).indexOf("Crew hat")), `damaged: ${MOCKUPS}`],
-    ["has a flipped byte in an image", () => flipped(Buffer.from(zip).indexOf("image of photo")), "damaged: images/"],
-    ["has an image swapped for another", () => rezipped((files) => void (files[anImage(files)] = imageBytes("else"))), "damaged: images/"],
+    [
+      "has a flipped byte in a record",
+      () => flipped(Buffer.from(zip).indexOf("Crew hat")),
+      `damaged: ${MOCKUPS}`,
+    ],
+    [
+      "has a flipped byte in an image",
+      () => flipped(Buffer.from(zip).indexOf("image of photo")),
+      "damaged: images/",
+    ],
+    [
+      "has an image swapped for another",
+      () => rezipped((files) => void (files[anImage(files)] = imageBytes("else"))),
+      "damaged: images/",
+    ],
     ["lacks an image", () => rezipped((files) => void delete files[anImage(files)]), "lacks an image"],
     ["lacks its orders", () => rezipped((files) => void delete files[ORDERS]), "lacks a file of records"],
-    ["has lost one order", () => withJson(ORDERS, (orders) => orders.pop()), "lists 2 order records and holds 1"],
-    ["has one bad record", () => withJson(ORDERS, (orders) => (orders[1].lines[0].quantity = -3)), `order 2 in ${ORDERS} (lines.0.quantity`],
+    [
+      "has lost one order",
+      () => withJson(ORDERS, (orders) => orders.pop()),
+      "lists 2 order records and holds 1",
+    ],
+    [
+      "has one bad record",
+      () => withJson(ORDERS, (orders) => (orders[1].lines[0].quantity = -3)),
+      `order 2 in ${ORDERS} (lines.0.quantity`,
+    ],
     ["has one id twice", () => withJson(ORDERS, (orders) => (orders[1].id = orders[0].id)), "same id"],
-    ["would set the PIN flag", () => withJson("records/settings-1.json", (rows) => (rows[0] = { id: "pinSet", value: true })), "bad record: setting 1"],
-    ["comes from a newer version", () => withJson("backup.json", (manifest) => Object.assign(manifest, { format: 99, tables: 0 })), "newer version of Hat Mockup (format 99"],
-    ["has a file outside its folder", () => rezipped((files) => void (files["images/../../shop.db"] = strToU8("x"))), "path outside"],
-    ["has a record that names a path", () => withJson(MOCKUPS, (mockups) => (mockups[0].thumbnailUri = "../SQLite/shop.db")), "path outside"],
-    ["states an image past the limit", () => statingSize(rezipped(lastImageLast), 81e6), "expands past 80 MB"],
+    [
+      "would set the PIN flag",
+      () => withJson("records/settings-1.json", (rows) => (rows[0] = { id: "pinSet", value: true })),
+      "bad record: setting 1",
+    ],
+    [
+      "comes from a newer version",
+      () => withJson("backup.json", (manifest) => Object.assign(manifest, { format: 99, tables: 0 })),
+      "newer version of Hat Mockup (format 99",
+    ],
+    [
+      "has a file outside its folder",
+      () => rezipped((files) => void (files["images/../../shop.db"] = strToU8("x"))),
+      "path outside",
+    ],
+    [
+      "has a record that names a path",
+      () => withJson(MOCKUPS, (mockups) => (mockups[0].thumbnailUri = "../SQLite/shop.db")),
+      "path outside",
+    ],
+    [
+      "states an image past the limit",
+      () => statingSize(rezipped(lastImageLast), 81e6),
+      "expands past 80 MB",
+    ],
     ["states a total past the limit", () => statingSize(zip.slice(), 4e9, 6), "expands past 20 GB"],
-    ["expands past what it states", () => statingSize(rezipped(lastImageLast), 1000), "expands past the size that it states"],
+    [
+      "expands past what it states",
+      () => statingSize(rezipped(lastImageLast), 1000),
+      "expands past the size that it states",
+    ],
     ["is another zip", () => zipSync({ "notes.txt": strToU8("hello") }), "not a Hat Mockup backup"],
     ["is another app's backup", () => zipSync({ "backup.json": strToU8("{}") }), "not a Hat Mockup backup"],
     ["is a picture", () => imageBytes("a hat"), "not a Hat Mockup backup"],
@@ -208,13 +275,16 @@ describe("over a shop with work in it", () => {
 
   test("an import that meets a full disk at any write changes nothing", async () => {
     let failing = 0;
-    for (let failed = true; failed; ) {
+    for (let failed = true; failed;) {
       let writes = 0;
       failing++;
       device.beforeWrite = () => {
         if (++writes === failing) throw new Error("database or disk is full");
       };
-      failed = await importBackup(fileOf(zip), quietly).then(() => false, () => true);
+      failed = await importBackup(fileOf(zip), quietly).then(
+        () => false,
+        () => true,
+      );
       device.beforeWrite = null;
       if (failed) await expectUnchanged();
     }
@@ -243,13 +313,20 @@ describe("over a shop with work in it", () => {
     const traces = () =>
       fs.readdirSync(device.home, { recursive: true }).filter((name) => {
         const file = path.join(device.home, name);
-        return fs.statSync(file).isFile() && /Formerly Private|@example\.com|approvedAt/.test(fs.readFileSync(file, "latin1"));
+        return (
+          fs.statSync(file).isFile() &&
+          /Formerly Private|@example\.com|approvedAt/.test(fs.readFileSync(file, "latin1"))
+        );
       });
     expect(traces().length).toBeGreaterThan(1);
 
     await wipeOrderData();
     expect(traces()).toEqual([]);
-    expect(await wholeShop()).toMatchObject({ orders: [], approvedDesigns: [], mockups: source.shop.mockups });
+    expect(await wholeShop()).toMatchObject({
+      orders: [],
+      approvedDesigns: [],
+      mockups: source.shop.mockups,
+    });
     await restoreSafetyCopy();
     expect(await wholeShop()).toMatchObject({ orders: [], mockups: before.shop.mockups });
   });
@@ -272,7 +349,10 @@ describe("over a shop with work in it", () => {
     await markBackedUp(backup);
     await updateSettings({ recentHatIds: ["richardson-112"] });
     await saveDraft(sampleMockup(0));
-    expect([hasNewWork(storeState().root), getSettings().lastBackupAt]).toEqual([false, backup.manifest.createdAt]);
+    expect([hasNewWork(storeState().root), getSettings().lastBackupAt]).toEqual([
+      false,
+      backup.manifest.createdAt,
+    ]);
 
     const overtaken = await exported();
     await commit([put("orders", sampleOrder(41))]);
@@ -298,7 +378,10 @@ test("a shop with an unreadable record and a lost image exports what imports, an
 
 test("an export that does not read back is not a backup", async () => {
   const file = backupFiles.create("backup.zip");
-  const faulty = { ...file, append: (bytes) => file.append(bytes.map((byte, at) => (at === 200 ? byte ^ 1 : byte))) };
+  const faulty = {
+    ...file,
+    append: (bytes) => file.append(bytes.map((byte, at) => (at === 200 ? byte ^ 1 : byte))),
+  };
   await expect(exportBackup(faulty, quietly)).rejects.toThrow("damaged");
 });
 
@@ -310,14 +393,20 @@ test("large images go out to the share sheet and back in from the picker one at 
   }
   const file = backupFiles.create("backup.zip");
   const pieces = [];
-  await exportBackup({ ...file, append: (bytes) => (pieces.push(bytes.length), file.append(bytes)) }, quietly);
+  await exportBackup(
+    { ...file, append: (bytes) => (pieces.push(bytes.length), file.append(bytes)) },
+    quietly,
+  );
   await file.share();
   const [uri] = shareAsync.mock.lastCall;
   expect(fs.statSync(fileURLToPath(uri)).size).toBeGreaterThan(12 * 2 ** 20);
 
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri }] });
   const picked = await backupFiles.pick();
-  await importBackup({ ...picked, read: (at, length) => (pieces.push(length), picked.read(at, length)) }, quietly);
+  await importBackup(
+    { ...picked, read: (at, length) => (pieces.push(length), picked.read(at, length)) },
+    quietly,
+  );
   expect(await readRows("mockups")).toHaveLength(12);
   expect(Math.max(...pieces)).toBeLessThan(1.1 * 2 ** 20);
 });
@@ -331,5 +420,7 @@ test("a zip of more than 65,535 files reads here and in another library", async 
 
   const last = (await listZip(fileOf(bytes))).at(-1);
   expect([last.name, await readZipEntry(fileOf(bytes), last)]).toEqual(["65999", Uint8Array.of(65_999)]);
-  expect(unzipSync(bytes, { filter: ({ name }) => name === "65999" })).toEqual({ 65999: Uint8Array.of(65_999) });
+  expect(unzipSync(bytes, { filter: ({ name }) => name === "65999" })).toEqual({
+    65999: Uint8Array.of(65_999),
+  });
 });

@@ -27,7 +27,12 @@ export const viewFileName = (image: string, file: ViewFile): string =>
   `${image}_${file.replace(/[A-Z]/, "_$&")}`.toLowerCase().replace(/\W/g, "_") + ".webp";
 
 /** Writes the images of the views that a construction does not share, and returns those views by image name. */
-export async function bakeConstruction({ id, folder, angles, ...sizes }: Job): Promise<Record<string, PackedView>> {
+export async function bakeConstruction({
+  id,
+  folder,
+  angles,
+  ...sizes
+}: Job): Promise<Record<string, PackedView>> {
   sharp.concurrency(1);
   const { build, shares } = CONSTRUCTIONS[id]!;
   const hat = build();
@@ -43,7 +48,11 @@ export async function bakeConstruction({ id, folder, angles, ...sizes }: Job): P
     const samples = shadeView(model, exposure, camera, panel.sheets, sizes.fullPx * SUPERSAMPLING);
     const files = await encodeView(samples, exposure, camera, panel.surface(...panel.anchor), sizes);
     for (const file of VIEW_FILES) await writeFile(path.join(folder, viewFileName(image, file)), files[file]);
-    views[image] = packView({ patchArea: panel.patchArea, fitArea: panel.fitArea, warp: warpGrid(panel, camera) });
+    views[image] = packView({
+      patchArea: panel.patchArea,
+      fitArea: panel.fitArea,
+      warp: warpGrid(panel, camera),
+    });
   }
   return views;
 }

@@ -13,7 +13,7 @@ import { VIEW_FILES } from "./encode";
 const CATALOG = path.resolve(__dirname, "../../../assets/catalog");
 const FOLDER = path.join(CATALOG, "views");
 const INDEX = path.join(CATALOG, "views.json");
-const WORKERS = 2;
+const WORKERS = 4;
 
 function inWorker(job: Job): Promise<Record<string, PackedView>> {
   return new Promise((resolve, reject) => {
@@ -43,7 +43,10 @@ function imageModule(images: string[]): string {
 }
 
 /** Bakes every construction into assets/catalog, or `only` some and keeps the rest. */
-export async function bakeViews({ only, fullPx = 1600 }: { only?: string[]; fullPx?: number } = {}): Promise<void> {
+export async function bakeViews({
+  only,
+  fullPx = 1600,
+}: { only?: string[]; fullPx?: number } = {}): Promise<void> {
   const unknown = only?.find((id) => !(id in CONSTRUCTIONS));
   if (unknown) throw new Error(`There is no construction named "${unknown}".`);
   await mkdir(FOLDER, { recursive: true });
@@ -51,7 +54,10 @@ export async function bakeViews({ only, fullPx = 1600 }: { only?: string[]; full
   const queue = [...(only ?? Object.keys(CONSTRUCTIONS))];
   const work = async (): Promise<void> => {
     for (let id = queue.shift(); id; id = queue.shift()) {
-      Object.assign(baked, await inWorker({ id, folder: FOLDER, fullPx, smallPx: Math.min(SMALL_PX, fullPx / 2) }));
+      Object.assign(
+        baked,
+        await inWorker({ id, folder: FOLDER, fullPx, smallPx: Math.min(SMALL_PX, fullPx / 2) }),
+      );
       console.log(`Baked ${id}`);
     }
   };

@@ -42,7 +42,11 @@ function toLevels(light: Float32Array, brightest: number): Uint8ClampedArray {
 
 async function groundShadow({ ground }: Exposure, camera: Camera): Promise<Sharp> {
   const cells = Uint8ClampedArray.from(ground.shadow, (share) => 255 * share);
-  const soft = await grayBytes(raw(cells, GROUND_CELLS).blur(1.3).resize(GROUND_CELLS * 4));
+  const soft = await grayBytes(
+    raw(cells, GROUND_CELLS)
+      .blur(1.3)
+      .resize(GROUND_CELLS * 4),
+  );
   const table = new Plane(new Vector3(0, 1, -ground.slope), -ground.heightIn).normalize();
   const ahead = camera.eye.clone().sub(camera.back);
   const middle = camera.project(ahead);
@@ -72,7 +76,10 @@ async function encodeTones(tiles: Record<TileName, Sharp>, sizePx: number, quali
     const side = tile.side * sizePx;
     const bytes = await grayBytes(tiles[name as TileName].clone().resize(side, side));
     for (let y = 0; y < side; y++) {
-      atlas.set(bytes.subarray(y * side, (y + 1) * side), (tile.top * sizePx + y) * sizePx + tile.left * sizePx);
+      atlas.set(
+        bytes.subarray(y * side, (y + 1) * side),
+        (tile.top * sizePx + y) * sizePx + tile.left * sizePx,
+      );
     }
   }
   return sharp(atlas, { raw: { width: sizePx, height: sizePx * TONES_HEIGHT, channels: 1 } })
@@ -94,7 +101,11 @@ async function encodeLight({ patchLight, side }: Samples, anchor: Vector3, sizeP
   const levels = toLevels(patchLight, Math.max(0.9, atAnchor * 1.08));
   const mask = levels.map((level) => level * 255);
   spread(levels, mask, side);
-  const gray = await grayBytes(raw(levels, side).resize(sizePx).blur(sizePx / 400));
+  const gray = await grayBytes(
+    raw(levels, side)
+      .resize(sizePx)
+      .blur(sizePx / 400),
+  );
   const alpha = await grayBytes(raw(mask, side).resize(sizePx, sizePx, { kernel: "linear" }));
   const colors = new Uint8Array(gray.length * 4);
   for (let i = 0; i < colors.length; i++) colors[i] = (i & 3) === 3 ? alpha[i >> 2]! : gray[i >> 2]!;

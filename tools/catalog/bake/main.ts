@@ -2,6 +2,12 @@ import { parseArgs } from "node:util";
 
 import { bakeViews } from "./bakeViews";
 
-const { values, positionals } = parseArgs({ options: { draft: { type: "boolean" } }, allowPositionals: true });
+const { values, positionals } = parseArgs({
+  options: { draft: { type: "boolean" } },
+  allowPositionals: true,
+});
 
-void bakeViews({ only: positionals.length ? positionals : undefined, fullPx: values.draft ? 640 : undefined });
+void bakeViews({
+  only: positionals.length ? positionals : undefined,
+  fullPx: values.draft ? 640 : undefined,
+});

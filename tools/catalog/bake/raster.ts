@@ -53,7 +53,13 @@ export const makeTarget = (side: number): Target => ({
  * Draws the solid or the porous sheets over the depths already in `target`. `screen` holds each vertex's x and y in
  * pixels and its depth. `facing` keeps only outsides (1) or insides (-1).
  */
-export function rasterize(model: Model, screen: Float32Array, target: Target, porous: boolean, facing = 0): void {
+export function rasterize(
+  model: Model,
+  screen: Float32Array,
+  target: Target,
+  porous: boolean,
+  facing = 0,
+): void {
   const { triangles, owners, keep } = model;
   const { side, depths, hits } = target;
   const wanted = model.sheets.map((sheet) => (sheet.porous ?? false) === porous);

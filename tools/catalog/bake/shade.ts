@@ -154,7 +154,8 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     const mirror16 = mirror4 * mirror4 * mirror4 * mirror4;
     const fibers = 0.003 + 0.011 * mirror4 * mirror4 + 0.042 * graze * graze * graze;
     const shine =
-      texel.sheen * texel.tone * texel.tone * fibers + texel.polish * (0.25 * mirror16 + mirror16 * mirror16 * mirror16);
+      texel.sheen * texel.tone * texel.tone * fibers +
+      texel.polish * (0.25 * mirror16 + mirror16 * mirror16 * mirror16);
 
     const { cover } = texel;
     const behind = out.parts[pixel] === 0 ? BACKDROP : out.undyed[pixel]!;
@@ -162,7 +163,8 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     out.undyed[pixel] = behind + (lit * (shine + texel.undyed) - behind) * cover;
     if (cover > 0.5 || out.parts[pixel] === 0) out.parts[pixel] = PART_CODES[texel.part];
     out.grain[pixel] = grain;
-    out.camo[pixel] = (x | y) & 1 ? out.camo[(y & ~1) * side + (x & ~1)]! : camoTone(texel.clothX, texel.clothY);
+    out.camo[pixel] =
+      (x | y) & 1 ? out.camo[(y & ~1) * side + (x & ~1)]! : camoTone(texel.clothX, texel.clothY);
     out.patchLight[pixel] = takesPatch[owner] && !inside ? smooth : 0;
   }
 }

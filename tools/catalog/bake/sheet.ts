@@ -85,7 +85,10 @@ export function makeSheet(
     const row = Math.min(rows - 2, Math.max(1, Math.floor(i / columns)));
     const across = at(column + 1, row).sub(at(column - 1, row));
     const up = at(column, row + 1).sub(at(column, row - 1));
-    across.cross(up).normalize().toArray(normals, i * 3);
+    across
+      .cross(up)
+      .normalize()
+      .toArray(normals, i * 3);
     if (column < columns - 1 && i < count - columns) {
       triangles.push(i, i + 1, i + columns + 1, i, i + columns + 1, i + columns);
     }

@@ -33,8 +33,12 @@ interface Spot {
 }
 
 function spotAt(surface: Surface, [p, q]: Point): Spot {
-  const right = surface(p + NUDGE, q).sub(surface(p - NUDGE, q)).divideScalar(2 * NUDGE);
-  const up = surface(p, q + NUDGE).sub(surface(p, q - NUDGE)).divideScalar(2 * NUDGE);
+  const right = surface(p + NUDGE, q)
+    .sub(surface(p - NUDGE, q))
+    .divideScalar(2 * NUDGE);
+  const up = surface(p, q + NUDGE)
+    .sub(surface(p, q - NUDGE))
+    .divideScalar(2 * NUDGE);
   return { place: [p, q], at: surface(p, q), right, up, normal: right.clone().cross(up).normalize() };
 }
 

@@ -43,7 +43,8 @@ function fabricOf(name: string, brand: string, part: HatPart): CatalogFabric {
 /** Best sellers, then the rest by how many colorways they come in, which is the makers' own vote. */
 function inShelfOrder(hats: HatFacts[]): HatFacts[] {
   const ranked = Object.keys(BEST_SELLERS);
-  const rank = (hat: HatFacts): number => (idOf(hat) in BEST_SELLERS ? ranked.indexOf(idOf(hat)) : ranked.length);
+  const rank = (hat: HatFacts): number =>
+    idOf(hat) in BEST_SELLERS ? ranked.indexOf(idOf(hat)) : ranked.length;
   return [...hats].sort((a, b) => rank(a) - rank(b) || b.colorways.length - a.colorways.length);
 }
 
@@ -52,9 +53,11 @@ function coverPicker(): (hat: HatFacts) => string {
   const shown: string[] = [];
   return (hat) => {
     const family = (name: string): string => fabricOf(partColors(hat, name).front, hat.brand, "front").family;
-    const lastShown = (name: string): number => (LOUD.test(name) ? Infinity : shown.slice(-7).lastIndexOf(family(name)));
+    const lastShown = (name: string): number =>
+      LOUD.test(name) ? Infinity : shown.slice(-7).lastIndexOf(family(name));
     const cover =
-      BEST_SELLERS[idOf(hat)] ?? hat.colorways.reduce((best, name) => (lastShown(name) < lastShown(best) ? name : best));
+      BEST_SELLERS[idOf(hat)] ??
+      hat.colorways.reduce((best, name) => (lastShown(name) < lastShown(best) ? name : best));
     if (!hat.colorways.includes(cover)) throw new Error(`${idOf(hat)} has no colorway "${cover}"`);
     shown.push(family(cover));
     return cover;
@@ -75,22 +78,24 @@ export function buildCatalog(): StoredCatalog {
 
   function colorwayOf(hat: HatFacts, name: string): StoredColorway {
     const colors = partColors(hat, name);
-    return { id: slug(name), name, parts: HAT_PARTS.map((part) => indexOf(fabricOf(colors[part], hat.brand, part))) };
+    return {
+      id: slug(name),
+      name,
+      parts: HAT_PARTS.map((part) => indexOf(fabricOf(colors[part], hat.brand, part))),
+    };
   }
 
-  const models = inShelfOrder(HATS).map(
-    (hat): StoredModel => ({
-      id: idOf(hat),
-      brand: hat.brand,
-      model: hat.model,
-      name: hat.name,
-      style: hat.style,
-      construction: constructionOf(hat),
-      sizes: hat.sizes,
-      coverId: slug(pickCover(hat)),
-      colorways: hat.colorways.map((name) => colorwayOf(hat, name)),
-    }),
-  );
+  const models = inShelfOrder(HATS).map((hat): StoredModel => ({
+    id: idOf(hat),
+    brand: hat.brand,
+    model: hat.model,
+    name: hat.name,
+    style: hat.style,
+    construction: constructionOf(hat),
+    sizes: hat.sizes,
+    coverId: slug(pickCover(hat)),
+    colorways: hat.colorways.map((name) => colorwayOf(hat, name)),
+  }));
   return { fabrics, models };
 }
 

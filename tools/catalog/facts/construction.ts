@@ -9,14 +9,17 @@ export function constructionOf({ name, style, construction }: HatFacts): string 
   if (name.includes("Camper")) return "camper";
   if (foam) return "trucker-foam";
   if (panels === 7 && bill === "flat") return "seven-panel";
-  if (style === "fitted") return bill === "flat" ? "fitted-flat" : "fitted-curved";
+  if (style === "fitted")
+    return bill === "flat" ? "fitted-flat" : back === "mesh" ? "fitted-mesh" : "fitted-curved";
   if (back === "mesh") {
+    if (rope) return "trucker-rope";
     if (bill === "flat") return "trucker-flat";
     if (!structured) return "trucker-soft";
     return panels === 5 ? "trucker-5" : "trucker-6";
   }
   if (rope) return "rope";
   if (bill === "flat") return "snapback-flat";
-  if (!structured) return "dad";
-  return closure === "snapback" ? "structured" : "structured";
+  if (!structured) return closure === "hook-and-loop" ? "dad-strap" : "dad";
+  if (panels === 5 && closure === "snapback") return "five-panel";
+  return closure === "snapback" ? "structured" : "structured-strap";
 }

@@ -10,15 +10,24 @@ const FAMILY_WORDS: [ColorFamily, RegExp][] = [
   ["navy", /Navy|Midnight|Indigo|Blue Nights|Insignia/],
   ["purple", /Purple|Lavender|Lilac|Orchid|Plum/],
   ["pink", /Pink|Berry|Coral/],
-  ["green", /Green|Olive|Olivine|Loden|Army|Forest|Evergreen|Hunter|Kelly|Moss|Sage|Spruce|Lime|Mint|Seafoam|Avocado|Beetle|Fatigue/],
+  [
+    "green",
+    /Green|Olive|Olivine|Loden|Army|Forest|Evergreen|Hunter|Kelly|Moss|Sage|Spruce|Lime|Mint|Seafoam|Avocado|Beetle|Fatigue/,
+  ],
   ["blue", /Blue|Royal|Cyan|Teal|Turquoise|Sapphire|Ocean|Nassau|Scuba|Tidal|New Slate/],
   ["red", /Red|Scarlet|Cardinal|Crimson|Maroon|Burgundy|Wine|Cranberry|Chili|Sangria|Nantucket/],
   ["orange", /Orange|Blaze|Rust|Peach|Melon|Carrot/],
   ["yellow", /Yellow|Gold|Amber|Mustard|Banana|Butter|Dandelion/],
   ["brown", /^Brown|[ ]Brown|Chocolate|Coffee|Mocha|Caramel|Cider|Saddle|Buck|Driftwood/],
   ["white", /White|Cream|Ivory|Natural|Marshmallow|Birch/],
-  ["tan", /Khaki|Tan\b|Beige|Sand|Stone|Biscuit|Camel|Wheat|Taupe|Beach|Bronze|Ecru|Elmwood|Oat|Oyster|Pebble|Putty|Sahara/],
-  ["gray", /Grey|Charcoal|Graphite|Silver|Slate|Steel|Smoke|Gunmetal|Coal|Anthracite|Aluminum|Ash|Chrome|Fog|Granite|Gravel|Magnet|Nickel|Quarry|Oxford/],
+  [
+    "tan",
+    /Khaki|Tan\b|Beige|Sand|Stone|Biscuit|Camel|Wheat|Taupe|Beach|Bronze|Ecru|Elmwood|Oat|Oyster|Pebble|Putty|Sahara/,
+  ],
+  [
+    "gray",
+    /Grey|Charcoal|Graphite|Silver|Slate|Steel|Smoke|Gunmetal|Coal|Anthracite|Aluminum|Ash|Chrome|Fog|Granite|Gravel|Magnet|Nickel|Quarry|Oxford/,
+  ],
   ["black", /Black/],
   ["gray", /Heather|Shadow/],
 ];

@@ -11,7 +11,10 @@ const THIN_ACCENT = /Contrast Stitch|Thick Stitch|Sandwich Bill|Rip and Distress
 /** On these a two-part name ending in White, like any name of the form X/White/X, means a white front. */
 const WHITE_FRONT_MODELS = ["39-165"];
 
-function meshBackParts({ brand, model, name, construction }: HatFacts, [a, b = a, c]: [string, ...string[]]): Named {
+function meshBackParts(
+  { brand, model, name, construction }: HatFacts,
+  [a, b = a, c]: [string, ...string[]],
+): Named {
   const whiteFront = b === "White" && (c === a || WHITE_FRONT_MODELS.includes(model));
   if (whiteFront) return { front: b, back: a, bill: a };
   if (c && construction.rope && !construction.foam) return { back: b, trim: c };
@@ -23,7 +26,10 @@ function meshBackParts({ brand, model, name, construction }: HatFacts, [a, b = a
   return { back: b, bill, trim: b, thread: sewnInMeshColor ? b : bill };
 }
 
-function fabricBackParts({ brand, model, name, construction }: HatFacts, [a, b = a, c]: [string, ...string[]]): Named {
+function fabricBackParts(
+  { brand, model, name, construction }: HatFacts,
+  [a, b = a, c]: [string, ...string[]],
+): Named {
   if (construction.rope) return { trim: b };
   if (model === "125-978" && c) return { front: b, back: c, bill: a };
   if (c) return { back: b, bill: c };

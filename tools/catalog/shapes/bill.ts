@@ -53,7 +53,12 @@ function halfOutline({ lengthIn, halfWidthIn, squareness }: BillShape, end: Vect
     ),
   );
   outline.add(
-    new CubicBezierCurve(at(halfWidthIn, widest), at(halfWidthIn, 2.5), at(end.x + 0.08, 1.6), at(end.x - 0.05, end.z)),
+    new CubicBezierCurve(
+      at(halfWidthIn, widest),
+      at(halfWidthIn, 2.5),
+      at(end.x + 0.08, 1.6),
+      at(end.x - 0.05, end.z),
+    ),
   );
   return outline;
 }
@@ -66,7 +71,8 @@ function billFinish({ stitchRows }: BillShape, cloth: Cloth): Finish {
     cloth(texel, x + 61, z + Math.min(fromEdge, 0.1));
     const row = Math.min(stitchRows - 1, Math.max(0, Math.round((fromEdge - 0.26) / pitch)));
     const away = fromEdge - 0.26 - row * pitch;
-    texel.heightIn += 0.0022 * noise(along * 4.5, row * 3 + away * 5) * hill(away, 0.2) + 0.004 * noise(x * 1.3, z);
+    texel.heightIn +=
+      0.0022 * noise(along * 4.5, row * 3 + away * 5) * hill(away, 0.2) + 0.004 * noise(x * 1.3, z);
     stitchRow(texel, away, along * (1 - 0.045 * row) + row * 0.047);
     // The upper and lower cloths are joined along the middle of the edge.
     const join = hill(fromEdge + THICKNESS_IN * 0.8, 0.025);
@@ -103,7 +109,10 @@ export function billSheet(shape: BillShape, crown: Dome, cloth: Cloth): Sheet {
     const y = heightAt(flat.x, flat.y);
     const up = new Vector3((y - heightAt(flat.x + 0.01, flat.y)) / 0.01, 1, shape.slope).normalize();
     const heading = edge[Math.min(600, step + 1)]!.clone().sub(edge[Math.max(0, step - 1)]!);
-    const out = new Vector3(heading.x, 0, heading.y).cross(new Vector3(0, 1, 0)).projectOnPlane(up).normalize();
+    const out = new Vector3(heading.x, 0, heading.y)
+      .cross(new Vector3(0, 1, 0))
+      .projectOnPlane(up)
+      .normalize();
     const at = new Vector3(flat.x, y, flat.y)
       .addScaledVector(up, radius * (Math.cos(roll) - 1))
       .addScaledVector(out, radius * Math.sin(roll));

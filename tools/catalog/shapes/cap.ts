@@ -88,7 +88,12 @@ export function buildCap(cap: Cap): Hat {
     });
   const hemEnd = open ? Math.PI - 0.45 : Math.PI + 0.03;
   const hem = (side: number): Sheet =>
-    cord("hem", piping("back"), (t) => dome.above(side * MathUtils.lerp(BILL_END - 0.15, hemEnd, t), 0.01, -0.04), 0.052);
+    cord(
+      "hem",
+      piping("back"),
+      (t) => dome.above(side * MathUtils.lerp(BILL_END - 0.15, hemEnd, t), 0.01, -0.04),
+      0.052,
+    );
 
   const sheets = [
     half("front", -SIDE_SEAM, SIDE_SEAM, 121),

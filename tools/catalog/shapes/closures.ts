@@ -96,7 +96,8 @@ const metal: Finish = (texel) => {
   texel.tone = 0;
   texel.polish = 0.6;
   texel.heightIn = -0.008 * hill(texel.c - 0.1, 0.03);
-  texel.undyed = 0.24 + 0.2 * texel.b + 0.05 * wave(texel.a * 1.1 + texel.b) + 0.025 * noise(texel.a * 4, texel.b * 90);
+  texel.undyed =
+    0.24 + 0.2 * texel.b + 0.05 * wave(texel.a * 1.1 + texel.b) + 0.025 * noise(texel.a * 4, texel.b * 90);
 };
 
 /** The straps and hardware across the back. Each piece is placed by its middle and its distance off the crown. */

@@ -47,7 +47,14 @@ export function crownDome(shape: CrownShape, bill: BillShape): Dome {
 }
 
 /** Long soft folds that start at seams and the band and die away, as unlined cloth makes. */
-export function folds(x: number, y: number, count: number, spanX: number, spanY: number, seed: number): number {
+export function folds(
+  x: number,
+  y: number,
+  count: number,
+  spanX: number,
+  spanY: number,
+  seed: number,
+): number {
   let height = 0;
   for (let i = 0; i < count; i++) {
     const dx = x - scatter(i, seed) * spanX;
@@ -64,9 +71,19 @@ export function folds(x: number, y: number, count: number, spanX: number, spanY:
 }
 
 /** How far the sewn cloth stands off the smooth crown. */
-export function crownRelief(shape: CrownShape, seams: number[], turn: number, upIn: number, share: number): number {
+export function crownRelief(
+  shape: CrownShape,
+  seams: number[],
+  turn: number,
+  upIn: number,
+  share: number,
+): number {
   const away = Math.abs(turn);
-  const slack = MathUtils.lerp(shape.slack.front, shape.slack.back, ramp(away, SIDE_SEAM - 0.1, SIDE_SEAM + 0.15));
+  const slack = MathUtils.lerp(
+    shape.slack.front,
+    shape.slack.back,
+    ramp(away, SIDE_SEAM - 0.1, SIDE_SEAM + 0.15),
+  );
   const free = ramp(upIn, 0.1, 1.4) * ramp(share, 1, 0.8);
   const next = seams.findIndex((seamTurn) => seamTurn >= away);
   const from = next === 0 ? -seams[0]! : seams[next - 1]!;

@@ -22,7 +22,9 @@ export interface Sewing {
 
 /** The turns of the seams that reach the lower edge. */
 export const seamTurns = ({ panels }: Sewing): number[] =>
-  panels === "camp" ? [SIDE_SEAM, Math.PI] : [...(panels === "six" ? [0] : []), SIDE_SEAM, REAR_SEAM, Math.PI];
+  panels === "camp"
+    ? [SIDE_SEAM, Math.PI]
+    : [...(panels === "six" ? [0] : []), SIDE_SEAM, REAR_SEAM, Math.PI];
 
 function topstitchedSeam(texel: Texel, away: number, along: number, pucker: number, matching: boolean): void {
   seam(texel, away, along, pucker);
@@ -80,7 +82,14 @@ export function crownFinish(sewing: Sewing, half: "front" | "back"): Finish {
     }
     if (texel.inside) return interior(texel, Math.abs(fromSeam), sewing.lined && half === "front");
 
-    if (porous) backWith(texel, Math.max(ramp(Math.abs(fromSeam), TAPE_IN + 0.01, TAPE_IN), ramp(upIn, SWEATBAND_IN + 0.01, SWEATBAND_IN)));
+    if (porous)
+      backWith(
+        texel,
+        Math.max(
+          ramp(Math.abs(fromSeam), TAPE_IN + 0.01, TAPE_IN),
+          ramp(upIn, SWEATBAND_IN + 0.01, SWEATBAND_IN),
+        ),
+      );
     const along = upIn + side * 20 + next * 3;
     topstitchedSeam(texel, side * fromSeam, along, pucker, half === "back" && (porous || panels === "camp"));
     if (browIn && (half === "front" || panels === "camp")) {

@@ -56,10 +56,14 @@ export function makeDome(meridian: (turn: number) => Curve<Vector3>): Dome {
   const across = (turn: number, upIn: number): Vector3 => {
     const share = Math.min(0.995, upIn / lengthAt(turn));
     const at = (near: number): Vector3 => surface(near, share * lengthAt(near));
-    return at(turn + 0.01).sub(at(turn - 0.01)).divideScalar(0.02);
+    return at(turn + 0.01)
+      .sub(at(turn - 0.01))
+      .divideScalar(0.02);
   };
-  const rise = (turn: number, upIn: number): Vector3 => surface(turn, upIn + 0.04).sub(surface(turn, upIn - 0.04));
-  const normalAt = (turn: number, upIn: number): Vector3 => across(turn, upIn).cross(rise(turn, upIn)).normalize();
+  const rise = (turn: number, upIn: number): Vector3 =>
+    surface(turn, upIn + 0.04).sub(surface(turn, upIn - 0.04));
+  const normalAt = (turn: number, upIn: number): Vector3 =>
+    across(turn, upIn).cross(rise(turn, upIn)).normalize();
   return {
     surface,
     lengthAt,

@@ -3,7 +3,12 @@ import { CatmullRomCurve3, Vector3 } from "three";
 import { makeSheet, type Finish, type Sheet } from "../bake/sheet";
 
 /** A cord along a path, closed at its ends. Its coordinates are inches along it and turns around it. */
-export function cord(name: string, finish: Finish, path: (share: number) => Vector3, radiusIn: number): Sheet {
+export function cord(
+  name: string,
+  finish: Finish,
+  path: (share: number) => Vector3,
+  radiusIn: number,
+): Sheet {
   const curve = new CatmullRomCurve3(Array.from({ length: 161 }, (_, i) => path(i / 160)));
   const length = curve.getLength();
   const steps = Math.ceil(length / 0.06);
@@ -13,8 +18,7 @@ export function cord(name: string, finish: Finish, path: (share: number) => Vect
     const step = Math.round(v * steps);
     const radius = step === 0 || step === steps ? 0 : radiusIn;
     return {
-      at: points[step]!
-        .clone()
+      at: points[step]!.clone()
         .addScaledVector(normals[step]!, radius * Math.cos(2 * Math.PI * u))
         .addScaledVector(binormals[step]!, radius * Math.sin(2 * Math.PI * u)),
       coordinates: [v * length, u],
@@ -47,7 +51,10 @@ export function slab(name: string, finish: Finish, shape: Slab): Sheet {
         ? cornerIn - Math.hypot(intoCorner, beyondY)
         : Math.min(widthIn / 2 - Math.abs(x), heightIn / 2 - Math.abs(y));
     const bevel = 1 - Math.min(1, Math.max(0, fromEdge) / thicknessIn);
-    return { at: shape.place(x, y, thicknessIn * Math.sqrt(1 - bevel * bevel)), coordinates: [x, y, fromEdge] };
+    return {
+      at: shape.place(x, y, thicknessIn * Math.sqrt(1 - bevel * bevel)),
+      coordinates: [x, y, fromEdge],
+    };
   });
 }
 
@@ -59,7 +66,11 @@ export function button(finish: Finish, center: Vector3): Sheet {
     const radius = 0.315 * Math.max(0, Math.cos(latitude)) ** 0.7;
     const unrolled = 0.75 * (1 - v);
     return {
-      at: new Vector3(radius * Math.sin(turn), 0.075 + 0.115 * Math.sin(latitude), radius * Math.cos(turn)).add(center),
+      at: new Vector3(
+        radius * Math.sin(turn),
+        0.075 + 0.115 * Math.sin(latitude),
+        radius * Math.cos(turn),
+      ).add(center),
       coordinates: [unrolled * Math.sin(turn), unrolled * Math.cos(turn)],
     };
   });
