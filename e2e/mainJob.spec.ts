@@ -35,7 +35,14 @@ test("acceptance 2: a patch dragged off the hat stops at the edge of its area", 
   await openHat(page);
   await showHat(page);
   const [x, y] = await stageCenter(page);
-  const view = async () => small(await page.getByTestId("editor-canvas").screenshot());
+  // The leather is the only orange thing on the stage.
+  const view = async () => {
+    const pixels = await small(await page.getByTestId("editor-canvas").screenshot());
+    const leather = Array.from({ length: 96 * 80 }, (_, index) => index).filter(
+      (index) => pixels[index * 3] - pixels[index * 3 + 2] > 60,
+    );
+    return { area: leather.length, left: Math.min(...leather.map((index) => index % 96)) };
+  };
   const dragRight = async () => {
     await touch(page, [[x - 150, y]], [[x + 180, y]]);
     await page.waitForTimeout(500);
@@ -45,8 +52,9 @@ test("acceptance 2: a patch dragged off the hat stops at the edge of its area", 
   const before = await view();
   const once = await dragRight();
   const twice = await dragRight();
-  expect(difference(before, once)).toBeGreaterThan(2);
-  expect(difference(once, twice)).toBeLessThan(difference(before, once) / 3);
+  expect(once.left - before.left).toBeGreaterThan(5);
+  expect(Math.abs(twice.left - once.left)).toBeLessThanOrEqual(2);
+  expect(twice.area).toBeGreaterThan(before.area * 0.6);
 });
 
 test("acceptance 3: a JPEG is refused as a logo", async ({ page }) => {

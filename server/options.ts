@@ -11,7 +11,7 @@ const environmentSchema = z.object({
 
 export type ServerOptions = z.infer<typeof environmentSchema>;
 
-/** The settings of docs/feedback.md. A bad value stops the command, naming the variable. */
+/** The server's settings. A bad value stops the command, naming the variable. */
 export function readOptions(environment: Record<string, string | undefined>): ServerOptions {
   const parsed = environmentSchema.safeParse(environment);
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));

@@ -55,7 +55,10 @@ export function carried(warp: WarpGrid, { start, hand: first, held }: Grip, hand
   const [heldX, heldY] = project(warp, held[0], held[1]);
   const toX = heldX + hand.center[0] - first.center[0];
   const toY = heldY + hand.center[1] - first.center[1];
-  const [x, y] = unproject(warp, toX, toY, held);
+  const [x, nearestY] = unproject(warp, toX, toY, held);
+  // Beside the hat the nearest point is on its wide base. The height should follow the finger all the same.
+  const [, atY] = project(warp, x, nearestY);
+  const y = nearestY + (toY - atY) / Math.max(project(warp, x, nearestY + 1)[1] - atY, 0.01);
   const pinching = first.spread > 0 && hand.spread > 0;
   return {
     x: start.x + x - held[0],

@@ -236,8 +236,8 @@ describe("the sweep", () => {
     await commit([remove("mockups", "mockup-4")]);
     await tidyStorage();
 
-    expect((await images.list()).sort()).toEqual(
-      [saved, drafted, approved, shopLogoUri, opened, justImported].sort(),
+    expect(new Set(await images.list())).toEqual(
+      new Set([saved, drafted, approved, shopLogoUri, opened, justImported]),
     );
   });
 

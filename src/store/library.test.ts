@@ -86,7 +86,10 @@ test("copies and renames leave the original alone", async () => {
   const copy = await duplicateMockup(original.id);
   expect(copy.title).toMatch(/^x{115} copy$/);
   await renameMockup(copy.id, " Second ");
-  expect((await readRows("mockups")).map(({ title }) => title).sort()).toEqual(["Second", original.title]);
+  expect((await readRows("mockups")).map(({ title }) => title).sort((a, b) => a.localeCompare(b))).toEqual([
+    "Second",
+    original.title,
+  ]);
 
   const patch = await savePatch({ ...original.patch, name: "Badge" }, imageBytes("patch"));
   await renamePatch((await duplicatePatch(patch.id)).id, "Shield");

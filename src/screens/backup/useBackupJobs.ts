@@ -98,10 +98,9 @@ export function useBackupJobs(): BackupJobs {
   // A PIN reset wipes the orders, so no backup that was made or chosen before it may be left within reach.
   const hasNoPin = useLock().state === "unset";
   useEffect(() => {
-    if (!hasNoPin) return;
-    if (running.current) running.current.isCancelled = true;
-    setStep({ name: "idle" });
+    if (hasNoPin && running.current) running.current.isCancelled = true;
   }, [hasNoPin]);
+  if (hasNoPin && step.name !== "idle") setStep({ name: "idle" });
 
   function run(
     label: string,

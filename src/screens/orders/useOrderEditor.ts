@@ -107,6 +107,7 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
   const stored = useRecord("orders", id);
   const onStored = useEffectEvent((latest: Order) => adopt(latest, savedValues.current));
   useEffect(() => {
+    // oxlint-disable-next-line react/set-state-in-effect -- the form is a store outside React, and must take the saved order
     if (stored) onStored(stored);
   }, [stored]);
 

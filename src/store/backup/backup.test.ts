@@ -218,8 +218,16 @@ describe("over a shop with work in it", () => {
       () => rezipped((files) => void (files[anImage(files)] = imageBytes("else"))),
       "damaged: images/",
     ],
-    ["lacks an image", () => rezipped((files) => void delete files[anImage(files)]), "lacks an image"],
-    ["lacks its orders", () => rezipped((files) => void delete files[ORDERS]), "lacks a file of records"],
+    [
+      "lacks an image",
+      () => rezipped((files) => void Reflect.deleteProperty(files, anImage(files))),
+      "lacks an image",
+    ],
+    [
+      "lacks its orders",
+      () => rezipped((files) => void Reflect.deleteProperty(files, ORDERS)),
+      "lacks a file of records",
+    ],
     [
       "has lost one order",
       () => withJson(ORDERS, (orders) => orders.pop()),

@@ -52,15 +52,19 @@ async function fillShelf(
     rows: (table, rows) =>
       database.write(rows.map((row) => ({ kind: "put", collection: collectionOf(table, shelf), row }))),
     async image(name, bytes) {
-      await images.put(bytes, name.endsWith(".png") ? "png" : "jpg");
+      // Noted first, since even a write that fails claims the name.
       if (!known.has(name)) addedImages.push(name);
+      await images.put(bytes, name.endsWith(".png") ? "png" : "jpg");
     },
   });
 }
 
 /** Gives back the space that a failed import took. Whatever stays is out of sight, and goes at a later start. */
 async function abandon(shelf: Shelf, addedImages: readonly string[]): Promise<void> {
-  for (const name of addedImages) await images.remove(name);
+  for (const name of addedImages) {
+    await images.remove(name);
+    imagesInUse.delete(name);
+  }
   await database.write(clearShelf(shelf));
 }
 

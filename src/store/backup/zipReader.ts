@@ -161,7 +161,7 @@ export async function readZipEntry(file: LargeFile, entry: ZipEntry): Promise<Ui
   const agrees =
     uint(header, 0, 4) === LOCAL_HEADER.signature &&
     uint(header, 8, 2) === entry.method &&
-    (entry.flags & CRC_FOLLOWS_DATA || uint(header, 14, 4) === entry.crc);
+    (uint(header, 6, 2) & CRC_FOLLOWS_DATA || uint(header, 14, 4) === entry.crc);
   if (!agrees) throw damaged(entry.name);
 
   const dataAt = entry.headerAt + LOCAL_HEADER.bytes + uint(header, 26, 2) + uint(header, 28, 2);

@@ -41,7 +41,7 @@ function fabricBackParts(
   return { bill: b };
 }
 
-/** Which color of a name such as "Cream/Navy/Amber Gold" each part takes. docs/catalog.md has the table. */
+/** Which color of a name such as "Cream/Navy/Amber Gold" each part takes. */
 export function partColors(hat: HatFacts, colorway: string): PartColors {
   const [first = colorway, ...rest] = colorway.split("/");
   const [second = first, third = second] = rest;
