@@ -3,7 +3,7 @@ import { lazy, type ReactNode, Suspense, useState } from "react";
 
 import { IconButton } from "@/ui/IconButton";
 
-import type { ArticleId } from "./help/article";
+import type { ArticleId } from "./help/articles";
 
 const ArticleSheet = lazy(async () => ({ default: (await import("./help/ArticleSheet")).ArticleSheet }));
 

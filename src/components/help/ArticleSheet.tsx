@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 
 import { Sheet } from "@/ui/Sheet";
 
-import type { ArticleId } from "./article";
 import { ArticleBody } from "./ArticleBody";
-import { findArticle } from "./articles";
+import { type ArticleId, findArticle } from "./articles";
 
 export function ArticleSheet({ id, onClose }: { id: ArticleId; onClose(this: void): void }): ReactNode {
   const article = findArticle(id);

@@ -1,18 +1,18 @@
 import type { Article } from "./article";
 
-export const DESIGNING: Article[] = [
+export const DESIGNING = [
   {
-    id: "catalog",
-    title: "Finding a hat",
-    summary: "Search the catalog by number, brand or color.",
-    keywords: "blank richardson yupoong filter favorite recent colorway",
+    id: "editor",
+    title: "Designing a patch",
+    summary: "Shape, material, lettering and logo.",
+    keywords: "shape material text logo move size export save",
     passages: [
       {
-        heading: "About the pictures",
         paragraphs: [
-          "The pictures are our own renderings of each hat's construction, not the makers' photographs. Colors are approximate, so check a real blank when the shade matters. Brand names belong to their owners.",
+          "Use the panels under the hat to pick a shape and a material, and to add wording or a logo. With the whole hat in view, drag the patch to move it, pinch to size it and twist to turn it. Zoomed in, the same gestures move the wording or the logo.",
+          "**Save** keeps the mockup in Saved. **Export** shares a picture of this view, of all angles or of the patch alone.",
         ],
       },
     ],
   },
-];
+] as const satisfies Article[];

@@ -2,8 +2,8 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import type { Article, ArticleId } from "@/components/help/article";
-import { TOPICS } from "@/components/help/articles";
+import type { Article } from "@/components/help/article";
+import { type ArticleId, TOPICS } from "@/components/help/articles";
 import { HelpSheet } from "@/components/HelpButton";
 import type { ScreenProps } from "@/components/routes";
 import { Button } from "@/ui/Button";
@@ -20,7 +20,7 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNo
   const [open, setOpen] = useState<ArticleId | null>(null);
   const found = query.trim() === "" ? null : searchHelp(query);
 
-  const row = ({ id, title }: Article, detail: string): ReactNode => (
+  const row = ({ id, title }: Article<ArticleId>, detail: string): ReactNode => (
     <ListRow
       key={id}
       title={title}

@@ -1,7 +1,7 @@
 import MiniSearch from "minisearch";
 
 import type { Article } from "@/components/help/article";
-import { ARTICLES } from "@/components/help/articles";
+import { type ArticleId, ARTICLES } from "@/components/help/articles";
 
 /** People type questions, and these words would match every article. */
 const FILLER = new Set(
@@ -47,7 +47,7 @@ function snippetOf(article: Article, terms: string[]): string {
 }
 
 /** Articles with every word, or failing that with any, best first. */
-export function searchHelp(query: string): { article: Article; snippet: string }[] {
+export function searchHelp(query: string): { article: Article<ArticleId>; snippet: string }[] {
   const withEvery = index.search(query, { combineWith: "AND" });
   return (withEvery.length > 0 ? withEvery : index.search(query)).flatMap(({ id, terms }) => {
     const article = ARTICLES[id as number];
