@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { hatLabel } from "@/catalog/hats";
 import type { HatChoice } from "@/model/mockup";
+import { rememberHat } from "@/store/usualHats";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
 
@@ -21,6 +22,7 @@ export function HatPickerSheet({ visible, value, onPick, onClose }: Props): Reac
   const choice = picked ?? value;
   const use = (): void => {
     setPicked(undefined);
+    rememberHat(choice);
     onPick(choice);
   };
   return (
@@ -31,7 +33,7 @@ export function HatPickerSheet({ visible, value, onPick, onClose }: Props): Reac
       onClose={onClose}
       footer={<Button kind="primary" label={`Use ${hatLabel(choice)}`} onPress={use} testID="picker-use" />}
     >
-      <HatBrowser inSheet onPick={setPicked} />
+      <HatBrowser chosenModelId={choice.hatModelId} onPick={setPicked} />
       <View>
         <ColorwayStrip value={choice} onChange={setPicked} />
       </View>

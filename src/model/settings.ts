@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { hexSchema, idSchema, imageNameSchema, timestampSchema } from "./fields";
+import { hatChoiceSchema } from "./mockup";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export const UNITS = ["in", "mm"] as const;
@@ -29,7 +30,7 @@ export const shopSettingsSchema = z.object({
   /** Only ever rises, so that a deleted order's number is not given out again. */
   nextOrderNumber: z.number().int().positive(),
   favoriteHatIds: z.array(idSchema),
-  recentHatIds: z.array(idSchema),
+  recentHats: z.array(hatChoiceSchema),
   recentColors: z.array(hexSchema),
   laserSheet: z.object({ widthIn: z.number().positive(), heightIn: z.number().positive() }),
 });
@@ -62,7 +63,7 @@ export const DEFAULT_SETTINGS: Settings = {
   priceBreaks: [],
   nextOrderNumber: 1001,
   favoriteHatIds: [],
-  recentHatIds: [],
+  recentHats: [],
   recentColors: [],
   laserSheet: { widthIn: 24, heightIn: 12 },
   tourDone: false,

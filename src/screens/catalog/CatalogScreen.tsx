@@ -12,6 +12,7 @@ import type { HatChoice, Mockup } from "@/model/mockup";
 import { newMockup } from "@/model/newMockup";
 import { newId, nowIso } from "@/platform/ids";
 import { openEditor } from "@/store/editorSession";
+import { rememberHat } from "@/store/usualHats";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { toastError } from "@/ui/toast";
@@ -24,6 +25,10 @@ export function CatalogScreen(): ReactNode {
     if (!mockup) return;
     openEditor(mockup);
     navigation.navigate("Editor");
+  };
+  const editOn = (hat: HatChoice): void => {
+    edit(mockupOn(hat));
+    rememberHat(hat);
   };
   const editPhoto = (source: "camera" | "gallery") => () =>
     void pickHatPhoto(mockupOn(DEFAULT_HAT), source).then(edit, toastError);
@@ -46,7 +51,7 @@ export function CatalogScreen(): ReactNode {
   );
   return (
     <Screen title="Hat catalog" actions={actions}>
-      <HatBrowser onPick={(hat) => edit(mockupOn(hat))} />
+      <HatBrowser onPick={editOn} />
     </Screen>
   );
 }

@@ -1,0 +1,69 @@
+import { FlashList } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { type Blank, choiceOf, modelLabel } from "@/catalog/hats";
+import { searchColorways } from "@/catalog/search";
+import type { HatChoice } from "@/model/mockup";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { SearchField } from "@/ui/SearchField";
+import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
+import { useIsWide } from "@/ui/theme";
+import { space } from "@/ui/tokens";
+
+import { GRID_STYLE, HatTile } from "./HatCard";
+
+interface Props {
+  blank: Blank;
+  onPick(this: void, choice: HatChoice): void;
+  onClose(this: void): void;
+}
+
+/** All of one model's colorways, by name. */
+export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Props): ReactNode {
+  const [query, setQuery] = useState("");
+  const columns = useIsWide() ? 4 : 3;
+  const colorways = searchColorways(hat, query);
+  return (
+    <Sheet visible title={modelLabel(hat)} layout="fill" onClose={onClose}>
+      <SearchField
+        label="Search colorways"
+        value={query}
+        onChangeText={setQuery}
+        containerStyle={styles.search}
+        testID="colorway-search"
+      />
+      {colorways.length === 0 ? (
+        <EmptyState icon={SearchX} title="No colorways match">
+          <Button label="Show all colorways" onPress={() => setQuery("")} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          key={`${columns} ${query}`}
+          data={colorways}
+          numColumns={columns}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={GRID_STYLE}
+          renderItem={({ item }) => (
+            <HatTile
+              blank={{ hat, colorway: item }}
+              selected={item === colorway}
+              onPress={() => onPick(choiceOf({ hat, colorway: item }))}
+              testID="colorway-card"
+            >
+              <Text variant="caption" numberOfLines={2}>
+                {item.name.replaceAll("/", " / ")}
+              </Text>
+            </HatTile>
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
