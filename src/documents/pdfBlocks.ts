@@ -1,4 +1,4 @@
-export type TextStyle = "title" | "heading" | "label" | "body" | "strong" | "small";
+export type TextStyle = "title" | "heading" | "label" | "name" | "amount" | "body" | "strong" | "small";
 export type Align = "left" | "center" | "right";
 
 /** Wraps to the width it is given, and keeps its line breaks. Titles, headings and labels are set in capitals. */
@@ -36,7 +36,9 @@ export type Block =
   | ImageBlock
   | DrawingBlock
   | { kind: "space"; heightPt: number }
-  | { kind: "rule" }
+  | { kind: "rule"; heavy?: boolean }
+  /** On a tinted ground, and never split over pages. */
+  | { kind: "panel"; blocks: Block[] }
   | { kind: "pageBreak" }
   /** Side by side. `weights` share out the width, equally unless given. */
   | { kind: "columns"; columns: Block[][]; weights?: number[] }
@@ -70,6 +72,7 @@ export function allBlocks(blocks: Block[]): Block[] {
   return blocks.flatMap((block): Block[] => {
     if (typeof block === "string") return [block];
     if (block.kind === "columns") return allBlocks(block.columns.flat());
+    if (block.kind === "panel") return allBlocks(block.blocks);
     if (block.kind !== "table") return [block];
     return [...block.columns.map(({ title }) => title ?? ""), ...allBlocks(block.rows.flat(2))];
   });

@@ -26,6 +26,8 @@ function color(hex: string): RGB {
 const INK = color("#221d17");
 const MUTED = color("#625949");
 const HAIRLINE = color("#cfc7b8");
+const TINT = color("#f3efe6");
+const PANEL_PADDING_PT = 10;
 const GUTTER_PT = 12;
 const CELL_PADDING_PT = 4;
 /** A row taller than this may run over a page's end. */
@@ -35,6 +37,8 @@ const STYLES: Record<TextStyle, { face: Face; sizePt: number; linePt: number; in
   title: { face: "condensed", sizePt: 26, linePt: 31, ink: INK },
   heading: { face: "condensed", sizePt: 14, linePt: 20, ink: INK },
   label: { face: "condensed", sizePt: 10, linePt: 14, ink: MUTED },
+  name: { face: "bold", sizePt: 14, linePt: 18, ink: INK },
+  amount: { face: "bold", sizePt: 20, linePt: 25, ink: INK },
   body: { face: "regular", sizePt: 10.5, linePt: 14, ink: INK },
   strong: { face: "bold", sizePt: 10.5, linePt: 14, ink: INK },
   small: { face: "regular", sizePt: 8.5, linePt: 12, ink: MUTED },
@@ -102,11 +106,11 @@ function drawingStrip(block: DrawingBlock, widthPt: number, { images }: Material
   };
 }
 
-const ruleStrip = (widthPt: number, heightPt: number, ink = HAIRLINE): Strip => ({
+const ruleStrip = (widthPt: number, heightPt: number, ink = HAIRLINE, thickness = 0.6): Strip => ({
   heightPt,
   draw(page, left, top) {
     const y = top - heightPt / 2;
-    page.drawLine({ start: { x: left, y }, end: { x: left + widthPt, y }, thickness: 0.6, color: ink });
+    page.drawLine({ start: { x: left, y }, end: { x: left + widthPt, y }, thickness, color: ink });
   },
 });
 
@@ -120,6 +124,18 @@ export const stack = (strips: Strip[]): Strip => ({
     }
   },
 });
+
+function panelStrip(blocks: Block[], widthPt: number, materials: Materials): Strip {
+  const inside = stack(layOut(blocks, widthPt - 2 * PANEL_PADDING_PT, materials));
+  const heightPt = inside.heightPt + 2 * PANEL_PADDING_PT;
+  return {
+    heightPt,
+    draw(page, left, top) {
+      page.drawRectangle({ x: left, y: top - heightPt, width: widthPt, height: heightPt, color: TINT });
+      inside.draw?.(page, left + PANEL_PADDING_PT, top - PANEL_PADDING_PT);
+    },
+  };
+}
 
 function sideBySide(cells: Block[][], weights: number[], widthPt: number, materials: Materials): Strip[] {
   const unit =
@@ -184,7 +200,9 @@ export function layOut(blocks: Block[], widthPt: number, materials: Materials): 
       case "space":
         return [{ heightPt: block.heightPt }];
       case "rule":
-        return [ruleStrip(widthPt, 12)];
+        return [block.heavy ? ruleStrip(widthPt, 12, INK, 2) : ruleStrip(widthPt, 12)];
+      case "panel":
+        return [panelStrip(block.blocks, widthPt, materials)];
       case "pageBreak":
         return [{ heightPt: 0, endsPage: true }];
       case "columns":

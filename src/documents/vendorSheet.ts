@@ -2,7 +2,7 @@ import { Skia } from "@shopify/react-native-skia";
 
 import { artColors } from "@/model/checks";
 import { findFont } from "@/model/fonts";
-import { ANGLE_LABELS, type Angle } from "@/model/hat";
+import type { Angle } from "@/model/hat";
 import type { Placement } from "@/model/mockup";
 import { edgeIn } from "@/model/outline";
 import { sameColor, SHEETS, THREADS } from "@/model/palettes";
@@ -13,6 +13,7 @@ import {
   usesBorderColor,
   type PatchDesign,
 } from "@/model/patch";
+import { placementText } from "@/model/patchWords";
 import type { Units } from "@/model/settings";
 import { formatLength, formatSize } from "@/model/units";
 import { encodeImage } from "@/platform/encode";
@@ -64,19 +65,6 @@ function swatch(
     weights: [1, 24],
     columns: [[chip], [`${use}: ${name ? `${name}, ` : ""}${hex.toUpperCase()}`]],
   };
-}
-
-function placementText(angle: Angle, { x, y, rotation }: Placement, units: Units): string {
-  const shift = (inches: number, before: string, after: string): string[] =>
-    Math.abs(inches) < 0.03
-      ? []
-      : [`${formatLength(Math.abs(inches), units)} ${inches < 0 ? before : after}`];
-  const moves = [...shift(x, "left", "right"), ...shift(y, "up", "down")];
-  const turn =
-    Math.round(rotation) === 0
-      ? ""
-      : `, turned ${Math.abs(Math.round(rotation))}° ${rotation > 0 ? "clockwise" : "counterclockwise"}`;
-  return `${ANGLE_LABELS[angle]}, ${moves.length > 0 ? `${moves.join(" and ")} from the usual spot` : "centered"}${turn}`;
 }
 
 /** The finished patch and its flat art, each inside its outline, at `shown` times their real size. */

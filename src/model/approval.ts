@@ -22,12 +22,6 @@ export const designKey = (line: LineLinks): string => line.approvedDesignId ?? l
 
 export const designTitle = (mockup: Mockup): string => mockup.title || "Untitled mockup";
 
-/** The design on this line's own hat. A photo mockup has only its photo. */
-export function wornOn(mockup: Mockup, blank: OrderLine["blank"]): Mockup {
-  if (!blank || mockup.baseType === "photo") return mockup;
-  return { ...mockup, hatModelId: blank.hatModelId, colorwayId: blank.colorwayId };
-}
-
 /**
  * How many of a design to make: one for each hat, and loose patches from its logo lines. Beside other lines, a logo
  * line for just one is the art or setup charge.

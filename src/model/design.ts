@@ -17,3 +17,6 @@ function designOf(mockup: Mockup): unknown {
 export function sameDesign(a: Mockup, b: Mockup): boolean {
   return dequal(designOf(a), designOf(b));
 }
+
+/** Names a design, for the pictures that are cached of it. */
+export const designFingerprint = (mockup: Mockup): string => JSON.stringify(designOf(mockup));

@@ -107,6 +107,9 @@ export async function allAnglesPicture(mockup: Mockup, options: PictureOptions):
   }
 }
 
+/** What `patchPicture` leaves on each side of a patch that lies on a background. */
+export const SHADOW_MARGIN_IN = SHADOW_REACH_IN * 0.7;
+
 /** The patch lying flat, in its own proportions. On a background it has a margin and casts a shadow. */
 export async function patchPicture(
   patch: PatchDesign,
@@ -114,7 +117,7 @@ export async function patchPicture(
 ): Promise<Uint8Array> {
   const { sizePx, scale = 1 } = options;
   const shadowed = options.background !== "transparent";
-  const marginIn = shadowed ? SHADOW_REACH_IN * 0.7 : 0.04;
+  const marginIn = shadowed ? SHADOW_MARGIN_IN : 0.04;
   const [widthIn, heightIn] = [patch.widthIn * scale + 2 * marginIn, patch.heightIn * scale + 2 * marginIn];
   const pxPerIn = sizePx / Math.max(widthIn, heightIn);
   const [width, height] = [Math.round(widthIn * pxPerIn), Math.round(heightIn * pxPerIn)];

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { HatThumbnail } from "@/components/HatThumbnail";
-import { DrawnImage, StoredImage } from "@/components/pictures";
-import { wornOn } from "@/model/approval";
+import { MockupImage } from "@/components/MockupImage";
+import { StoredImage } from "@/components/pictures";
+import { sameHat } from "@/model/lineup";
 import type { Mockup } from "@/model/mockup";
 import type { OrderLine } from "@/model/order";
-import { mockupPicture } from "@/render/pictures";
+import { wornOn } from "@/render/lineup";
 import { makeStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens";
 
@@ -20,19 +21,8 @@ interface Props {
 
 function Worn({ mockup, blank }: { mockup: Mockup; blank: OrderLine["blank"] }): ReactNode {
   const styles = useStyles();
-  const worn = wornOn(mockup, blank);
-  if (worn.hatModelId === mockup.hatModelId && worn.colorwayId === mockup.colorwayId) {
-    return <StoredImage name={mockup.thumbnailUri} style={styles.fill} />;
-  }
-  return (
-    <DrawnImage
-      cacheKey={`order ${mockup.id} ${mockup.updatedAt} ${worn.hatModelId} ${worn.colorwayId}`}
-      draw={() =>
-        mockupPicture(worn, "front", { sizePx: PICTURE_PX, background: "transparent", format: "png" })
-      }
-      style={styles.fill}
-    />
-  );
+  if (!blank || sameHat(blank, mockup)) return <StoredImage name={mockup.thumbnailUri} style={styles.fill} />;
+  return <MockupImage mockup={wornOn(mockup, blank)} angle="front" sizePx={PICTURE_PX} style={styles.fill} />;
 }
 
 /** The line's design on the line's own hat, the bare hat if it has no design, or nothing. */

@@ -1,5 +1,6 @@
 import { findColorway, modelLabel } from "@/catalog/hats";
 import type { Routes } from "@/components/routes";
+import { furtherHats } from "@/model/lineup";
 import type { HatChoice, Mockup } from "@/model/mockup";
 import type { MoneyFormat } from "@/model/money";
 import type { Order } from "@/model/order";
@@ -39,7 +40,7 @@ export function hatWords(choice: Record<keyof HatChoice, string | null>, mockup?
 
 /** One hat line for the mockup's own hat and one for each hat of its lineup. */
 const linesFor = (mockup: Mockup): LineValues[] =>
-  [mockup, ...mockup.lineup].map((hat) => ({
+  [mockup, ...furtherHats(mockup)].map((hat) => ({
     ...newLineValues(newId(), "hat"),
     ...hatWords(hat, mockup),
     mockupId: mockup.id,
