@@ -1,12 +1,17 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Angle } from "@/model/hat";
+import type { Mockup } from "@/model/mockup";
+
 export type Tabs = { Design: undefined; Saved: undefined; Orders: undefined; Settings: undefined };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<Tabs> | undefined;
 
   Editor: undefined;
+  Preview: { mockup: Mockup; angle: Angle };
+  Handoff: { mockup: Mockup; angle: Angle };
 
   Order: { orderId: string } | { fromMockupId: string } | undefined;
   Security: undefined;

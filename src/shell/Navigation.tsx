@@ -15,6 +15,8 @@ const Stack = createNativeStackNavigator<Routes>();
 // Every screen but the Catalog is a lazy import, so that the web loads only what is opened.
 
 const EditorScreen = lazy(() => import("@/screens/editor/EditorScreen"));
+const PreviewScreen = lazy(() => import("@/screens/preview/PreviewScreen"));
+const HandoffScreen = lazy(() => import("@/screens/handoff/HandoffScreen"));
 
 const SavedScreen = lazy(() => import("@/screens/saved/SavedScreen"));
 const OrdersScreen = lazy(() => import("@/screens/orders/OrdersScreen"));
@@ -62,6 +64,13 @@ export function Navigation(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
       <Stack.Screen name="Tabs" component={TabScreens} />
       <Stack.Screen name="Editor" component={EditorScreen} />
+      {/* A swipe turns the hat here, so it cannot also go back. */}
+      <Stack.Screen
+        name="Preview"
+        component={PreviewScreen}
+        options={{ animation: "fade", gestureEnabled: false }}
+      />
+      <Stack.Screen name="Handoff" component={HandoffScreen} />
 
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Prices" component={PricesScreen} />

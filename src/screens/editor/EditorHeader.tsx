@@ -93,7 +93,7 @@ export function EditorHeader({ mockup, angle, saved, saving, save }: Props): Rea
           {mockup.customerName ?? (mockup.title ? "Add customer" : customer)}
         </Text>
       </Tappable>
-      <EditorMenu mockup={mockup} ensureSaved={async () => saved || save()} />
+      <EditorMenu mockup={mockup} angle={angle} ensureSaved={async () => saved || save()} />
       <IconButton icon={Share} label="Export" onPress={() => setOpen("export")} testID="export" />
       <Button
         kind={saved ? "secondary" : "primary"}

@@ -4,15 +4,18 @@ import Camera from "lucide-react-native/icons/camera";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import ClipboardPlus from "lucide-react-native/icons/clipboard-plus";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ImagePlus from "lucide-react-native/icons/image-plus";
 import Library from "lucide-react-native/icons/library";
+import Maximize2 from "lucide-react-native/icons/maximize-2";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import { type ReactNode, useState } from "react";
 
 import { HelpSheet } from "@/components/HelpButton";
-import { pickHatPhoto } from "@/components/pickHatPhoto";
+import { putOnPhoto } from "@/components/pickHatPhoto";
+import type { Angle } from "@/model/hat";
 import { MAX_TITLE_LENGTH, type Mockup } from "@/model/mockup";
 import { patchPicture } from "@/render/pictures";
 import { saveErrorMessage } from "@/store/commit";
-import { editMockup } from "@/store/editorSession";
 import { savePatch } from "@/store/patches";
 import { prompt } from "@/ui/dialogs";
 import { IconButton } from "@/ui/IconButton";
@@ -43,11 +46,12 @@ async function saveToLibrary({ patch, title }: Mockup): Promise<void> {
 
 interface Props {
   mockup: Mockup;
+  angle: Angle;
   /** Saves the mockup if it needs it, and says whether it is saved now. */
   ensureSaved(this: void): Promise<boolean>;
 }
 
-export function EditorMenu({ mockup, ensureSaved }: Props): ReactNode {
+export function EditorMenu({ mockup, angle, ensureSaved }: Props): ReactNode {
   const navigation = useNavigation();
   const [open, setOpen] = useState<"menu" | "patches" | "help" | null>(null);
   const close = (): void => setOpen(null);
@@ -57,12 +61,19 @@ export function EditorMenu({ mockup, ensureSaved }: Props): ReactNode {
     if (await ensureSaved()) navigation.navigate("Order", { fromMockupId: mockup.id });
   }
 
-  async function putOnPhoto(): Promise<void> {
-    const onPhoto = await pickHatPhoto(mockup, "gallery");
-    if (onPhoto) editMockup(() => onPhoto);
-  }
-
   const items: MenuItem[] = [
+    {
+      title: "Large preview",
+      icon: Maximize2,
+      onPress: () => navigation.navigate("Preview", { mockup, angle }),
+      testID: "menu-preview",
+    },
+    {
+      title: "AI handoff",
+      icon: Sparkles,
+      onPress: () => navigation.navigate("Handoff", { mockup, angle }),
+      testID: "menu-handoff",
+    },
     { title: "Create order", icon: ClipboardPlus, onPress: makeOrder, testID: "menu-order" },
     {
       title: "Save patch to library",
@@ -76,7 +87,13 @@ export function EditorMenu({ mockup, ensureSaved }: Props): ReactNode {
       onPress: () => setOpen("patches"),
       testID: "menu-apply-patch",
     },
-    { title: "Use a hat photo", icon: Camera, onPress: putOnPhoto, testID: "menu-photo" },
+    { title: "Take a hat photo", icon: Camera, onPress: () => putOnPhoto("camera"), testID: "menu-camera" },
+    {
+      title: "Choose a hat photo",
+      icon: ImagePlus,
+      onPress: () => putOnPhoto("gallery"),
+      testID: "menu-photo",
+    },
     { title: "Help", icon: CircleQuestionMark, onPress: () => setOpen("help"), testID: "menu-help" },
   ];
 

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -6,10 +8,10 @@ import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AngleSwitch } from "@/components/AngleSwitch";
 import { HatStage } from "@/components/stage/HatStage";
 import { withLayerMoved } from "@/model/artEdits";
 import { withLeftOff, withPlacement } from "@/model/edits";
-import { ANGLE_LABELS } from "@/model/hat";
 import { LOGO_LAYER_ID } from "@/model/patch";
 import { overhangs, placementOn } from "@/model/placement";
 import { formatSize } from "@/model/units";
@@ -26,10 +28,9 @@ import { useSetting } from "@/store/settings";
 import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
-import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import { SchemeContext } from "@/ui/theme";
-import { palettes, radius, space, TOUCH_TARGET } from "@/ui/tokens";
+import { palettes, radius, space } from "@/ui/tokens";
 
 const colors = palettes.light;
 
@@ -42,6 +43,7 @@ function selectLayer(id: string | null): void {
 export function StageArea({ history, angle, panel, selectedLayerId }: EditorSession): ReactNode {
   const mockup = history.present;
   const { patch } = mockup;
+  const navigation = useNavigation();
   const units = useSetting("units");
   const [zoom, setZoom] = useState<{ panel: string; onPatch: boolean }>();
   if (zoom && zoom.panel !== panel) setZoom(undefined);
@@ -81,19 +83,27 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
               testID="redo"
             />
           </View>
-          {placement && (
-            <View style={styles.plate}>
-              <Text variant="caption" figures style={styles.size} testID="live-size">
-                {formatSize(patch.widthIn * placement.scale, patch.heightIn * placement.scale, units)}
-              </Text>
-              <IconButton
-                icon={onPatch ? ZoomOut : ZoomIn}
-                label={onPatch ? "Show the whole hat" : "Zoom in on the patch"}
-                onPress={() => setZoom({ panel, onPatch: !onPatch })}
-                testID="stage-zoom"
-              />
-            </View>
-          )}
+          <View style={styles.plate}>
+            {placement && (
+              <>
+                <Text variant="caption" figures style={styles.size} testID="live-size">
+                  {formatSize(patch.widthIn * placement.scale, patch.heightIn * placement.scale, units)}
+                </Text>
+                <IconButton
+                  icon={onPatch ? ZoomOut : ZoomIn}
+                  label={onPatch ? "Show the whole hat" : "Zoom in on the patch"}
+                  onPress={() => setZoom({ panel, onPatch: !onPatch })}
+                  testID="stage-zoom"
+                />
+              </>
+            )}
+            <IconButton
+              icon={Maximize2}
+              label="Large preview"
+              onPress={() => navigation.navigate("Preview", { mockup, angle })}
+              testID="preview"
+            />
+          </View>
         </View>
         <View style={[styles.lane, styles.bottom]}>
           {!placement && (
@@ -111,27 +121,13 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
             </View>
           )}
           {angles.length > 1 && !onPatch && (
-            <View role="group" aria-label="Angle" style={styles.plate}>
-              {angles.map((view) => (
-                <Tappable
-                  key={view}
-                  label={ANGLE_LABELS[view]}
-                  selected={view === angle}
-                  onPress={() => setView({ angle: view })}
-                  style={styles.angle}
-                  testID={`angle-${view}`}
-                >
-                  <Text
-                    variant="label"
-                    color={view === angle ? "accent" : "muted"}
-                    maxFontSizeMultiplier={1.3}
-                  >
-                    {ANGLE_LABELS[view]}
-                  </Text>
-                  <View style={[styles.mark, view === angle && styles.marked]} />
-                </Tappable>
-              ))}
-            </View>
+            <AngleSwitch
+              angles={angles}
+              value={angle}
+              onChange={(view) => setView({ angle: view })}
+              style={styles.plate}
+              testID="angle"
+            />
           )}
         </View>
       </View>
@@ -152,15 +148,6 @@ const styles = StyleSheet.create({
     backgroundColor: `${colors.stage}e0`,
   },
   size: { paddingLeft: space.md },
-  angle: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    paddingHorizontal: space.md,
-    justifyContent: "center",
-    gap: 2,
-  },
-  mark: { height: 2 },
-  marked: { backgroundColor: colors.accent },
   warning: {
     flexDirection: "row",
     alignItems: "center",
