@@ -364,6 +364,96 @@ import camper_top_parts from "./views/camper_top_parts.webp";
 import camper_top_small_tones from "./views/camper_top_small_tones.webp";
 import camper_top_small_parts from "./views/camper_top_small_parts.webp";
 import camper_top_light from "./views/camper_top_light.webp";
+import visor_front_tones from "./views/visor_front_tones.webp";
+import visor_front_parts from "./views/visor_front_parts.webp";
+import visor_front_small_tones from "./views/visor_front_small_tones.webp";
+import visor_front_small_parts from "./views/visor_front_small_parts.webp";
+import visor_front_light from "./views/visor_front_light.webp";
+import visor_angled_tones from "./views/visor_angled_tones.webp";
+import visor_angled_parts from "./views/visor_angled_parts.webp";
+import visor_angled_small_tones from "./views/visor_angled_small_tones.webp";
+import visor_angled_small_parts from "./views/visor_angled_small_parts.webp";
+import visor_angled_light from "./views/visor_angled_light.webp";
+import visor_side_tones from "./views/visor_side_tones.webp";
+import visor_side_parts from "./views/visor_side_parts.webp";
+import visor_side_small_tones from "./views/visor_side_small_tones.webp";
+import visor_side_small_parts from "./views/visor_side_small_parts.webp";
+import visor_side_light from "./views/visor_side_light.webp";
+import visor_back_tones from "./views/visor_back_tones.webp";
+import visor_back_parts from "./views/visor_back_parts.webp";
+import visor_back_small_tones from "./views/visor_back_small_tones.webp";
+import visor_back_small_parts from "./views/visor_back_small_parts.webp";
+import visor_back_light from "./views/visor_back_light.webp";
+import visor_top_tones from "./views/visor_top_tones.webp";
+import visor_top_parts from "./views/visor_top_parts.webp";
+import visor_top_small_tones from "./views/visor_top_small_tones.webp";
+import visor_top_small_parts from "./views/visor_top_small_parts.webp";
+import visor_top_light from "./views/visor_top_light.webp";
+import bucket_front_tones from "./views/bucket_front_tones.webp";
+import bucket_front_parts from "./views/bucket_front_parts.webp";
+import bucket_front_small_tones from "./views/bucket_front_small_tones.webp";
+import bucket_front_small_parts from "./views/bucket_front_small_parts.webp";
+import bucket_front_light from "./views/bucket_front_light.webp";
+import bucket_angled_tones from "./views/bucket_angled_tones.webp";
+import bucket_angled_parts from "./views/bucket_angled_parts.webp";
+import bucket_angled_small_tones from "./views/bucket_angled_small_tones.webp";
+import bucket_angled_small_parts from "./views/bucket_angled_small_parts.webp";
+import bucket_angled_light from "./views/bucket_angled_light.webp";
+import bucket_side_tones from "./views/bucket_side_tones.webp";
+import bucket_side_parts from "./views/bucket_side_parts.webp";
+import bucket_side_small_tones from "./views/bucket_side_small_tones.webp";
+import bucket_side_small_parts from "./views/bucket_side_small_parts.webp";
+import bucket_side_light from "./views/bucket_side_light.webp";
+import bucket_top_tones from "./views/bucket_top_tones.webp";
+import bucket_top_parts from "./views/bucket_top_parts.webp";
+import bucket_top_small_tones from "./views/bucket_top_small_tones.webp";
+import bucket_top_small_parts from "./views/bucket_top_small_parts.webp";
+import bucket_top_light from "./views/bucket_top_light.webp";
+import beanie_cuffed_front_tones from "./views/beanie_cuffed_front_tones.webp";
+import beanie_cuffed_front_parts from "./views/beanie_cuffed_front_parts.webp";
+import beanie_cuffed_front_small_tones from "./views/beanie_cuffed_front_small_tones.webp";
+import beanie_cuffed_front_small_parts from "./views/beanie_cuffed_front_small_parts.webp";
+import beanie_cuffed_front_light from "./views/beanie_cuffed_front_light.webp";
+import beanie_cuffed_angled_tones from "./views/beanie_cuffed_angled_tones.webp";
+import beanie_cuffed_angled_parts from "./views/beanie_cuffed_angled_parts.webp";
+import beanie_cuffed_angled_small_tones from "./views/beanie_cuffed_angled_small_tones.webp";
+import beanie_cuffed_angled_small_parts from "./views/beanie_cuffed_angled_small_parts.webp";
+import beanie_cuffed_angled_light from "./views/beanie_cuffed_angled_light.webp";
+import beanie_cuffed_back_tones from "./views/beanie_cuffed_back_tones.webp";
+import beanie_cuffed_back_parts from "./views/beanie_cuffed_back_parts.webp";
+import beanie_cuffed_back_small_tones from "./views/beanie_cuffed_back_small_tones.webp";
+import beanie_cuffed_back_small_parts from "./views/beanie_cuffed_back_small_parts.webp";
+import beanie_cuffed_back_light from "./views/beanie_cuffed_back_light.webp";
+import beanie_pom_front_tones from "./views/beanie_pom_front_tones.webp";
+import beanie_pom_front_parts from "./views/beanie_pom_front_parts.webp";
+import beanie_pom_front_small_tones from "./views/beanie_pom_front_small_tones.webp";
+import beanie_pom_front_small_parts from "./views/beanie_pom_front_small_parts.webp";
+import beanie_pom_front_light from "./views/beanie_pom_front_light.webp";
+import beanie_pom_angled_tones from "./views/beanie_pom_angled_tones.webp";
+import beanie_pom_angled_parts from "./views/beanie_pom_angled_parts.webp";
+import beanie_pom_angled_small_tones from "./views/beanie_pom_angled_small_tones.webp";
+import beanie_pom_angled_small_parts from "./views/beanie_pom_angled_small_parts.webp";
+import beanie_pom_angled_light from "./views/beanie_pom_angled_light.webp";
+import beanie_pom_back_tones from "./views/beanie_pom_back_tones.webp";
+import beanie_pom_back_parts from "./views/beanie_pom_back_parts.webp";
+import beanie_pom_back_small_tones from "./views/beanie_pom_back_small_tones.webp";
+import beanie_pom_back_small_parts from "./views/beanie_pom_back_small_parts.webp";
+import beanie_pom_back_light from "./views/beanie_pom_back_light.webp";
+import beanie_uncuffed_front_tones from "./views/beanie_uncuffed_front_tones.webp";
+import beanie_uncuffed_front_parts from "./views/beanie_uncuffed_front_parts.webp";
+import beanie_uncuffed_front_small_tones from "./views/beanie_uncuffed_front_small_tones.webp";
+import beanie_uncuffed_front_small_parts from "./views/beanie_uncuffed_front_small_parts.webp";
+import beanie_uncuffed_front_light from "./views/beanie_uncuffed_front_light.webp";
+import beanie_uncuffed_angled_tones from "./views/beanie_uncuffed_angled_tones.webp";
+import beanie_uncuffed_angled_parts from "./views/beanie_uncuffed_angled_parts.webp";
+import beanie_uncuffed_angled_small_tones from "./views/beanie_uncuffed_angled_small_tones.webp";
+import beanie_uncuffed_angled_small_parts from "./views/beanie_uncuffed_angled_small_parts.webp";
+import beanie_uncuffed_angled_light from "./views/beanie_uncuffed_angled_light.webp";
+import beanie_uncuffed_back_tones from "./views/beanie_uncuffed_back_tones.webp";
+import beanie_uncuffed_back_parts from "./views/beanie_uncuffed_back_parts.webp";
+import beanie_uncuffed_back_small_tones from "./views/beanie_uncuffed_back_small_tones.webp";
+import beanie_uncuffed_back_small_parts from "./views/beanie_uncuffed_back_small_parts.webp";
+import beanie_uncuffed_back_light from "./views/beanie_uncuffed_back_light.webp";
 
 export const VIEW_IMAGES: Record<string, Record<"tones" | "parts" | "smallTones" | "smallParts" | "light", BundledAsset>> = {
   "trucker-6/front": { tones: trucker_6_front_tones, parts: trucker_6_front_parts, smallTones: trucker_6_front_small_tones, smallParts: trucker_6_front_small_parts, light: trucker_6_front_light },
@@ -439,4 +529,22 @@ export const VIEW_IMAGES: Record<string, Record<"tones" | "parts" | "smallTones"
   "camper/side": { tones: camper_side_tones, parts: camper_side_parts, smallTones: camper_side_small_tones, smallParts: camper_side_small_parts, light: camper_side_light },
   "camper/back": { tones: camper_back_tones, parts: camper_back_parts, smallTones: camper_back_small_tones, smallParts: camper_back_small_parts, light: camper_back_light },
   "camper/top": { tones: camper_top_tones, parts: camper_top_parts, smallTones: camper_top_small_tones, smallParts: camper_top_small_parts, light: camper_top_light },
+  "visor/front": { tones: visor_front_tones, parts: visor_front_parts, smallTones: visor_front_small_tones, smallParts: visor_front_small_parts, light: visor_front_light },
+  "visor/angled": { tones: visor_angled_tones, parts: visor_angled_parts, smallTones: visor_angled_small_tones, smallParts: visor_angled_small_parts, light: visor_angled_light },
+  "visor/side": { tones: visor_side_tones, parts: visor_side_parts, smallTones: visor_side_small_tones, smallParts: visor_side_small_parts, light: visor_side_light },
+  "visor/back": { tones: visor_back_tones, parts: visor_back_parts, smallTones: visor_back_small_tones, smallParts: visor_back_small_parts, light: visor_back_light },
+  "visor/top": { tones: visor_top_tones, parts: visor_top_parts, smallTones: visor_top_small_tones, smallParts: visor_top_small_parts, light: visor_top_light },
+  "bucket/front": { tones: bucket_front_tones, parts: bucket_front_parts, smallTones: bucket_front_small_tones, smallParts: bucket_front_small_parts, light: bucket_front_light },
+  "bucket/angled": { tones: bucket_angled_tones, parts: bucket_angled_parts, smallTones: bucket_angled_small_tones, smallParts: bucket_angled_small_parts, light: bucket_angled_light },
+  "bucket/side": { tones: bucket_side_tones, parts: bucket_side_parts, smallTones: bucket_side_small_tones, smallParts: bucket_side_small_parts, light: bucket_side_light },
+  "bucket/top": { tones: bucket_top_tones, parts: bucket_top_parts, smallTones: bucket_top_small_tones, smallParts: bucket_top_small_parts, light: bucket_top_light },
+  "beanie-cuffed/front": { tones: beanie_cuffed_front_tones, parts: beanie_cuffed_front_parts, smallTones: beanie_cuffed_front_small_tones, smallParts: beanie_cuffed_front_small_parts, light: beanie_cuffed_front_light },
+  "beanie-cuffed/angled": { tones: beanie_cuffed_angled_tones, parts: beanie_cuffed_angled_parts, smallTones: beanie_cuffed_angled_small_tones, smallParts: beanie_cuffed_angled_small_parts, light: beanie_cuffed_angled_light },
+  "beanie-cuffed/back": { tones: beanie_cuffed_back_tones, parts: beanie_cuffed_back_parts, smallTones: beanie_cuffed_back_small_tones, smallParts: beanie_cuffed_back_small_parts, light: beanie_cuffed_back_light },
+  "beanie-pom/front": { tones: beanie_pom_front_tones, parts: beanie_pom_front_parts, smallTones: beanie_pom_front_small_tones, smallParts: beanie_pom_front_small_parts, light: beanie_pom_front_light },
+  "beanie-pom/angled": { tones: beanie_pom_angled_tones, parts: beanie_pom_angled_parts, smallTones: beanie_pom_angled_small_tones, smallParts: beanie_pom_angled_small_parts, light: beanie_pom_angled_light },
+  "beanie-pom/back": { tones: beanie_pom_back_tones, parts: beanie_pom_back_parts, smallTones: beanie_pom_back_small_tones, smallParts: beanie_pom_back_small_parts, light: beanie_pom_back_light },
+  "beanie-uncuffed/front": { tones: beanie_uncuffed_front_tones, parts: beanie_uncuffed_front_parts, smallTones: beanie_uncuffed_front_small_tones, smallParts: beanie_uncuffed_front_small_parts, light: beanie_uncuffed_front_light },
+  "beanie-uncuffed/angled": { tones: beanie_uncuffed_angled_tones, parts: beanie_uncuffed_angled_parts, smallTones: beanie_uncuffed_angled_small_tones, smallParts: beanie_uncuffed_angled_small_parts, light: beanie_uncuffed_angled_light },
+  "beanie-uncuffed/back": { tones: beanie_uncuffed_back_tones, parts: beanie_uncuffed_back_parts, smallTones: beanie_uncuffed_back_small_tones, smallParts: beanie_uncuffed_back_small_parts, light: beanie_uncuffed_back_light },
 };

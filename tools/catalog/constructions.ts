@@ -1,10 +1,13 @@
 import type { Angle } from "@/model/hat";
 
+import { buildBeanie } from "./shapes/beanie";
 import type { BillShape } from "./shapes/bill";
+import { buildBucket } from "./shapes/bucket";
 import { buildCap, type Cap } from "./shapes/cap";
 import { mesh, smoothCloth, twill, washedTwill } from "./shapes/cloth";
 import type { CrownShape } from "./shapes/crown";
 import type { Hat } from "./shapes/hat";
+import { buildVisor } from "./shapes/visor";
 
 export interface Construction {
   build(this: void): Hat;
@@ -145,4 +148,9 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
     back: twill,
     pucker: 1.6,
   }),
+  visor: { build: () => buildVisor(HIGH, { ...CURVED, squareness: 0.62 }) },
+  bucket: { build: buildBucket },
+  "beanie-cuffed": { build: () => buildBeanie({ heightIn: 8.1, cuffIn: 3 }) },
+  "beanie-pom": { build: () => buildBeanie({ heightIn: 7.7, cuffIn: 2.9, pom: true }) },
+  "beanie-uncuffed": { build: () => buildBeanie({ heightIn: 7.5, cuffIn: 0 }) },
 };

@@ -44,7 +44,7 @@ export async function bakeConstruction({
     if (!shot || shares?.angles.includes(angle)) continue;
     const { panel } = shot;
     const image = `${id}/${angle}`;
-    const camera = frameCamera(model.positions, shot);
+    const camera = frameCamera(model, shot);
     const samples = shadeView(model, exposure, camera, panel.sheets, sizes.fullPx * SUPERSAMPLING);
     const files = await encodeView(samples, exposure, camera, panel.surface(...panel.anchor), sizes);
     for (const file of VIEW_FILES) await writeFile(path.join(folder, viewFileName(image, file)), files[file]);

@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { PackedView, PackedViews } from "@/catalog/packedView";
-import { ANGLES } from "@/model/hat";
+import { ANGLES, type Angle } from "@/model/hat";
 import { SMALL_PX } from "@/render/hat/tiles";
 
 import { CONSTRUCTIONS } from "../constructions";
@@ -45,19 +45,17 @@ function imageModule(images: string[]): string {
 /** Bakes every construction into assets/catalog, or `only` some and keeps the rest. */
 export async function bakeViews({
   only,
+  angles,
   fullPx = 1600,
-}: { only?: string[]; fullPx?: number } = {}): Promise<void> {
+}: { only?: string[]; angles?: Angle[]; fullPx?: number } = {}): Promise<void> {
   const unknown = only?.find((id) => !(id in CONSTRUCTIONS));
   if (unknown) throw new Error(`There is no construction named "${unknown}".`);
   await mkdir(FOLDER, { recursive: true });
-  const baked = only ? (JSON.parse(await readFile(INDEX, "utf8")) as PackedViews).views : {};
+  const baked = only || angles ? (JSON.parse(await readFile(INDEX, "utf8")) as PackedViews).views : {};
   const queue = [...(only ?? Object.keys(CONSTRUCTIONS))];
   const work = async (): Promise<void> => {
     for (let id = queue.shift(); id; id = queue.shift()) {
-      Object.assign(
-        baked,
-        await inWorker({ id, folder: FOLDER, fullPx, smallPx: Math.min(SMALL_PX, fullPx / 2) }),
-      );
+      Object.assign(baked, await inWorker({ id, angles, folder: FOLDER, fullPx, smallPx: SMALL_PX }));
       console.log(`Baked ${id}`);
     }
   };

@@ -1,5 +1,7 @@
 import { MathUtils, Vector3 } from "three";
 
+import type { Model } from "./raster";
+
 const DISTANCE_IN = 34;
 /** The share of the picture's side that the hat's longer side takes. */
 const FILL = 0.86;
@@ -21,7 +23,7 @@ export interface Camera {
 }
 
 /** A long lens that centers the vertices and fills the frame with them. */
-export function frameCamera(positions: Float32Array, { turnDeg, liftDeg }: Pose): Camera {
+export function frameCamera({ positions, bounds }: Model, { turnDeg, liftDeg }: Pose): Camera {
   const back = new Vector3().setFromSphericalCoords(
     1,
     MathUtils.degToRad(90 - liftDeg),
@@ -29,7 +31,7 @@ export function frameCamera(positions: Float32Array, { turnDeg, liftDeg }: Pose)
   );
   const right = new Vector3(0, 1, 0).cross(back).normalize();
   const up = back.clone().cross(right);
-  const eye = new Vector3(0, 2, 0.8).addScaledVector(back, DISTANCE_IN);
+  const eye = bounds.center.clone().addScaledVector(back, DISTANCE_IN);
   const see = (point: Vector3): Vector3 => {
     const ray = point.clone().sub(eye);
     const depth = -ray.dot(back);

@@ -5,7 +5,6 @@ import { makeTarget, rasterize, type Model, type Target } from "./raster";
 
 const DIRECTIONS = 192;
 const MAP_PX = 288;
-const MAP_IN = 14;
 const LIFT_IN = 0.06;
 const MESH_LETS_THROUGH = 0.5;
 /** Blocked light is not all lost: the cloth in its way is lit too. */
@@ -65,9 +64,9 @@ export function expose(model: Model): Exposure {
   const allOverhead = overhead.reduce((sum, weight) => sum + weight);
 
   SKY.forEach((light, direction) => {
-    const u = new Vector3(0, 1, 0).cross(light).setLength(MAP_PX / MAP_IN);
+    const u = new Vector3(0, 1, 0).cross(light).setLength(MAP_PX / (2 * model.bounds.radius));
     const v = light.clone().cross(u);
-    const middle = new Vector3(0, 2, 1);
+    const middle = model.bounds.center;
     const left = MAP_PX / 2 - middle.dot(u);
     const top = MAP_PX / 2 - middle.dot(v);
     const reaches = (x: number, y: number, z: number): number => {

@@ -1,39 +1,20 @@
-import type { Sheet } from "./sheet";
+import { Box3, Sphere } from "three";
+
+import { bundle, type Geometry, type Sheet } from "./sheet";
 
 /** All the sheets of a hat as one list of vertices and triangles. */
-export interface Model {
+export interface Model extends Geometry {
   sheets: Sheet[];
-  positions: Float32Array;
-  normals: Float32Array;
-  coordinates: Float32Array;
-  keep: Float32Array;
-  triangles: Uint32Array;
   /** The sheet of each triangle. */
   owners: Uint8Array;
+  bounds: Sphere;
 }
 
 export function joinSheets(sheets: Sheet[]): Model {
-  const join = (key: "positions" | "normals" | "coordinates" | "keep"): Float32Array =>
-    Float32Array.from(sheets.flatMap((sheet) => Array.from(sheet[key])));
-  const triangles: number[] = [];
-  const owners: number[] = [];
-  let first = 0;
-  sheets.forEach((sheet, index) => {
-    sheet.triangles.forEach((vertex, corner) => {
-      triangles.push(first + vertex);
-      if (corner % 3 === 0) owners.push(index);
-    });
-    first += sheet.keep.length;
-  });
-  return {
-    sheets,
-    positions: join("positions"),
-    normals: join("normals"),
-    coordinates: join("coordinates"),
-    keep: join("keep"),
-    triangles: Uint32Array.from(triangles),
-    owners: Uint8Array.from(owners),
-  };
+  const geometry = bundle(sheets);
+  const owners = sheets.flatMap((sheet, index) => Array<number>(sheet.triangles.length / 3).fill(index));
+  const bounds = new Box3().setFromArray(geometry.positions).getBoundingSphere(new Sphere());
+  return { ...geometry, sheets, owners: Uint8Array.from(owners), bounds };
 }
 
 export interface Target {

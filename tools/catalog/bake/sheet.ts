@@ -44,14 +44,17 @@ export interface SheetStyle {
   porous?: boolean;
 }
 
-/** A piece of a hat, in inches: x to the wearer's left, y up, z forward. */
-export interface Sheet extends SheetStyle {
+/** In inches: x to the wearer's left, y up, z forward. */
+export interface Geometry {
   positions: Float32Array;
   normals: Float32Array;
   coordinates: Float32Array;
   keep: Float32Array;
   triangles: Uint32Array;
 }
+
+/** A piece of a hat. */
+export type Sheet = SheetStyle & Geometry;
 
 /** Samples `point` over the unit square. Seen from outside, u runs to the right and v runs up. */
 export function makeSheet(
@@ -94,4 +97,23 @@ export function makeSheet(
     }
   }
   return { ...style, positions, normals, coordinates, keep, triangles: Uint32Array.from(triangles) };
+}
+
+/** Many pieces as one. */
+export function bundle(pieces: Geometry[]): Geometry {
+  const join = (key: "positions" | "normals" | "coordinates" | "keep"): Float32Array =>
+    Float32Array.from(pieces.flatMap((piece) => Array.from(piece[key])));
+  let count = 0;
+  const triangles = pieces.flatMap((piece) => {
+    const first = count;
+    count += piece.keep.length;
+    return Array.from(piece.triangles, (vertex) => first + vertex);
+  });
+  return {
+    positions: join("positions"),
+    normals: join("normals"),
+    coordinates: join("coordinates"),
+    keep: join("keep"),
+    triangles: Uint32Array.from(triangles),
+  };
 }

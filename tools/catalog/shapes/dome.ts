@@ -1,5 +1,6 @@
 import { Vector3, type Curve } from "three";
 
+import { noise } from "../bake/noise";
 import type { Surface } from "../bake/warp";
 
 const MERIDIANS = 240;
@@ -16,6 +17,10 @@ export interface Dome {
   /** A point that stands off the surface. */
   above(turn: number, upIn: number, liftIn: number): Vector3;
 }
+
+/** Noise that meets itself at the back of the head. */
+export const roundNoise = (turn: number, bumps: number, y: number): number =>
+  noise(bumps * Math.sin(turn) + y * 0.3 + 20, bumps * Math.cos(turn) + y + 20);
 
 /** Sweeps a dome from its meridians, each of which runs from the lower edge to the top. */
 export function makeDome(meridian: (turn: number) => Curve<Vector3>): Dome {
