@@ -13,11 +13,13 @@ import { measureArt } from "@/render/logo/measureArt";
 import { type MadePatch, madePatches } from "@/render/surfaces";
 import { useSetting } from "@/store/settings";
 import { Button } from "@/ui/Button";
-import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
+import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
+import { SchemeContext } from "@/ui/theme";
+import { space, TOUCH_TARGET } from "@/ui/tokens";
 
 import { HelpButton } from "./HelpButton";
 
@@ -50,7 +52,7 @@ interface Props {
   onFix(this: void, mockup: Mockup): void;
 }
 
-/** A small badge that shows only when the patch may be hard to make. It opens the reasons, and blocks nothing. */
+/** A small badge for the stage, which shows only when the patch may be hard to make. It opens the reasons, and blocks nothing. */
 export function PatchChecks({ mockup, onFix }: Props): ReactNode {
   const units = useSetting("units");
   const [open, setOpen] = useState(false);
@@ -70,12 +72,19 @@ export function PatchChecks({ mockup, onFix }: Props): ReactNode {
   return (
     <>
       {findings.length > 0 && (
-        <Chip
-          label={`${findings.length} to check`}
-          leading={<Icon glyph={TriangleAlert} color="warning" size={16} />}
-          onPress={() => setOpen(true)}
-          testID="patch-checks"
-        />
+        <SchemeContext value="light">
+          <Tappable
+            label={`Can it be made? ${findings.length} to check`}
+            onPress={() => setOpen(true)}
+            style={styles.badge}
+            testID="patch-checks"
+          >
+            <Icon glyph={TriangleAlert} color="warning" size={18} />
+            <Text variant="caption" color="warning" figures maxFontSizeMultiplier={1.3}>
+              {findings.length}
+            </Text>
+          </Tappable>
+        </SchemeContext>
       )}
       <Sheet
         visible={open}
@@ -116,4 +125,14 @@ export function PatchChecks({ mockup, onFix }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fix: { alignSelf: "flex-start" } });
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+  },
+  fix: { alignSelf: "flex-start" },
+});

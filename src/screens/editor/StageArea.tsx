@@ -9,6 +9,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AngleSwitch } from "@/components/AngleSwitch";
+import { PatchChecks } from "@/components/PatchChecks";
 import { HatStage } from "@/components/stage/HatStage";
 import { withLayerMoved } from "@/model/artEdits";
 import { withLeftOff, withPlacement } from "@/model/edits";
@@ -29,7 +30,7 @@ import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { SchemeContext } from "@/ui/theme";
+import { SchemeContext, useScheme } from "@/ui/theme";
 import { palettes, radius, space } from "@/ui/tokens";
 
 const colors = palettes.light;
@@ -45,6 +46,7 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
   const { patch } = mockup;
   const navigation = useNavigation();
   const units = useSetting("units");
+  const scheme = useScheme();
   const [zoom, setZoom] = useState<{ panel: string; onPatch: boolean }>();
   if (zoom && zoom.panel !== panel) setZoom(undefined);
   const surface = surfaceOf(mockup, angle);
@@ -82,6 +84,9 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
               onPress={redoEdit}
               testID="redo"
             />
+            <SchemeContext value={scheme}>
+              <PatchChecks mockup={mockup} onFix={(fixed) => editMockup(() => fixed)} />
+            </SchemeContext>
           </View>
           <View style={styles.plate}>
             {placement && (
