@@ -12,6 +12,9 @@ export type Routes = {
   Editor: undefined;
   Preview: { mockup: Mockup; angle: Angle };
   Handoff: { mockup: Mockup; angle: Angle };
+  Lineup: undefined;
+  Versions: undefined;
+  Proof: undefined;
 
   Order: { orderId: string } | { fromMockupId: string } | undefined;
   Security: undefined;

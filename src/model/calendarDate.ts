@@ -16,3 +16,13 @@ export function formatDay(date: string, locale: string): string {
   formatters.set(locale, formatter);
   return formatter.format(new Date(`${date}T12:00:00Z`));
 }
+
+/** The day and time of day where the device is. */
+export const formatMoment = (moment: string, locale: string): string =>
+  new Date(moment).toLocaleString(locale, {
+    year: "numeric",
+    month: "short",
+    day: "numeric",
+    hour: "numeric",
+    minute: "2-digit",
+  });

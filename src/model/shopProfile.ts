@@ -28,6 +28,9 @@ export function shopProfileForm(
   return { shopName, shopContact, shopLogoUri, currency, units, defaultTaxPercent: tax, terms };
 }
 
+/** The contact details, which are typed a line each, on one line. */
+export const contactLine = (contact: string): string => contact.trim().replace(/\s*\n\s*/g, " · ");
+
 /** Hermes has no Intl.DisplayNames. A currency that is not here is had by following the device. */
 export const CURRENCY_NAMES: Record<string, string> = {
   USD: "US dollar",

@@ -5,11 +5,16 @@ import { furtherHats } from "@/model/lineup";
 import type { HatChoice, Mockup } from "@/model/mockup";
 import { overhangs } from "@/model/placement";
 
-import { anglesOf, madePatches, surfaceOf } from "./surfaces";
+import { anglesOf, type MadePatch, madePatches, surfaceOf } from "./surfaces";
 
 /** Whether this version of the app has the mockup's hat. */
 export const isDrawable = (mockup: Mockup): boolean =>
   mockup.baseType === "photo" || findColorway(mockup) !== undefined;
+
+/** The patches that get made. Their sizes can depend on the hat, so an unknown hat has none. */
+export const patchesOf = (mockup: Mockup): MadePatch[] => (isDrawable(mockup) ? madePatches(mockup) : []);
+
+export const firstMadeAngle = (mockup: Mockup): Angle => patchesOf(mockup)[0]?.angle ?? "front";
 
 /**
  * The design with just the patches that get made, each at its finished size. A patch that was never placed would
@@ -41,7 +46,7 @@ export const lineupOf = (mockup: Mockup): Mockup[] => [
 
 /** The view that shows most of both the hat and its first patch. */
 export function showcaseAngle(mockup: Mockup): Angle {
-  const angle = madePatches(mockup)[0]?.angle ?? "front";
+  const angle = firstMadeAngle(mockup);
   return angle === "front" && anglesOf(mockup).includes("angled") ? "angled" : angle;
 }
 

@@ -17,6 +17,9 @@ const Stack = createNativeStackNavigator<Routes>();
 const EditorScreen = lazy(() => import("@/screens/editor/EditorScreen"));
 const PreviewScreen = lazy(() => import("@/screens/preview/PreviewScreen"));
 const HandoffScreen = lazy(() => import("@/screens/handoff/HandoffScreen"));
+const LineupScreen = lazy(() => import("@/screens/lineup/LineupScreen"));
+const VersionsScreen = lazy(() => import("@/screens/versions/VersionsScreen"));
+const ProofScreen = lazy(() => import("@/screens/proof/ProofScreen"));
 
 const SavedScreen = lazy(() => import("@/screens/saved/SavedScreen"));
 const OrdersScreen = lazy(() => import("@/screens/orders/OrdersScreen"));
@@ -71,6 +74,9 @@ export function Navigation(): ReactNode {
         options={{ animation: "fade", gestureEnabled: false }}
       />
       <Stack.Screen name="Handoff" component={HandoffScreen} />
+      <Stack.Screen name="Lineup" component={LineupScreen} />
+      <Stack.Screen name="Versions" component={VersionsScreen} />
+      <Stack.Screen name="Proof" component={ProofScreen} />
 
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Prices" component={PricesScreen} />

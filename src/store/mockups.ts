@@ -73,6 +73,12 @@ export function deleteMockup(id: string): Promise<void> {
   });
 }
 
+/** The stored mockup and its earlier versions, newest first. */
+export async function savedVersions(mockupId: string): Promise<Mockup[]> {
+  const latest = await readIntactRecord("mockups", mockupId);
+  return [...(latest ? [latest] : []), ...(await versionsOf(mockupId))];
+}
+
 /** The mockup as it was before each save that changed its design, newest first. */
 export async function versionsOf(mockupId: string): Promise<Mockup[]> {
   return (await readChildren("versions", mockupId)).flatMap(({ record }) => record?.mockup ?? []).reverse();

@@ -4,10 +4,13 @@ import Camera from "lucide-react-native/icons/camera";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import ClipboardPlus from "lucide-react-native/icons/clipboard-plus";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import History from "lucide-react-native/icons/history";
 import ImagePlus from "lucide-react-native/icons/image-plus";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Library from "lucide-react-native/icons/library";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Sparkles from "lucide-react-native/icons/sparkles";
+import Stamp from "lucide-react-native/icons/stamp";
 import { type ReactNode, useState } from "react";
 
 import { HelpSheet } from "@/components/HelpButton";
@@ -56,6 +59,11 @@ export function EditorMenu({ mockup, angle, ensureSaved }: Props): ReactNode {
   const [open, setOpen] = useState<"menu" | "patches" | "help" | null>(null);
   const close = (): void => setOpen(null);
 
+  // A proof names a version, so it needs a saved one.
+  async function showProof(): Promise<void> {
+    if (await ensureSaved()) navigation.navigate("Proof");
+  }
+
   // An order links to its mockup, so it needs the stored one.
   async function makeOrder(): Promise<void> {
     if (await ensureSaved()) navigation.navigate("Order", { fromMockupId: mockup.id });
@@ -73,6 +81,19 @@ export function EditorMenu({ mockup, angle, ensureSaved }: Props): ReactNode {
       icon: Sparkles,
       onPress: () => navigation.navigate("Handoff", { mockup, angle }),
       testID: "menu-handoff",
+    },
+    {
+      title: "Lineup",
+      icon: LayoutGrid,
+      onPress: () => navigation.navigate("Lineup"),
+      testID: "menu-lineup",
+    },
+    { title: "Proof", icon: Stamp, onPress: showProof, testID: "menu-proof" },
+    {
+      title: "Versions",
+      icon: History,
+      onPress: () => navigation.navigate("Versions"),
+      testID: "menu-versions",
     },
     { title: "Create order", icon: ClipboardPlus, onPress: makeOrder, testID: "menu-order" },
     {

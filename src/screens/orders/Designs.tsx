@@ -101,7 +101,7 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
     `Version ${mockup.version}, ${approvedAt ? `approved ${day(calendarDate(approvedAt))}` : "not approved yet"}`;
 
   return (
-    <Part title="Designs">
+    <Part title="Designs" action={<HelpButton article="approval" />}>
       {[...designs.values()].map((design) => (
         <View key={design.key} style={styles.row} testID="order-design">
           <LinePicture mockup={design.mockup} blank={null} size={96} />

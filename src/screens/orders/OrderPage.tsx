@@ -15,6 +15,7 @@ import { CustomerFields } from "./CustomerFields";
 import { DesignCards, DesignNotices } from "./Designs";
 import { Lines } from "./Lines";
 import { OrderMenu, ReorderButton } from "./OrderMenu";
+import { Paperwork } from "./Paperwork";
 import { Part } from "./Part";
 import { Payments } from "./Payments";
 import { SaveBar } from "./SaveBar";
@@ -65,6 +66,7 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
       <Totals control={control} totals={totals} />
       {order && <Payments editor={editor} order={order} totals={totals} />}
       <DesignCards editor={editor} designs={designs} />
+      {lines.length > 0 && <Paperwork editor={editor} />}
       <Part title="Notes">
         <FormField
           control={control}

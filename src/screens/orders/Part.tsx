@@ -9,10 +9,13 @@ import { space } from "@/ui/tokens";
 export function Part({
   title,
   note,
+  action,
   children,
 }: {
   title: string;
   note?: string;
+  /** An icon button at the end of the heading. */
+  action?: ReactNode;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
@@ -25,6 +28,7 @@ export function Part({
         <Text variant="caption" color="muted" figures>
           {note}
         </Text>
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
     </View>
@@ -61,6 +65,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.rule,
   },
+  action: { alignSelf: "center", marginVertical: -space.md, marginRight: -space.sm },
   heading: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: space.md },
   amount: { flexShrink: 1, textAlign: "right" },
 }));

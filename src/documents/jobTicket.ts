@@ -1,0 +1,143 @@
+import { designKey, designTitle, type OrderDesign, patchesToMake } from "@/model/approval";
+import { ANGLE_LABELS } from "@/model/hat";
+import { hatCount, hatsText, lineLabel } from "@/model/order";
+import { STATUS_LABELS } from "@/model/status";
+import { patchFacts } from "@/render/designFacts";
+import { asMade, patchesOf, wornOn } from "@/render/lineup";
+
+import { type BlankToBuy, blanksToBuy } from "./blanksToBuy";
+import {
+  closeUp,
+  countText,
+  dayText,
+  designStanding,
+  hatPictures,
+  labeled,
+  type Paperwork,
+  writePaperwork,
+} from "./paperwork";
+import { facts, space, text, type Block } from "./pdfBlocks";
+
+const HAT_PICTURE_PT = 104;
+const CLOSE_UP_PT = { width: 220, height: 140 };
+const STEPS = ["Blanks in", "Patches made", "Patches on", "Checked", "Packed"];
+
+const TICK_BOX: Block = {
+  kind: "drawing",
+  widthPt: 11,
+  heightPt: 14,
+  paths: [{ data: "M0.5 2h10v10h-10z", stroke: "#221d17" }],
+};
+
+function summary(paperwork: Paperwork): Block[] {
+  const { order } = paperwork;
+  const due = order.dueDate ? dayText(order.dueDate, paperwork) : "No date";
+  const step = (name: string): Block[] => [
+    { kind: "columns", weights: [1, 14], columns: [[TICK_BOX], [name]] },
+  ];
+  return [
+    {
+      kind: "columns",
+      weights: [5, 3, 4],
+      columns: [
+        labeled("Customer", text(order.customerName, "name"), order.phone),
+        labeled("Job", text(hatsText(hatCount(order.lines)), "strong"), STATUS_LABELS[order.status]),
+        [{ kind: "panel", blocks: [text("Due", "label", "right"), text(due, "amount", "right")] }],
+      ],
+    },
+    space(10),
+    { kind: "columns", columns: STEPS.map(step) },
+    ...(order.notes ? [space(10), ...labeled("Notes", order.notes)] : []),
+  ];
+}
+
+function blanksTable(blanks: BlankToBuy[], paperwork: Paperwork): Block {
+  return {
+    kind: "table",
+    columns: [
+      { weight: 11 },
+      { title: "Model", weight: 170 },
+      { title: "Colorway", weight: 170 },
+      { title: "Size", weight: 70 },
+      { title: "Qty", weight: 55, align: "right" },
+    ],
+    rows: blanks.map(({ model, colorway, size, note, quantity }) => [
+      TICK_BOX,
+      text(model, "strong"),
+      [colorway, ...(note ? [text(`Line says: ${note}`, "small")] : [])],
+      size,
+      text(countText(quantity, paperwork), "strong"),
+    ]),
+  };
+}
+
+function warning({ approvedAt, revised }: OrderDesign): Block[] {
+  const words = approvedAt
+    ? revised && "The mockup has changed since. Make the approved design shown here."
+    : "Not approved yet. Check with the customer before making it.";
+  return words ? [{ kind: "panel", blocks: [text(words, "strong")] }, space(6)] : [];
+}
+
+async function designBlocks(design: OrderDesign, paperwork: Paperwork): Promise<Block[]> {
+  const { order, designs, shop } = paperwork;
+  const { mockup, key } = design;
+  const lines = order.lines.filter((line) => designKey(line) === key);
+  const blank = lines.find((line) => line.blank)?.blank;
+  const worn = blank ? wornOn(mockup, blank) : asMade(mockup);
+  const hatPicture = hatPictures(HAT_PICTURE_PT);
+  const views: Block[][] = [];
+  for (const { angle } of patchesOf(worn)) {
+    views.push([await hatPicture(worn, angle), text(ANGLE_LABELS[angle], "small", "center")]);
+  }
+  const viewRows = [views.slice(0, 2), views.slice(2)].filter((row) => row.length > 0);
+  const count = countText(patchesToMake(order.lines, key), paperwork);
+  const words = facts([
+    ["Make", text(patchesOf(mockup).length > 1 ? `${count} of each size` : count, "strong")],
+    ...patchFacts(mockup, shop.units).map(({ label, value }): [string, Block] => [label, value]),
+  ]);
+  const pictures: Block[] = [
+    await closeUp(mockup, CLOSE_UP_PT.width, CLOSE_UP_PT.height),
+    ...viewRows.map((columns): Block => ({ kind: "columns", columns })),
+  ];
+  const heading = [
+    text(design.approvedAt ? "Approved design" : "Design", "heading"),
+    text(designTitle(mockup), "strong"),
+    text(designStanding(design, paperwork), "small"),
+    space(6),
+    ...warning(design),
+  ];
+  const body: Block = { kind: "columns", weights: [CLOSE_UP_PT.width, 292], columns: [pictures, [words]] };
+  const sharesOrder = designs.size > 1 || hatCount(lines) !== hatCount(order.lines);
+  const goesOn =
+    sharesOrder && hatCount(lines) > 0
+      ? [space(6), text("Goes on", "label"), blanksTable(blanksToBuy(lines), paperwork)]
+      : [];
+  // One column keeps the heading on the page that the design is on.
+  return [space(16), { kind: "columns", columns: [[...heading, body]] }, ...goesOn];
+}
+
+/** What the bench needs to buy for and make an order. It has no prices. */
+export async function jobTicket(paperwork: Paperwork): Promise<Uint8Array> {
+  const { order, designs, onProgress } = paperwork;
+  const blanks = blanksToBuy(order.lines);
+  const blocks = summary(paperwork);
+  if (blanks.length > 0)
+    blocks.push(space(14), text("Blanks to buy", "heading"), blanksTable(blanks, paperwork));
+  for (const [index, design] of [...designs.values()].entries()) {
+    onProgress(index / designs.size);
+    blocks.push(...(await designBlocks(design, paperwork)));
+  }
+  const others = order.lines.filter(({ kind }) => kind === "logo");
+  if (others.length > 0) {
+    blocks.push(space(14), text("Other items", "heading"), {
+      kind: "table",
+      columns: [{ weight: 11 }, { weight: 434 }, { weight: 55, align: "right" }],
+      rows: others.map((line) => [
+        TICK_BOX,
+        [lineLabel(line), line.variant].filter(Boolean).join(" · "),
+        text(countText(line.quantity, paperwork), "strong"),
+      ]),
+    });
+  }
+  return writePaperwork("Job ticket", paperwork, blocks);
+}
