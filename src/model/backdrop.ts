@@ -8,6 +8,8 @@ export interface Backdrop {
   colorAt(across: number, down: number): Rgb;
   /** How far the background's own pixels typically stray from that, in the units of `distance`. */
   grain: number;
+  /** False for artwork that fills the picture, where the commonest color is only one part of the design. */
+  plain: boolean;
 }
 
 interface Spot {
@@ -18,6 +20,7 @@ interface Spot {
 
 const SPOTS_ACROSS = 36;
 const TERM_COUNT = 6;
+const WHITE: Rgb = [255, 255, 255];
 
 /** Root mean square of the channels' differences, from 0 to 255. The matte's shader measures the same way. */
 export const distance = (one: Rgb, other: Rgb): number =>
@@ -95,13 +98,14 @@ export function findBackdrop(pixels: Pixels): Backdrop | null {
   let grain = median(alike.map(stray));
   // Artwork made on a computer has an exactly flat background, and needs no surface.
   const uneven = grain > 0.7 && alike.length > border.length * 0.4;
+  const plain = agree || uneven || alike.length > border.length * 0.75 || distance(middle, WHITE) < 24;
   for (let round = 0; uneven && round < 4; round++) {
     surface = fitSurface(alike);
     grain = median(alike.map(stray));
     const reach = Math.min(24, 6 + 4 * grain);
     alike = spots.filter((spot) => stray(spot) < reach);
   }
-  return { colorAt: (across, down) => surface(termsAt(across, down)), grain: uneven ? grain : 0 };
+  return { colorAt: (across, down) => surface(termsAt(across, down)), grain: uneven ? grain : 0, plain };
 }
 
 /**

@@ -3,26 +3,49 @@ import type { Point } from "./fields";
 import type { Angle, HatStyle } from "./hat";
 import { edgeIn } from "./outline";
 import {
+  hasThreadBorder,
   LOGO_LAYER_ID,
   MATERIAL_LABELS,
   MAX_PATCH_IN,
   type Material,
   type PatchDesign,
+  SMALLEST_CHENILLE_TEXT_IN,
   type TextLayer,
 } from "./patch";
 import type { Units } from "./settings";
 import { formatLength, MM_PER_IN } from "./units";
 
-/** Vendors disagree on these, so they only ever warn. `pxPerIn` is where a logo starts to look coarse. */
-const LIMITS: Record<Material, { textMm: number; lineMm: number; colors: number; pxPerIn: number }> = {
-  embroidered: { textMm: 6.4, lineMm: 1.3, colors: 9, pxPerIn: 70 },
-  woven: { textMm: 2, lineMm: 0.3, colors: 8, pxPerIn: 120 },
-  pvc: { textMm: 2, lineMm: 1, colors: 8, pxPerIn: 120 },
-  leather: { textMm: 2, lineMm: 0.3, colors: Infinity, pxPerIn: 120 },
-  chenille: { textMm: 25, lineMm: 5, colors: 3, pxPerIn: 30 },
-  printed: { textMm: 1.5, lineMm: 0, colors: Infinity, pxPerIn: 120 },
+interface Limits {
+  /** What most makers ask for, and the lower height that some manage. Only text under the second is flagged. */
+  textMm: [usual: number, least: number];
+  lineMm: number;
+  colors: number;
+  /** Where a logo starts to look coarse. */
+  pxPerIn: number;
+}
+
+/** Vendors disagree on these, so they only ever warn. */
+const LIMITS: Record<Material, Limits> = {
+  embroidered: { textMm: [6.4, 5], lineMm: 1.3, colors: 9, pxPerIn: 70 },
+  woven: { textMm: [2, 2], lineMm: 0.3, colors: 8, pxPerIn: 120 },
+  pvc: { textMm: [2, 2], lineMm: 1, colors: 8, pxPerIn: 120 },
+  leather: { textMm: [2, 2], lineMm: 0.3, colors: Infinity, pxPerIn: 120 },
+  chenille: { textMm: [25, 20], lineMm: 5, colors: 3, pxPerIn: 30 },
+  printed: { textMm: [1.5, 1.5], lineMm: 0, colors: Infinity, pxPerIn: 120 },
 };
 
+/** What a maker suggests when the detail is too fine for a material, nearest first. */
+const FINER: Partial<Record<Material, Material[]>> = {
+  chenille: ["embroidered", "woven", "printed"],
+  embroidered: ["woven", "printed"],
+  pvc: ["woven", "printed"],
+  woven: ["printed"],
+};
+
+/** A stroke's width is measured from a sample, so it has to be clearly under the limit. */
+const LINE_SLACK = 0.85;
+/** Shrinking a coarse logo is offered only while this much of its width is left. */
+const LEAST_SHRINK = 0.6;
 const SHARP_PX_PER_IN = 254;
 const MERROW_REACH_IN = 0.125;
 const SHARP_CORNER_RADIANS = 0.6;
@@ -85,50 +108,89 @@ function shrunk(patch: PatchDesign, id: string, factor: number): PatchDesign {
   }));
 }
 
-function layerFindings(
-  { patch, scale }: CheckSubject,
-  { id, strokeIn, fit, widthIn }: LayerMeasure,
-): Finding[] {
-  const limits = LIMITS[patch.material];
-  const needs = `${MATERIAL_LABELS[patch.material]} patches need`;
+const inMaterial = (patch: PatchDesign, material: Material): Finding["fix"] => ({
+  label: `Change to ${MATERIAL_LABELS[material].toLowerCase()}`,
+  patch: { ...patch, material },
+});
+
+const nameOf = (text: TextLayer | undefined): string => (text ? `“${text.content.trim()}”` : "The logo");
+
+/** Text that is too small, or else lines that are too thin. */
+function detailFindings({ patch, scale }: CheckSubject, { id, strokeIn, widthIn }: LayerMeasure): Finding[] {
   const text = patch.texts.find((layer) => layer.id === id);
-  const name = text ? `“${text.content.trim()}”` : "The logo";
   const heightMm = text ? text.size * scale * MM_PER_IN : Infinity;
   const strokeMm = strokeIn * scale * MM_PER_IN;
-  const found: Finding[] = [];
-  if (text && heightMm < limits.textMm - 0.01) {
-    const size = (text.size * limits.textMm) / heightMm;
-    const hasRoom =
-      (widthIn * size) / text.size < patch.widthIn * 0.85 &&
-      size < Math.min(MAX_PATCH_IN, patch.heightIn * 0.7);
-    found.push({
-      id: `small-${id}`,
-      title: "Text is too small",
-      detail: `${name} is ${mm(heightMm)} tall. ${needs} about ${mm(limits.textMm)}.${hasRoom ? "" : " Shorten it, or make the patch larger."}`,
-      fix: hasRoom ? { label: "Enlarge the text", patch: withText(patch, id, () => ({ size })) } : undefined,
-    });
-  } else if (strokeMm < limits.lineMm * 0.85) {
+  const tallEnough = (material: Material): boolean => heightMm >= LIMITS[material].textMm[1] - 0.01;
+  const holds = (material: Material): boolean =>
+    tallEnough(material) && strokeMm >= LIMITS[material].lineMm * LINE_SLACK;
+  const sewnFlat = patch.material === "chenille" && heightMm < SMALLEST_CHENILLE_TEXT_IN * MM_PER_IN;
+  const material = sewnFlat ? "embroidered" : patch.material;
+  if (holds(material)) return [];
+
+  const {
+    textMm: [usualMm],
+    lineMm,
+  } = LIMITS[material];
+  const needs = sewnFlat
+    ? "It is embroidered on the felt, and needs"
+    : `${MATERIAL_LABELS[material]} patches need`;
+  const finer = FINER[material]?.find(holds);
+  const change = finer && inMaterial(patch, finer);
+  if (!text || tallEnough(material)) {
     const remedy = text
       ? "Try a bolder font or a larger size."
       : "Make it larger, or ask for a simpler version.";
-    const detail = `${name} has lines about ${mm(Math.max(0.1, strokeMm))} wide. ${needs} about ${mm(limits.lineMm)}. ${remedy}`;
-    found.push({ id: `thin-${id}`, title: "Lines are too thin", detail });
+    const detail = `${nameOf(text)} has lines about ${mm(Math.max(0.1, strokeMm))} wide. ${needs} about ${mm(lineMm)}. ${remedy}`;
+    return [{ id: `thin-${id}`, title: "Lines are too thin", detail, fix: change }];
   }
-  if (fit !== 1) {
-    found.push({
+  const size = (text.size * usualMm) / heightMm;
+  const hasRoom =
+    (widthIn * size) / text.size < patch.widthIn * 0.85 &&
+    size < Math.min(MAX_PATCH_IN, patch.heightIn * 0.7);
+  return [
+    {
+      id: `small-${id}`,
+      title: "Text is too small",
+      detail: `${nameOf(text)} is ${mm(heightMm)} tall. ${needs} about ${mm(usualMm)}.${hasRoom ? "" : " Shorten it, or make the patch larger."}`,
+      fix: hasRoom ? { label: "Enlarge the text", patch: withText(patch, id, () => ({ size })) } : change,
+    },
+  ];
+}
+
+function edgeFindings({ patch }: CheckSubject, { id, fit }: LayerMeasure): Finding[] {
+  if (fit === 1) return [];
+  const limit =
+    patch.stitchType !== "none"
+      ? "runs into the stitching"
+      : hasThreadBorder(patch)
+        ? "runs into the border"
+        : "is within 1.5 mm of the edge";
+  return [
+    {
       id: `edge-${id}`,
       title: "Art is too near the edge",
-      detail: `${name} runs into the stitching, the border or the last 1.5 mm of the patch.`,
+      detail: `${nameOf(patch.texts.find((layer) => layer.id === id))} ${limit}.`,
       fix: fit === null ? undefined : { label: "Bring it inside", patch: shrunk(patch, id, fit) },
-    });
-  }
-  const pixels = patch.logo?.visible.width ?? 0;
-  if (!text && pixels / (widthIn * scale) < limits.pxPerIn) {
-    const wanted = Math.ceil((widthIn * scale * SHARP_PX_PER_IN) / 50) * 50;
-    const detail = `It is ${pixels} pixels wide, so its edges will look rough at this size. Ask the customer for one at least ${wanted} pixels wide.`;
-    found.push({ id: "coarse", title: "The logo is too coarse", detail });
-  }
-  return found;
+    },
+  ];
+}
+
+function coarseFindings({ patch, scale }: CheckSubject, { id, widthIn }: LayerMeasure): Finding[] {
+  const { logo } = patch;
+  if (!logo || id !== LOGO_LAYER_ID) return [];
+  const pixels = logo.visible.width;
+  const factor = pixels / (widthIn * scale) / LIMITS[patch.material].pxPerIn;
+  if (factor >= 1) return [];
+  const wanted = Math.ceil((widthIn * scale * SHARP_PX_PER_IN) / 50) * 50;
+  const smaller = { ...patch, logo: { ...logo, scale: logo.scale * factor * 0.99 } };
+  return [
+    {
+      id: "coarse",
+      title: "The logo is too coarse",
+      detail: `It is ${pixels} pixels wide, so its edges will look rough at this size. Ask the customer for one at least ${wanted} pixels wide.`,
+      fix: factor < LEAST_SHRINK ? undefined : { label: "Shrink the logo", patch: smaller },
+    },
+  ];
 }
 
 /** Every color that the art is made in. */
@@ -154,14 +216,7 @@ function colorFindings({ patch, layers }: CheckSubject): Finding[] {
   const limit = LIMITS[patch.material].colors;
   if (count <= limit) return [];
   const detail = `The art has about ${count} colors. ${MATERIAL_LABELS[patch.material]} patches usually take up to ${limit}.`;
-  return [
-    {
-      id: "colors",
-      title: "Too many colors",
-      detail,
-      fix: { label: "Make it a printed patch", patch: { ...patch, material: "printed" } },
-    },
-  ];
+  return [{ id: "colors", title: "Too many colors", detail, fix: inMaterial(patch, "printed") }];
 }
 
 /** Whether the edge turns inward sharply within the width of a merrowed border. */
@@ -195,7 +250,12 @@ function tallestIn(angle: Angle, hatStyle: HatStyle): number {
 /** What may stop one finished patch from being made well. */
 export function checkPatch(subject: CheckSubject): Finding[] {
   const { patch, scale, angle, hatStyle, layers, units } = subject;
-  const found = [...layers.flatMap((layer) => layerFindings(subject, layer)), ...colorFindings(subject)];
+  const found = [
+    ...layers.flatMap((layer) =>
+      [detailFindings, edgeFindings, coarseFindings].flatMap((check) => check(subject, layer)),
+    ),
+    ...colorFindings(subject),
+  ];
   if (patch.borderStyle === "merrow" && hasSharpInsideCorner(edgeIn(patch, scale))) {
     found.push({
       id: "merrow",

@@ -11,8 +11,11 @@ export interface CutoutSettings {
   crop: Box;
   /** How far from the background a color may be and still go, as a `distance`. Null takes the picture's own. */
   tolerance: number | null;
-  /** Whether background-colored areas that the logo surrounds stay, like white lettering on a badge. */
-  keepEnclosed: boolean;
+  /**
+   * Where the background's color goes. "outside" keeps what the logo surrounds, like white lettering on a badge, and
+   * "tapped" starts from the whole picture.
+   */
+  remove: "everywhere" | "outside" | "tapped";
   /** Each tap turns the area under it from removed to kept, or back. `reach` is a fingertip, as a fraction of the width. */
   taps: { at: Point; reach: number }[];
 }
@@ -292,7 +295,8 @@ export async function planCutout(
   const { width, height } = study.pixels;
   const tolerance = settings.tolerance ?? study.suggestedTolerance;
   const map = new AreaMap(width, height, pause);
-  await markBackground(map, study, tolerance, settings.keepEnclosed);
+  if (settings.remove !== "tapped")
+    await markBackground(map, study, tolerance, settings.remove === "outside");
   await applyTaps(map, study.pixels, settings, tolerance, pause);
   const specks = await findSpecks(map, study, tolerance);
 
@@ -300,7 +304,7 @@ export async function planCutout(
   const zones = new Uint8Array(key.length);
   const [keyWords, zoneWords] = [wordsOf(key), wordsOf(zones)];
   // Gaps too fine to show in the small copy follow the rule for enclosed areas.
-  zoneWords.fill(study.hasBackdrop && !settings.keepEnclosed ? KEYED : OPAQUE);
+  zoneWords.fill(study.hasBackdrop && settings.remove === "everywhere" ? KEYED : OPAQUE);
   const { labels } = map;
   const rims: number[] = [];
   for (const { removed, color, members } of map.areas) {

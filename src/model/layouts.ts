@@ -86,7 +86,7 @@ export const LAYOUTS: Layout[] = [
     logo: {
       x: 0,
       y: 0,
-      box: [0.92, 0.92],
+      box: [0.8, 0.8],
       lines: [
         { font: "oswald", size: 0.25, y: -0.76, arch: 1 / 0.76, letterSpacing: 0.12 },
         { font: "oswald", size: 0.25, y: 0.76, arch: -1 / 0.76, letterSpacing: 0.2 },
@@ -169,9 +169,21 @@ export const LAYOUTS: Layout[] = [
     sample: ["W", "WILDCATS"],
     lines: [
       { font: "alfa-slab-one", size: 1.02, y: -0.14 },
-      { font: "graduate", size: 0.3, y: 0.7, color: WHITE, letterSpacing: 0.05 },
+      {
+        font: "graduate",
+        size: 0.29,
+        y: 0.7,
+        color: WHITE,
+        outline: { color: WHITE, width: 0.035 },
+        letterSpacing: 0.05,
+      },
     ],
-    logo: { x: 0, y: -0.2, box: [1.6, 1.15], lines: [{ font: "graduate", size: 0.36, y: 0.68 }] },
+    logo: {
+      x: 0,
+      y: -0.2,
+      box: [1.6, 1.15],
+      lines: [{ font: "graduate", size: 0.29, y: 0.68, outline: { color: GOLD, width: 0.035 } }],
+    },
   },
   {
     name: "Tactical",

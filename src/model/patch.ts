@@ -11,6 +11,8 @@ export const MAX_TEXT_LENGTH = 40;
 export const MAX_TEXT_LAYERS = 12;
 export const MIN_PATCH_IN = 0.5;
 export const MAX_PATCH_IN = 6;
+/** Smaller lettering on a chenille patch is embroidered, as makers do it. */
+export const SMALLEST_CHENILLE_TEXT_IN = 0.3;
 
 /** The layer's center as fractions of the patch's width and height, and its turn in degrees, clockwise. */
 const layerPose = { x: z.number(), y: z.number(), rotation: z.number() };

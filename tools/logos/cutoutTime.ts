@@ -28,7 +28,7 @@ async function timed<Result>(
   return result;
 }
 
-const settings = { crop: WHOLE_PICTURE, tolerance: null, keepEnclosed: false, taps: [] };
+const settings = { crop: WHOLE_PICTURE, tolerance: null, remove: "everywhere" as const, taps: [] };
 void timed("Finding the background", (pause) => studyPicture({ width, height, data }, pause)).then((study) =>
   timed("Each change of tolerance", (pause) => planCutout(study, settings, pause)),
 );

@@ -13,10 +13,14 @@ const TARGET = 0.95;
 const JPEG_QUALITY = 80;
 /** A part of a logo with every channel this bright cannot be told from the white that it was flattened onto. */
 const WHITE = 235;
+/** A file no larger than this is a test pattern for decoders, not a logo. */
+const PATTERN_PX = 40;
 
 // Flattens each transparent logo onto white as a JPEG, removes the background, and compares with the real shape.
 runCommand(async () => {
-  const samples = samplesFromCommandLine("measure:cutouts").filter((sample) => !sample.path.endsWith(".svg"));
+  const samples = samplesFromCommandLine("measure:cutouts").filter(
+    ({ path: file, width = Infinity }) => !file.endsWith(".svg") && width > PATTERN_PX,
+  );
   await mkdir(OUTPUT, { recursive: true });
   const figures: number[] = [];
   await withRenderPage<typeof Page>(require.resolve("./page"), async (page) => {

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { type CropEdge, edgesOf, withEdges } from "@/model/crop";
 import { type CutoutSettings, MAX_TOLERANCE } from "@/model/cutout";
+import { Segmented } from "@/ui/Segmented";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
-import { Toggle } from "@/ui/Toggle";
 
 interface Props {
   settings: CutoutSettings;
@@ -12,12 +12,27 @@ interface Props {
   onChange(this: void, change: Partial<CutoutSettings>, what?: string): void;
 }
 
+const REMOVALS = [
+  { value: "everywhere", label: "Everywhere" },
+  { value: "outside", label: "Outside only", testID: "cutout-outside" },
+  { value: "tapped", label: "Where I tap", testID: "cutout-tapped" },
+] as const;
+
+const HINTS: Record<CutoutSettings["remove"], string> = {
+  everywhere: "Tap any area in After to bring it back, or to remove it.",
+  outside: "Enclosed areas stay. Tap one in After to remove it.",
+  tapped: "The whole picture stays. Tap in After to remove an area.",
+};
+
 export function CleanUpControls({ settings, tolerance, onChange }: Props & { tolerance: number }): ReactNode {
   return (
     <>
-      <Text variant="caption" color="muted">
-        Tap any area in After to remove it or bring it back.
-      </Text>
+      <Segmented
+        label="Remove the background"
+        options={REMOVALS}
+        value={settings.remove}
+        onChange={(remove) => onChange({ remove, taps: [] })}
+      />
       <Slider
         label="Tolerance"
         value={tolerance}
@@ -28,12 +43,9 @@ export function CleanUpControls({ settings, tolerance, onChange }: Props & { tol
         onChange={(value) => onChange({ tolerance: value }, "tolerance")}
         testID="cutout-tolerance"
       />
-      <Toggle
-        label="Keep enclosed areas"
-        value={settings.keepEnclosed}
-        onChange={(keepEnclosed) => onChange({ keepEnclosed })}
-        testID="cutout-keep-enclosed"
-      />
+      <Text variant="caption" color="muted" aria-live="polite">
+        {HINTS[settings.remove]}
+      </Text>
     </>
   );
 }

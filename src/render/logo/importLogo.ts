@@ -48,6 +48,10 @@ function hasSeeThroughPixel({ data }: Pixels): boolean {
   return false;
 }
 
+export const hasTransparency = (image: SkImage): boolean =>
+  hasSeeThroughPixel(paintPixels(1, 1, (canvas) => canvas.drawImage(image, 0, 0))) ||
+  hasSeeThroughPixel(stackBands(image, BlendMode.DstIn));
+
 /** Narrows down in small samples: a second look at what the first found is exact to a part in 500 of the logo. */
 function visibleBox(image: SkImage): Box | null {
   let box = wholeOf(image);
@@ -96,10 +100,7 @@ export async function importLogo(bytes: Uint8Array): Promise<LogoVerdict> {
   }
   try {
     await pause();
-    const transparent =
-      hasSeeThroughPixel(paintPixels(1, 1, (canvas) => canvas.drawImage(image, 0, 0))) ||
-      hasSeeThroughPixel(stackBands(image, BlendMode.DstIn));
-    if (!transparent) return { problem: "hasBackground" };
+    if (!hasTransparency(image)) return { problem: "hasBackground" };
     await pause();
     if (Math.max(image.width(), image.height()) <= MAX_LOGO_PX) return await describeLogo(image, bytes);
     const original = image;

@@ -90,7 +90,21 @@ test("removing a background leaves no halo, and a tap keeps an enclosed area", a
   expect(alphas(plain)).toEqual([0, 255, 0]);
   expect(plain.filter((red, at) => at % 4 === 0 && plain[at + 3] > 30 && red > 90)).toHaveLength(0);
   expect(alphas(await result({ taps: [{ at: [0.5, 0.5], reach: 0 }] }))).toEqual([0, 255, 255]);
-  expect(alphas(await result({ keepEnclosed: true }))).toEqual([0, 255, 255]);
+  expect(alphas(await result({ remove: "outside" }))).toEqual([0, 255, 255]);
+  cutout.close();
+});
+
+test("artwork that fills the picture is kept whole, as a transparent PNG, and a tap removes one part", async () => {
+  const scene = drawn(
+    '<rect width="40" height="30" fill="#6cf"/><rect y="19" width="40" height="11" fill="#282"/>',
+    40,
+    30,
+  );
+  const cutout = await openCutout(await bytesOf(scene.png()));
+  const whole = (await cutout.finish(cutout.start)).logo;
+  expect((await importLogo(whole.png)).logo.visible).toEqual({ x: 1, y: 1, width: 40, height: 30 });
+  const ground = (await cutout.finish({ ...cutout.start, taps: [{ at: [0.5, 0.2], reach: 0 }] })).logo;
+  expect(ground.visible).toEqual({ x: 0, y: 19, width: 40, height: 11 });
   cutout.close();
 });
 

@@ -1,6 +1,6 @@
 import { ImageFormat, type SkImage } from "@shopify/react-native-skia";
 
-import { pictureInScreenshot } from "@/model/backdrop";
+import { findBackdrop, pictureInScreenshot } from "@/model/backdrop";
 import { planCutout, STUDY_PX, studyPicture, type CutoutSettings, type CutoutStudy } from "@/model/cutout";
 import { WHOLE_PICTURE } from "@/model/crop";
 import type { Box } from "@/model/pixels";
@@ -8,9 +8,9 @@ import { createQueue } from "@/platform/queue";
 import { decodeImage } from "@/render/decode";
 import { pause } from "@/render/pause";
 import { scoped } from "@/render/scope";
-import { MAX_PAINT_PX } from "@/render/surface";
+import { MAX_PAINT_PX, paintImageOnCpu } from "@/render/surface";
 
-import { describeLogo, type LogoVerdict } from "./importLogo";
+import { describeLogo, hasTransparency, type LogoVerdict } from "./importLogo";
 import { applyMatte } from "./matte";
 import { pixelsOf, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
 
@@ -44,6 +44,14 @@ function inPixels(crop: Box, image: SkImage): Box {
   return { x, y, width: side(crop.width, width, x), height: side(crop.height, height, y) };
 }
 
+/** A picture that is kept whole gets a clear rim, so that it too is a transparent PNG. It takes over `image`. */
+function withClearPixels(image: SkImage): SkImage {
+  if (hasTransparency(image)) return image;
+  return scoped((keep) =>
+    paintImageOnCpu(image.width() + 2, image.height() + 2, (canvas) => canvas.drawImage(keep(image), 1, 1)),
+  );
+}
+
 /** Opens an upright PNG or JPEG. The caller closes it. */
 export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
   const source = scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
@@ -52,6 +60,10 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
     const small = keep(shrink(source, wholeOf(source), PREVIEW_PX));
     return { beforeUri: dataUri(small), band: pictureInScreenshot(pixelsOf(small)) };
   });
+
+  await pause();
+  const crop = band ?? WHOLE_PICTURE;
+  const fillsPicture = findBackdrop(samplePixels(source, inPixels(crop, source), STUDY_PX))?.plain === false;
 
   let cropped: { crop: Box; small: SkImage; study: CutoutStudy } | undefined;
   async function studied(crop: Box): Promise<NonNullable<typeof cropped>> {
@@ -67,7 +79,7 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
   return {
     aspect: source.width() / source.height(),
     beforeUri,
-    start: { crop: band ?? WHOLE_PICTURE, tolerance: null, keepEnclosed: false, taps: [] },
+    start: { crop, tolerance: null, remove: fillsPicture ? "tapped" : "everywhere", taps: [] },
     preview: (settings) =>
       inTurn(async () => {
         const { crop, small, study } = await studied(settings.crop);
@@ -85,7 +97,7 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
         await pause();
         const picture = shrink(source, inPixels(settings.crop, source), MAX_PAINT_PX);
         await pause();
-        const result = scoped((keep) => applyMatte(keep(picture), plan));
+        const result = withClearPixels(scoped((keep) => applyMatte(keep(picture), plan)));
         await pause();
         return describeLogo(result).finally(() => result.dispose());
       }),

@@ -1,3 +1,4 @@
+import { SMALLEST_CHENILLE_TEXT_IN } from "@/model/patch";
 import {
   FilterMode,
   MipmapMode,
@@ -38,8 +39,6 @@ const FILL_STITCH_IN = 0.15;
 const PULL_IN = 0.005;
 const LOOP_PITCH_IN = 0.031;
 const LOOP_WIDTH_IN = 0.05;
-/** Loops cannot spell anything smaller, so shops embroider it. */
-const SMALLEST_CHENILLE_TEXT_IN = 0.3;
 
 const sewn = recent<Needlework>(16, ({ sewing, underlay }) => {
   disposeSewing(sewing);
