@@ -29,6 +29,10 @@ export const photoFitSchema = z.object({
   curve: z.number().min(0).max(1),
   /** Degrees that the panel faces away to the right. */
   turn: z.number().min(-60).max(60),
+  /** Degrees that the camera looks down on the hat. */
+  tilt: z.number().min(-20).max(70),
+  /** Corrects the light that is read from the photo, from -1 (deep shade) to 1 (full light). */
+  light: z.number().min(-1).max(1),
 });
 
 export const mockupSchema = z

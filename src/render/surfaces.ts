@@ -32,7 +32,10 @@ export const availableAngle = (mockup: Mockup, angle: Angle): Angle =>
 
 export function surfaceOf(mockup: Mockup, angle: Angle): Surface {
   const { photoFit } = mockup;
-  if (photoFit) return surfaces(JSON.stringify(photoFit), () => photoSurface(photoFit));
+  if (photoFit) {
+    const rotation = mockup.placements.front?.rotation ?? 0;
+    return surfaces(JSON.stringify([photoFit, rotation]), () => photoSurface(photoFit, rotation));
+  }
   const { views } = colorwayOf(mockup);
   const { image, patchArea, fitArea, warp } = views[angle] ?? views.front;
   return surfaces(image, () => ({ patchArea, fitArea, warp, frame: SQUARE, bend: null }));

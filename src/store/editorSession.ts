@@ -1,10 +1,10 @@
 import { dequal } from "dequal";
 import { useSyncExternalStore } from "react";
 
-import { withPatch, withPhoto, withSaveOf } from "@/model/edits";
+import { withPatch, withSaveOf } from "@/model/edits";
 import type { Angle } from "@/model/hat";
 import { endRun, type History, record, redo, rewrite, startHistory, undo } from "@/model/history";
-import type { Mockup, PhotoFit, Placement } from "@/model/mockup";
+import type { Mockup } from "@/model/mockup";
 import type { PatchDesign } from "@/model/patch";
 
 export type Panel = "hat" | "shape" | "patch" | "text" | "logo";
@@ -55,7 +55,7 @@ export function openEditor(
     history: startHistory(mockup),
     kept: unsaved ? null : mockup,
     angle: "front",
-    panel: "shape",
+    panel: mockup.baseType === "photo" ? "hat" : "shape",
     selectedLayerId: null,
   });
 }
@@ -90,6 +90,3 @@ export function markSaved(edited: Mockup, saved: Mockup): void {
 
 export const applyPatchToEditor = (patch: PatchDesign): void =>
   editMockup((mockup) => withPatch(mockup, patch));
-
-export const setEditorPhoto = (photoUri: string, photoFit: PhotoFit, placement: Placement): void =>
-  editMockup((mockup) => withPhoto(mockup, photoUri, photoFit, placement));

@@ -47,7 +47,7 @@ export function sampleMockup(index: number, { logo, photo, thumbnail }: SampleIm
     thumbnailUri: thumbnail ?? null,
   };
   if (!photo) return mockup;
-  const photoFit = { aspect: 4 / 3, spanIn: 12, curve: 0.5, turn: 0 };
+  const photoFit = { aspect: 4 / 3, spanIn: 12, curve: 0.5, turn: 0, tilt: 20, light: 0 };
   return { ...mockup, baseType: "photo", hatModelId: null, colorwayId: null, photoUri: photo, photoFit };
 }
 

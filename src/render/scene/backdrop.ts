@@ -2,6 +2,7 @@ import { Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { Angle } from "@/model/hat";
 import type { Mockup } from "@/model/mockup";
+import type { Tones } from "@/model/photoShading";
 import { images } from "@/platform/images";
 import { decodeImage } from "@/render/decode";
 import { loadHatLayer } from "@/render/hat/hatLayer";
@@ -12,7 +13,7 @@ import { colorwayOf } from "@/render/surfaces";
 
 import { drawWhole } from "./draw";
 import { createLeases, type Lease } from "./leases";
-import { type Tones, tonesOf } from "./photoLight";
+import { tonesOf } from "./photoLight";
 
 /** A hat has its light baked. A photo's is worked out from its tones, for wherever the patch is. */
 export type Backdrop = HatLayer | { image: SkImage; tones: Tones };

@@ -2,6 +2,7 @@ import type { SkImage, SkVertices } from "@shopify/react-native-skia";
 
 import type { Angle, WarpGrid } from "@/model/hat";
 import type { Mockup, Placement } from "@/model/mockup";
+import type { Tones } from "@/model/photoShading";
 import { facingAt, type Surface } from "@/model/photoSurface";
 import { placementOn } from "@/model/placement";
 import { seatOf, seenBounds } from "@/model/seat";
@@ -12,7 +13,7 @@ import { leaseAnyBackdrop, leaseBackdrop } from "./backdrop";
 import type { Scene, Sprite } from "./draw";
 import { createLeases, gathered, type Hold, type Lease, owned } from "./leases";
 import { meshOf } from "./mesh";
-import { photoLight, type Tones } from "./photoLight";
+import { photoLight } from "./photoLight";
 import { leaseAnyFace, leaseFace, leaseShadow } from "./sprites";
 
 export interface Detail {

@@ -11,7 +11,7 @@ import { editMockup } from "@/store/editorSession";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 
-import { PhotoFitControls } from "./PhotoFitControls";
+import { CrownControls, MatchControls, PhotoSources } from "./PhotoFitControls";
 import { PlacementTool } from "./PlacementTool";
 import { Inset, Tools } from "./Tools";
 
@@ -40,10 +40,9 @@ function Hat({ mockup }: { mockup: Mockup }): ReactNode {
   const blank = findColorway(mockup);
   if (!blank) {
     return (
-      <Inset>
-        {mockup.photoFit && <PhotoFitControls fit={mockup.photoFit} />}
+      <PhotoSources>
         <ChangeHat mockup={mockup} label="Use a catalog hat" />
-      </Inset>
+      </PhotoSources>
     );
   }
   return (
@@ -65,14 +64,13 @@ function Hat({ mockup }: { mockup: Mockup }): ReactNode {
 }
 
 export function HatPanel({ mockup, angle }: { mockup: Mockup; angle: Angle }): ReactNode {
-  return (
-    <Tools
-      tools={[
-        { name: mockup.baseType === "photo" ? "Photo" : "Colorway", controls: <Hat mockup={mockup} /> },
-        { name: "Placement", controls: <PlacementTool mockup={mockup} angle={angle} /> },
-      ]}
-    />
-  );
+  const fit = mockup.photoFit;
+  const hat = { name: fit ? "Photo" : "Colorway", controls: <Hat mockup={mockup} /> };
+  const placement = { name: "Placement", controls: <PlacementTool mockup={mockup} angle={angle} /> };
+  if (!fit) return <Tools tools={[hat, placement]} />;
+  const crown = { name: "Crown", controls: <CrownControls fit={fit} /> };
+  const match = { name: "Match", controls: <MatchControls fit={fit} /> };
+  return <Tools key="photo" tools={[crown, match, placement, hat]} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -81,7 +81,7 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<"Previe
               />
             )}
             <View style={styles.gap} />
-            <View style={[styles.buttons, chrome ? styles.plate : styles.faint]}>
+            <View style={[styles.buttons, styles.plate, !chrome && styles.faint]}>
               {chrome && (
                 <>
                   <IconButton
