@@ -11,7 +11,6 @@ import { patchesOf } from "@/render/lineup";
 import { pause } from "@/render/pause";
 import { mockupPicture, patchPicture } from "@/render/pictures";
 
-import { writePdf } from "./pdf";
 import { space, text, type Block } from "./pdfBlocks";
 
 /** All that an order's PDFs are made from. */
@@ -98,6 +97,7 @@ export async function writePaperwork(
 ): Promise<Uint8Array> {
   const { order, shop } = paperwork;
   const name = `${kind} ${order.number}`;
+  const { writePdf } = await import("./pdf");
   return writePdf({
     title: `${name}: ${order.customerName}`,
     footer: [shop.shopName, name].filter(Boolean).join(" · "),

@@ -6,6 +6,8 @@ import { allBlocks, text, type Block } from "./pdfBlocks";
 import { embedFonts } from "./pdfFonts";
 import { heightOf, layOut, stack, type Materials, type Strip } from "./pdfLayout";
 
+// Load this module with `await import()`. The web build puts what two lazy modules both import in its first download.
+
 const MARGIN_PT = 44;
 const FOOTER_PT = 18;
 

@@ -28,7 +28,6 @@ import { scoped } from "@/render/scope";
 import { paintImageOnCpu } from "@/render/surface";
 
 import { pathData } from "./pathData";
-import { writePdf } from "./pdf";
 import { facts, PT_PER_IN, space, text, type Block } from "./pdfBlocks";
 
 const PX_PER_IN = 300;
@@ -176,6 +175,7 @@ export async function vendorSheet(order: VendorOrder): Promise<Uint8Array> {
   const blocks: Block[] = [];
   for (const made of order.made) blocks.push({ kind: "pageBreak" }, ...(await page(order, made)));
   const paper = order.units === "mm" ? "a4" : "letter";
+  const { writePdf } = await import("./pdf");
   return writePdf({
     title: `Patch specification: ${order.title}`,
     footer: order.shop,
