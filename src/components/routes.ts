@@ -23,6 +23,7 @@ export type Routes = {
   Backup: { exportNow: boolean } | undefined;
 
   Help: undefined;
+  QuickStart: undefined;
   ShopProfile: undefined;
   Feedback: undefined;
   Licenses: undefined;

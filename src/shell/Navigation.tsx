@@ -33,6 +33,7 @@ const SettingsScreen = lazy(() => import("@/screens/settings/SettingsScreen"));
 const ShopProfileScreen = lazy(() => import("@/screens/settings/ShopProfileScreen"));
 const FeedbackScreen = lazy(() => import("@/screens/settings/FeedbackScreen"));
 const LicensesScreen = lazy(() => import("@/screens/settings/LicensesScreen"));
+const QuickStartScreen = lazy(() => import("@/screens/help/QuickStartScreen"));
 const HelpScreen = lazy(() => import("@/screens/help/HelpScreen"));
 
 const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
@@ -87,6 +88,7 @@ export function Navigation(): ReactNode {
       <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="QuickStart" component={QuickStartScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
     </Stack.Navigator>
   );

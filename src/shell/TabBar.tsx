@@ -8,9 +8,8 @@ import { View } from "react-native";
 
 import type { Tabs } from "@/components/routes";
 import { tourTarget } from "@/components/tourTargets";
-import { type Glyph, Icon } from "@/ui/Icon";
-import { Tappable } from "@/ui/Tappable";
-import { Text } from "@/ui/Text";
+import type { Glyph } from "@/ui/Icon";
+import { IconTab } from "@/ui/IconTab";
 import { makeStyles } from "@/ui/theme";
 
 const GLYPHS: Record<keyof Tabs, Glyph> = {
@@ -25,28 +24,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
-        const selected = index === state.index;
-        const ink = selected ? "accent" : "muted";
         const handle = `tab-${name.toLowerCase() as Lowercase<keyof Tabs>}` as const;
         return (
-          <Tappable
+          <IconTab
             key={key}
             ref={tourTarget(handle)}
-            role="tab"
+            icon={GLYPHS[name as keyof Tabs]}
             label={name}
-            selected={selected}
-            style={[styles.tab, selected && styles.selected]}
+            selected={index === state.index}
             testID={handle}
             onPress={() => {
               navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
               navigation.navigate(name);
             }}
-          >
-            <Icon glyph={GLYPHS[name as keyof Tabs]} color={ink} />
-            <Text variant="label" color={ink} numberOfLines={1}>
-              {name}
-            </Text>
-          </Tappable>
+          />
         );
       })}
     </View>
@@ -61,16 +52,4 @@ const useStyles = makeStyles((colors) => ({
     borderTopColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  tab: {
-    flex: 1,
-    maxWidth: 160,
-    minHeight: 56,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    marginTop: -1,
-    borderTopWidth: 2,
-    borderTopColor: "transparent",
-  },
-  selected: { borderTopColor: colors.accent },
 }));

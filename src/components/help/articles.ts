@@ -4,10 +4,11 @@ import { DESIGNING } from "./designing";
 import { JOBS } from "./jobs";
 import { MAKING } from "./making";
 import { ORDERS } from "./orders";
-import { RUNNING } from "./running";
+import { RUNNING, STARTING } from "./running";
 import { SHOWING } from "./showing";
 
 export const TOPICS = [
+  { title: "Start here", articles: STARTING },
   { title: "Designing", articles: [...CATALOG, ...DESIGNING] },
   { title: "Saving and showing", articles: SHOWING },
   { title: "Logos and production", articles: MAKING },

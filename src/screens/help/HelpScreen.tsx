@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { Article } from "@/components/help/article";
 import { type ArticleId, TOPICS } from "@/components/help/articles";
+import { QuickStartRow } from "@/components/help/QuickStartRow";
 import { HelpSheet } from "@/components/HelpButton";
 import type { ScreenProps } from "@/components/routes";
 import { Button } from "@/ui/Button";
@@ -46,8 +47,9 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">): ReactNo
       </View>
       {found === null ? (
         <>
-          {TOPICS.map(({ title, articles }) => (
+          {TOPICS.map(({ title, articles }, index) => (
             <Section key={title} title={title}>
+              {index === 0 && <QuickStartRow />}
               {articles.map((article) => row(article, article.summary))}
             </Section>
           ))}

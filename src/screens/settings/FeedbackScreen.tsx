@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { FormField } from "@/components/FormField";
+import { HelpButton } from "@/components/HelpButton";
 import type { ScreenProps } from "@/components/routes";
 import { submitter } from "@/components/submitter";
 import { useLeaveQuestion } from "@/components/useLeaveQuestion";
@@ -44,7 +45,13 @@ export default function FeedbackScreen({ navigation }: ScreenProps<"Feedback">):
   useLeaveQuestion(hasMessage, { isUnsaved: () => hasMessage, save: submit, words: LEAVING });
 
   return (
-    <Screen title="Send feedback" onBack={navigation.goBack} scroll padded>
+    <Screen
+      title="Send feedback"
+      onBack={navigation.goBack}
+      actions={<HelpButton article="feedback" />}
+      scroll
+      padded
+    >
       {queued.length > 0 ? (
         <Notice
           message={`${queued.length === 1 ? "Your message is" : `${queued.length} messages are`} queued. Feedback ${WHEN}.`}

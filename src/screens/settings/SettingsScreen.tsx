@@ -14,6 +14,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { BackupReminder } from "@/components/BackupReminder";
+import { HelpButton } from "@/components/HelpButton";
+import { QuickStartRow } from "@/components/help/QuickStartRow";
 import { tourTarget } from "@/components/tourTargets";
 import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
@@ -58,7 +60,7 @@ export default function SettingsScreen(): ReactNode {
 
   return (
     // The key scrolls back to the top for the tour, which points at these rows.
-    <Screen key={String(tourDone)} title="Settings" scroll>
+    <Screen key={String(tourDone)} title="Settings" actions={<HelpButton article="settings" />} scroll>
       <BackupReminder />
       <Section title="Your shop">
         <ListRow
@@ -109,6 +111,7 @@ export default function SettingsScreen(): ReactNode {
 
       <Section title="Help">
         <View ref={tourTarget("settings-help")} collapsable={false}>
+          <QuickStartRow />
           <ListRow
             icon={BookOpen}
             title="Help articles"
