@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import sharp from "sharp";
+import sharp, { type OverlayOptions } from "sharp";
 
 import { palettes } from "@/ui/tokens";
 
@@ -20,12 +20,12 @@ const INSET = {
 };
 const { background, accent, text: ink } = palettes.dark;
 const HEADING = {
-  font: "Barlow Condensed SemiBold 40",
+  font: "Barlow Condensed, Semi-Bold 42",
   fontfile:
     require.resolve("@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf"),
 };
 const WORDS = {
-  font: "Barlow Medium 43",
+  font: "Barlow, Medium 42",
   fontfile: require.resolve("@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf"),
 };
 
@@ -55,7 +55,7 @@ const svg = (width: number, height: number, body: string): Buffer =>
 
 /** The caption's band and the phone's edge, with a hole for the screen. */
 async function surround({ heading, words }: Caption): Promise<Buffer> {
-  const line = (markup: string, face: typeof WORDS): sharp.OverlayOptions["input"] => ({
+  const line = (markup: string, face: typeof WORDS): OverlayOptions["input"] => ({
     text: { text: markup, ...face, width: INSET.width - 24, rgba: true, dpi: 72, spacing: -2 },
   });
   const hole = `<rect x="${INSET.left}" y="${INSET.top}" width="${INSET.width}" height="${INSET.height}" rx="24"/>`;
@@ -73,7 +73,7 @@ async function surround({ heading, words }: Caption): Promise<Buffer> {
     .toBuffer();
 }
 
-function fingerMark({ x, y, down }: Finger): sharp.OverlayOptions {
+function fingerMark({ x, y, down }: Finger): OverlayOptions {
   const half = 72;
   const circle = `cx="${half}" cy="${half}" r="${62 - 22 * down}"`;
   const mark = `<g opacity="${down}"><circle ${circle} fill="none" stroke="#000" stroke-opacity=".35" stroke-width="9"/><circle ${circle} fill="${accent}" fill-opacity=".5" stroke="#fff" stroke-width="5"/></g>`;
