@@ -3,16 +3,13 @@ import { formatDistanceToNow } from "date-fns/formatDistanceToNow";
 import { useEffect } from "react";
 
 import { hatLabel } from "@/catalog/hats";
-import { clearDraft, readDraft } from "@/store/drafts";
+import { clearDraft, type Draft, readDraft } from "@/store/drafts";
 import { openEditor } from "@/store/editorSession";
 import { choose } from "@/ui/dialogs";
 import { toastError } from "@/ui/toast";
 
-/** Resolves to whether a draft was put in the editor. One that is left for later is offered at the next start. */
-async function offerDraft(): Promise<boolean> {
-  const draft = await readDraft();
-  if (!draft) return false;
-  const { mockup, savedAt } = draft;
+/** Asks, and then opens the draft in the editor or deletes it. Null leaves it for later. */
+export async function askAboutDraft({ mockup, savedAt }: Draft): Promise<"restore" | "discard" | null> {
   const name = mockup.title ? `“${mockup.title}”` : `a mockup (${hatLabel(mockup)})`;
   const answer = await choose({
     title: "Restore your draft?",
@@ -23,16 +20,23 @@ async function offerDraft(): Promise<boolean> {
       { value: "discard", label: "Discard draft", kind: "danger", testID: "draft-discard" },
     ],
   });
-  if (answer === "discard") return clearDraft(mockup.id).then(offerDraft);
+  if (answer === "discard") await clearDraft(mockup.id);
   if (answer === "restore") openEditor(mockup, { unsaved: true });
-  return answer === "restore";
+  return answer;
+}
+
+/** Offers the drafts from the newest down, and resolves to whether one was put in the editor. */
+export async function offerDrafts(): Promise<boolean> {
+  const draft = await readDraft();
+  const answer = draft && (await askAboutDraft(draft));
+  return answer === "discard" ? offerDrafts() : answer === "restore";
 }
 
 /** Offers back, once at start-up, the work that the editor held when the app last ended. */
 export function DraftOffer(): null {
   const navigation = useNavigation();
   useEffect(() => {
-    offerDraft().then((restored) => restored && navigation.navigate("Editor"), toastError);
+    offerDrafts().then((restored) => restored && navigation.navigate("Editor"), toastError);
   }, [navigation]);
   return null;
 }

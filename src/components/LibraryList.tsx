@@ -1,13 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { hatLabel } from "@/catalog/hats";
 import { calendarDate, formatDay } from "@/model/calendarDate";
 import { moneyFormat } from "@/platform/locale";
-import type { RowOf } from "@/store/tables";
+import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Progress } from "@/ui/Progress";
@@ -17,76 +16,105 @@ import { Text } from "@/ui/Text";
 import { makeStyles } from "@/ui/theme";
 import { radius, space } from "@/ui/tokens";
 
+import { type Entry, matching } from "./libraryEntries";
 import { StoredImage } from "./pictures";
 
-export interface Entry {
-  id: string;
-  title: string;
-  detail: string;
-  thumbnailUri: string | null;
-  updatedAt: string;
-}
-
-export const mockupEntry = (row: RowOf<"mockups">): Entry => ({
-  ...row,
-  title: row.title || "Untitled mockup",
-  detail: [row.customerName, hatLabel(row)].filter(Boolean).join(" · "),
-});
-
-interface Props {
-  entries: Entry[] | undefined;
-  empty: ReactNode;
+interface Actions {
   onOpen(this: void, entry: Entry): void;
   onMore?(this: void, entry: Entry): void;
   rowTestID: string;
 }
 
+const Row = memo(function Row({
+  entry,
+  locale,
+  onOpen,
+  onMore,
+  rowTestID,
+}: Actions & { entry: Entry; locale: string }) {
+  const styles = useStyles();
+  const { title, customer, detail } = entry;
+  const day = formatDay(calendarDate(entry.updatedAt), locale);
+  return (
+    <View style={styles.row}>
+      <Tappable
+        label={[title, customer, detail, day].filter(Boolean).join(", ")}
+        onPress={() => onOpen(entry)}
+        style={styles.open}
+        testID={rowTestID}
+      >
+        <StoredImage name={entry.thumbnailUri} style={styles.picture} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={1}>
+            {title}
+          </Text>
+          {customer !== null && <Text numberOfLines={1}>{customer}</Text>}
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {detail}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {day}
+          </Text>
+        </View>
+      </Tappable>
+      {onMore && (
+        <IconButton
+          icon={Ellipsis}
+          label={`More for ${title}`}
+          onPress={() => onMore(entry)}
+          testID={`${rowTestID}-more`}
+        />
+      )}
+    </View>
+  );
+});
+
+interface Props extends Actions {
+  /** Undefined while loading. */
+  entries: Entry[] | undefined;
+  empty: ReactNode;
+  searchLabel: string;
+  columns?: number;
+}
+
 /** Saved things with their thumbnails, and a search over their words. */
-export function LibraryList({ entries, empty, onOpen, onMore, rowTestID }: Props): ReactNode {
+export function LibraryList({ entries, empty, searchLabel, columns = 1, ...actions }: Props): ReactNode {
   const styles = useStyles();
   const [query, setQuery] = useState("");
+  const searched = useDeferredValue(query);
+  const found = useMemo(() => entries && matching(entries, searched), [entries, searched]);
   if (!entries) return <Progress label="Opening" />;
   if (entries.length === 0) return empty;
-  const words = query.toLowerCase().split(" ");
-  const found = entries.filter(({ title, detail }) =>
-    words.every((word) => `${title} ${detail}`.toLowerCase().includes(word)),
-  );
   const { locale } = moneyFormat(null);
   return (
     <>
-      <SearchField label="Search" value={query} onChangeText={setQuery} containerStyle={styles.search} />
+      <SearchField
+        label={searchLabel}
+        value={query}
+        onChangeText={setQuery}
+        containerStyle={styles.search}
+        testID="library-search"
+      />
       <FlashList
+        // A new search starts at the top.
+        key={`${columns} ${searched}`}
         data={found}
+        numColumns={columns}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words." />}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <Tappable
-              label={`${item.title}, ${item.detail}`}
-              onPress={() => onOpen(item)}
-              style={styles.open}
-              testID={rowTestID}
-            >
-              <StoredImage name={item.thumbnailUri} style={styles.picture} />
-              <View style={styles.words}>
-                <Text variant="strong" numberOfLines={1}>
-                  {item.title}
-                </Text>
-                <Text variant="caption" color="muted" numberOfLines={2}>
-                  {item.detail}
-                </Text>
-                <Text variant="caption" color="muted">
-                  {formatDay(calendarDate(item.updatedAt), locale)}
-                </Text>
-              </View>
-            </Tappable>
-            {onMore && (
-              <IconButton icon={Ellipsis} label={`More for ${item.title}`} onPress={() => onMore(item)} />
-            )}
-          </View>
-        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="Nothing matches"
+            message="Check the spelling, or try fewer words."
+          >
+            <Button label="Show everything" onPress={() => setQuery("")} />
+          </EmptyState>
+        }
+        renderItem={({ item }) => <Row entry={item} locale={locale} {...actions} />}
+        testID="library-list"
       />
     </>
   );
@@ -109,6 +137,6 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: space.lg,
     paddingVertical: space.sm,
   },
-  picture: { width: 80, height: 80, borderRadius: radius.control, backgroundColor: colors.stage },
+  picture: { width: 88, height: 88, borderRadius: radius.control, backgroundColor: colors.stage },
   words: { flex: 1 },
 }));

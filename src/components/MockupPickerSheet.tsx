@@ -1,11 +1,11 @@
 import Bookmark from "lucide-react-native/icons/bookmark";
 import type { ReactNode } from "react";
 
-import { useRows } from "@/store/records";
 import { EmptyState } from "@/ui/EmptyState";
 import { Sheet } from "@/ui/Sheet";
 
-import { LibraryList, mockupEntry } from "./LibraryList";
+import { useMockupEntries } from "./libraryEntries";
+import { LibraryList } from "./LibraryList";
 
 interface Props {
   visible: boolean;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function MockupPickerSheet({ visible, onPick, onClose }: Props): ReactNode {
-  const entries = useRows("mockups")?.map(mockupEntry);
+  const entries = useMockupEntries();
   const empty = (
     <EmptyState
       icon={Bookmark}
@@ -27,6 +27,7 @@ export function MockupPickerSheet({ visible, onPick, onClose }: Props): ReactNod
       <LibraryList
         entries={entries}
         empty={empty}
+        searchLabel="Search title, customer or hat"
         onOpen={({ id }) => onPick(id)}
         rowTestID="picker-mockup"
       />

@@ -1,6 +1,7 @@
 import { orderTotals } from "./money";
 import { hatCount, type Order, type OrderStatus } from "./order";
 import { isOverdue, STATUS_LABELS } from "./status";
+import { fold } from "./searchText";
 
 /** What the list shows and searches, so that it never opens an order. */
 export type OrderCells = {
@@ -18,16 +19,6 @@ export type OrderCells = {
 };
 
 export type Customer = Pick<OrderCells, "customerName" | "phone" | "email">;
-
-const LETTERS_WITH_STROKES: Record<string, string> = { ł: "l", ø: "o", đ: "d", ß: "ss" };
-
-function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .replace(/[łøđß]/g, (letter) => LETTERS_WITH_STROKES[letter] ?? letter);
-}
 
 const digitsOf = (text: string): string => text.replace(/\D/g, "");
 

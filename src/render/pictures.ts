@@ -24,6 +24,8 @@ export interface PictureOptions {
   sizePx: number;
   background: Background;
   format: ImageFormat;
+  /** For a glance: takes whatever is already baked, at any size. */
+  hurried?: boolean;
 }
 
 /** About how many inches of hat a view spans. */
@@ -65,7 +67,10 @@ export async function mockupPicture(
   angle: Angle,
   options: PictureOptions,
 ): Promise<Uint8Array> {
-  const { value: scene, release } = await loadScene(mockup, angle, detailFor(options.sizePx));
+  const { value: scene, release } = await loadScene(mockup, angle, {
+    ...detailFor(options.sizePx),
+    hurried: options.hurried,
+  });
   try {
     return await encoded(paintScene(paintTexture, scene, options), options.format);
   } finally {
@@ -88,7 +93,9 @@ export async function allAnglesPicture(mockup: Mockup, options: PictureOptions):
     for (const row of rows) {
       const sizePx = sizeOf(row);
       for (const [index, angle] of row.entries()) {
-        const scene = hold(await loadScene(mockup, angle, detailFor(sizePx)));
+        const scene = hold(
+          await loadScene(mockup, angle, { ...detailFor(sizePx), hurried: options.hurried }),
+        );
         const image = hold(owned(paintScene(paintImage, scene, { ...options, sizePx })));
         placed.push({ image, x: Math.floor((side - row.length * sizePx) / 2) + index * sizePx, y });
       }

@@ -1,8 +1,9 @@
-import type { PatchDesign } from "@/model/patch";
+import { type PatchDesign, patchDesignSchema } from "@/model/patch";
 import { newId, nowIso } from "@/platform/ids";
 
 import { commit, put, remove } from "./commit";
 import { nameOfCopy, saveDerived, storeThumbnail } from "./library";
+import { readRecord } from "./records";
 import type { RecordOf } from "./tables";
 
 export type SavedPatch = RecordOf<"patches">;
@@ -19,6 +20,13 @@ export async function savePatch(patch: PatchDesign, thumbnail: Uint8Array): Prom
   };
   await commit([put("patches", saved)]);
   return saved;
+}
+
+/** The design alone, ready to go on a mockup. */
+export async function readPatch(id: string): Promise<PatchDesign> {
+  const saved = await readRecord("patches", id);
+  if (!saved) throw new Error("The patch has been deleted.");
+  return patchDesignSchema.parse(saved);
 }
 
 export function duplicatePatch(id: string): Promise<SavedPatch> {

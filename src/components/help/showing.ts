@@ -20,7 +20,7 @@ export const SHOWING = [
         steps: [
           "In the Editor, open **More** and choose **Save patch to library**.",
           "In **Saved**, choose **Patches** and tap the patch.",
-          "Put it on a new hat, or on the mockup that you had open last.",
+          "Choose **Apply to a new mockup** and pick a hat, or **Apply to the current mockup**, which is the one that you had open last.",
         ],
         paragraphs: [
           "Inside the Editor, **Apply a saved patch** does the same. A mockup takes its own copy, so changing one never changes the other.",
@@ -29,7 +29,7 @@ export const SHOWING = [
       {
         heading: "If the app closes",
         paragraphs: [
-          "While you design, a draft is kept every few seconds and whenever you switch to another app. The next time the app opens it asks, and **Restore** brings the work back.",
+          "While you design, a draft is kept every few seconds and whenever you switch to another app. The next time the app opens it asks, and **Restore** brings the work back. A draft that you put off waits at the top of **Saved**.",
           "If storage is full, the app says so and your design stays on screen. Free some space and tap **Save** again.",
         ],
       },
@@ -74,8 +74,8 @@ export const SHOWING = [
         steps: [
           "Tap **Take a hat photo** or **Choose a hat photo**. Both are at the top of the catalog, and under **More** in the Editor, where they keep your current patch.",
           "Drag the patch onto the hat. Pinch to size it and twist to level it.",
-          "Set **Curve** to match the crown, and **Turn** if the hat faces to one side.",
-          "If the patch looks too large or small at its real size, move **Photo spans** until it looks right. It is the real length that the photo's longer side covers.",
+          "In the **Hat** panel, under **Crown**, set **Curve** to match the hat, **Turn** if it faces to one side, and **Tilt** if the photo looks down on it.",
+          "Under **Match**, **Light** corrects a patch that looks too bright or too dim. If it looks too large or small at its real size, move **Photo spans**: the real length that the photo's longer side covers.",
         ],
         paragraphs: [
           "Even light and a plain hat that fills the frame work best. The patch takes its shading from the cloth under it.",
