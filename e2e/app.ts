@@ -83,7 +83,7 @@ type Finger = [x: number, y: number];
 export async function touch(page: Page, from: Finger[], to: Finger[], steps = 10) {
   const session = await page.context().newCDPSession(page);
   const at = (part: number) =>
-    from.map(([x, y], id) => ({ id, x: x + (to[id][0] - x) * part, y: y + (to[id][1] - y) * part }));
+    from.map(([x, y], id) => ({ id, x: x + (to[id]![0] - x) * part, y: y + (to[id]![1] - y) * part }));
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: at(0) });
   for (let step = 1; step <= steps; step++) {
     await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: at(step / steps) });

@@ -94,7 +94,7 @@ export function storedData(page: Page) {
 /** The records of the shop in use, by table and id. */
 export async function storedShop(page: Page) {
   const { collections } = await storedData(page);
-  const shelf = `${JSON.parse(collections.root.root).live}/`;
+  const shelf = `${JSON.parse(collections.root!.root!).live}/`;
   return Object.fromEntries(
     Object.entries(collections)
       .filter(([collection]) => collection.startsWith(shelf))

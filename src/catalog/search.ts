@@ -114,7 +114,9 @@ export function searchHats(query: string, { style, brand, color }: HatFilters = 
         ? hat.cover
         : bestColorway(hat, (choice) => {
             if (color && choice.parts.front.family !== color) return -1;
-            return wanted.length > 0 ? colorScore(choice, wanted, needed) : 0;
+            if (wanted.length > 0) return colorScore(choice, wanted, needed);
+            // Red shows a red hat before a maroon one.
+            return Number(choice.parts.front.name.toLowerCase() === color);
           });
     if (colorway) (typed.has(words[0]!) ? named : others).push({ hat, colorway });
   }

@@ -3,7 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { type Blank, choiceOf, modelLabel } from "@/catalog/hats";
+import { type Blank, modelLabel } from "@/catalog/hats";
 import { searchColorways } from "@/catalog/search";
 import type { HatChoice } from "@/model/mockup";
 import { Button } from "@/ui/Button";
@@ -52,7 +52,7 @@ export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Pro
             <HatTile
               blank={{ hat, colorway: item }}
               selected={item === colorway}
-              onPress={() => onPick(choiceOf({ hat, colorway: item }))}
+              onPick={onPick}
               testID="colorway-card"
             >
               <Text variant="caption" numberOfLines={2}>

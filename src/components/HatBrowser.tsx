@@ -4,14 +4,13 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { type Blank, choiceOf } from "@/catalog/hats";
+import { type Blank } from "@/catalog/hats";
 import { type HatFilters, prepareSearch, searchHats } from "@/catalog/search";
 import type { HatChoice } from "@/model/mockup";
 import { useSetting } from "@/store/settings";
 import { Button } from "@/ui/Button";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
-import { Icon } from "@/ui/Icon";
 import { SearchField } from "@/ui/SearchField";
 import { space } from "@/ui/tokens";
 
@@ -25,13 +24,13 @@ const MAX_QUERY_LENGTH = 80;
 
 interface Props {
   onPick(this: void, choice: HatChoice): void;
-  /** Given in a sheet, where the grid has two columns, marks this model and is not part of the tour. */
-  chosenModelId?: string;
+  /** Given in a sheet, where the grid has two columns, marks this hat and is not part of the tour. */
+  chosen?: Blank;
 }
 
 /** The catalog's search, filters and grid. */
-export function HatBrowser({ onPick, chosenModelId }: Props): ReactNode {
-  const inSheet = chosenModelId !== undefined;
+export function HatBrowser({ onPick, chosen }: Props): ReactNode {
+  const inSheet = chosen !== undefined;
   const { width } = useWindowDimensions();
   const columns = inSheet ? 2 : Math.max(2, Math.floor(width / CARD_WIDTH));
   const id = inSheet ? "picker" : "hat";
@@ -77,14 +76,6 @@ export function HatBrowser({ onPick, chosenModelId }: Props): ReactNode {
           <HatFilterChips query={query} filters={filters} onChange={setFilters} />
           <Chip
             label="Favorites"
-            leading={
-              <Icon
-                glyph={Heart}
-                size={16}
-                color={favoritesOnly ? "accent" : "text"}
-                filled={favoritesOnly}
-              />
-            }
             selected={favoritesOnly}
             onPress={() => setFavoritesOnly(!favoritesOnly)}
             testID="filter-favorites"
@@ -100,7 +91,7 @@ export function HatBrowser({ onPick, chosenModelId }: Props): ReactNode {
           ref={list}
           key={columns}
           data={blanks}
-          extraData={chosenModelId}
+          extraData={chosen?.colorway}
           numColumns={columns}
           keyExtractor={({ hat }) => hat.id}
           keyboardShouldPersistTaps="handled"
@@ -109,9 +100,9 @@ export function HatBrowser({ onPick, chosenModelId }: Props): ReactNode {
           ListHeaderComponent={narrowed ? null : <RecentHats onPick={onPick} />}
           renderItem={({ item, index }) => (
             <HatCard
-              blank={item}
-              selected={inSheet ? item.hat.id === chosenModelId : undefined}
-              onPress={() => onPick(choiceOf(item))}
+              blank={item.hat === chosen?.hat && !narrowed ? chosen : item}
+              selected={inSheet ? item.hat === chosen.hat : undefined}
+              onPick={onPick}
               ref={index === 0 && !inSheet ? tourTarget("hat-card") : undefined}
               testID={`${id}-card`}
             />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Blank, choiceOf, modelLabel } from "@/catalog/hats";
+import type { HatChoice } from "@/model/mockup";
 import { saveErrorMessage } from "@/store/commit";
 import { useSetting } from "@/store/settings";
 import { toggleFavoriteHat } from "@/store/usualHats";
@@ -19,15 +20,26 @@ const GUTTER = 6;
 /** Insets a grid of cards like the rest of the screen. */
 export const GRID_STYLE = { paddingHorizontal: space.lg - GUTTER };
 
-interface Props extends Pick<TappableProps, "onPress" | "selected" | "ref" | "testID"> {
+interface Props extends Pick<TappableProps, "selected" | "ref" | "testID"> {
   blank: Blank;
+  onPick(this: void, choice: HatChoice): void;
 }
 
 /** A hat's picture above words of the caller's. */
-export function HatTile({ blank, children, ...tappable }: Props & { children: ReactNode }): ReactNode {
+export function HatTile({
+  blank,
+  onPick,
+  children,
+  ...tappable
+}: Props & { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable label={`${modelLabel(blank.hat)}, ${blank.colorway.name}`} style={styles.tile} {...tappable}>
+    <Tappable
+      label={`${modelLabel(blank.hat)}, ${blank.colorway.name}`}
+      onPress={() => onPick(choiceOf(blank))}
+      style={styles.tile}
+      {...tappable}
+    >
       <View style={styles.frame}>
         <HatThumbnail choice={choiceOf(blank)} style={styles.picture} />
         {tappable.selected && <View style={styles.selected} />}

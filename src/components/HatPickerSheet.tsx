@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { hatLabel } from "@/catalog/hats";
+import { DEFAULT_HAT, findColorway, hatLabel } from "@/catalog/hats";
 import type { HatChoice } from "@/model/mockup";
 import { rememberHat } from "@/store/usualHats";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
+import { space } from "@/ui/tokens";
 
 import { ColorwayStrip } from "./ColorwayStrip";
 import { HatBrowser } from "./HatBrowser";
@@ -33,8 +34,8 @@ export function HatPickerSheet({ visible, value, onPick, onClose }: Props): Reac
       onClose={onClose}
       footer={<Button kind="primary" label={`Use ${hatLabel(choice)}`} onPress={use} testID="picker-use" />}
     >
-      <HatBrowser chosenModelId={choice.hatModelId} onPick={setPicked} />
-      <View>
+      <HatBrowser chosen={findColorway(choice) ?? findColorway(DEFAULT_HAT)} onPick={setPicked} />
+      <View style={{ paddingVertical: space.xs }}>
         <ColorwayStrip value={choice} onChange={setPicked} />
       </View>
     </Sheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { choiceOf, findColorway } from "@/catalog/hats";
+import { findColorway } from "@/catalog/hats";
 import type { HatChoice } from "@/model/mockup";
 import { useSetting } from "@/store/settings";
 import { Text } from "@/ui/Text";
@@ -32,7 +32,7 @@ export function RecentHats({ onPick }: { onPick(this: void, choice: HatChoice): 
       >
         {blanks.map((blank) => (
           <View key={blank.hat.id} style={styles.tile}>
-            <HatTile blank={blank} onPress={() => onPick(choiceOf(blank))} testID="hat-recent">
+            <HatTile blank={blank} onPick={onPick} testID="hat-recent">
               <Text variant="caption" numberOfLines={1}>
                 {blank.hat.model}
               </Text>
