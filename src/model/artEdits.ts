@@ -21,6 +21,7 @@ import {
   type TextLayer,
 } from "./patch";
 import { wrapDegrees } from "./polygon";
+import { isSample } from "./sampleWording";
 
 export const NEW_WORDING = "YOUR TEXT";
 export const MIN_LOGO_SCALE = 0.02;
@@ -112,7 +113,8 @@ function isStacked(patch: PatchDesign): boolean {
   );
 }
 
-function stacked(patch: PatchDesign, measure: MeasureText): PatchDesign {
+/** Sets the logo and then each line in one centered column. */
+export function stacked(patch: PatchDesign, measure: MeasureText): PatchDesign {
   const rows = stackRows(patch);
   const logoRow = patch.logo ? rows.shift()! : null;
   const texts = patch.texts.map((text, index) => {
@@ -122,7 +124,10 @@ function stacked(patch: PatchDesign, measure: MeasureText): PatchDesign {
   });
   let next: PatchDesign = { ...patch, texts };
   if (patch.logo && logoRow) {
-    const scale = Math.min(1, (logoRow.height * patch.heightIn * logoAspect(patch.logo)) / patch.widthIn);
+    const scale = Math.min(
+      1,
+      (logoRow.height * 0.94 * patch.heightIn * logoAspect(patch.logo)) / patch.widthIn,
+    );
     const logo = { ...patch.logo, x: 0.5, y: logoRow.y, rotation: 0, scale };
     next = { ...next, logo: fittedLogo(logo, next, roomFor(LOGO_LAYER_ID, next, measure)) };
   }
@@ -167,22 +172,35 @@ export function withLogoFitted(patch: PatchDesign, measure: MeasureText, rearran
   const room = roomFor(LOGO_LAYER_ID, patch, measure);
   const alone = spotForLogo(patch.logo, patch, { ...room, taken: [] });
   const spot = room.taken.length > 0 ? spotForLogo(patch.logo, patch, room) : alone;
-  const cramped = !spot || !alone || spot.size < alone.size * 0.3;
+  const cramped = !spot || !alone || spot.size < alone.size * (isRinged(patch) ? 0.3 : 0.45);
   if (cramped || (rearrange && room.taken.length > 0)) return stacked(patch, measure);
   return withLogo(patch, { x: spot.x, y: spot.y, scale: spot.size });
 }
 
+const isRinged = ({ texts }: PatchDesign): boolean =>
+  texts.some(({ arch }) => arch > 0) && texts.some(({ arch }) => arch < 0);
+
+/** Sample wording gives way to a logo, unless it runs round the edge and leaves the middle free. */
+function withRoomForLogo(patch: PatchDesign): PatchDesign {
+  const ringed = isRinged(patch);
+  return { ...patch, texts: patch.texts.filter((text) => !isSample(text) || (ringed && text.arch !== 0)) };
+}
+
 /** Adds a logo, fitted inside the outline by its visible part. One that replaces another takes over its place. */
 export function withNewLogo(
-  patch: PatchDesign,
+  before: PatchDesign,
   { fileUri, visible }: LogoFile,
   tone: LogoTone,
   measure: MeasureText,
 ): PatchDesign {
-  const logo = { fileUri, visible, ...logoFinish(patch, tone), scale: 1, x: 0.5, y: 0.5, rotation: 0 };
-  const old = patch.logo;
+  const old = before.logo;
+  const patch = old ? before : withRoomForLogo(before);
+  const logo = { fileUri, visible, ...logoFinish(before, tone), scale: 1, x: 0.5, y: 0.5, rotation: 0 };
+  // Lines that stood among samples are out of place without them, and one across the middle leaves two halves.
+  const inTheWay = patch.texts.some(({ x, y, fitSize }) => fitSize && x === 0.5 && Math.abs(y - 0.5) < 0.1);
+  const rearrange = !isRinged(patch) && (inTheWay || patch.texts.length < before.texts.length);
   if (!old || patch.texts.length === 0 || isStacked(patch))
-    return withLogoFitted({ ...patch, logo }, measure, isStacked(patch));
+    return withLogoFitted({ ...patch, logo }, measure, rearrange || isStacked(patch));
   const scale = Math.min(MAX_LOGO_SCALE, old.scale * Math.sqrt(logoAspect(logo) / logoAspect(old)));
   const placed = { ...logo, x: old.x, y: old.y, rotation: old.rotation, scale };
   return { ...patch, logo: fittedLogo(placed, patch, roomFor(LOGO_LAYER_ID, patch, measure)) };

@@ -59,7 +59,8 @@ export function textFootprint(text: TextLayer, patch: PatchDesign, measure: Meas
 
 /** The room left for one layer by the patch's edge and its other layers. */
 export function roomFor(layerId: string, patch: PatchDesign, measure: MeasureText): Room {
-  const borderIn = hasThreadBorder(patch) ? 0.12 : 0;
+  // PVC has a molded rim and a sewing groove, whatever its border.
+  const borderIn = patch.material === "pvc" ? 0.16 : hasThreadBorder(patch) ? 0.12 : 0;
   const firstRowIn = Math.max(0.13, borderIn + 0.06);
   const trimIn = { none: borderIn, single: firstRowIn, double: firstRowIn + 0.07 }[patch.stitchType];
   const texts = patch.texts.filter((text) => text.id !== layerId && text.content.trim() !== "");

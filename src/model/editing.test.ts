@@ -14,11 +14,13 @@ import { logoFootprint, textFootprint } from "./artFit";
 import { outlineProblem, withFewerPoints } from "./customOutline";
 import { withFill, withMaterial, withSheet } from "./finishes";
 import { endRun, record, redo, startHistory, undo } from "./history";
-import { LAYOUTS, withLayout } from "./layouts";
+import { withLayout } from "./layoutEdits";
+import { LAYOUTS } from "./layouts";
 import { newPatch } from "./newMockup";
 import { edgeIn } from "./outline";
 import { parseHex, SHEETS, showsOn, THREADS } from "./palettes";
 import { MATERIALS, patchDesignSchema } from "./patch";
+import { ownWording } from "./sampleWording";
 import { cornersOf, withCorners, withPreset, withSide } from "./shapeEdits";
 import { SHAPES } from "./shapes";
 import { areaOf, liesApart, liesInside } from "./sides";
@@ -26,9 +28,9 @@ import { areaOf, liesApart, liesInside } from "./sides";
 const seeded = { seed: 112, numRuns: 50 };
 const measure = ({ content }) => ({ width: content.length * 0.9, top: -0.5, bottom: 0.5 });
 const blank = newPatch({ id: "patch", now: "2026-01-01T00:00:00.000Z" });
-const badge = { hex: "#707070", threshold: 0.5, invert: false, lightShare: 0.4 };
-const white = { hex: "#ffffff", threshold: 0.5, invert: true, lightShare: 1 };
-const black = { hex: "#000000", threshold: 0.5, invert: false, lightShare: 0 };
+const badge = { shades: ["#202020", "#e0e0e0"], threshold: 0.5, invert: false, lightShare: 0.4 };
+const white = { shades: ["#ffffff", "#ffffff"], threshold: 0.5, invert: true, lightShare: 1 };
+const black = { shades: ["#000000", "#000000"], threshold: 0.5, invert: false, lightShare: 0 };
 const file = (width = 300, height = 200) => ({
   fileUri: `${"a".repeat(64)}.png`,
   visible: { x: 900, y: 40, width, height },
@@ -170,7 +172,7 @@ describe("art", () => {
           badge,
           measure,
         );
-        expect(patch.texts.map((text) => text.content)).toEqual(wording);
+        expect(ownWording(patch)).toEqual(wording);
         expect(patch.logo?.fileUri).toBe(start.logo?.fileUri);
         expectTidy(patch);
       }

@@ -1,10 +1,17 @@
 import { BLACK, CREAM, inkOn, isLighter, NAVY, sameColor, type Sheet, SHEETS, showsOn } from "./palettes";
-import type { BorderStyle, LogoLayer, Material, PatchDesign, StitchType } from "./patch";
+import {
+  type BorderStyle,
+  type LogoLayer,
+  type Material,
+  type PatchDesign,
+  type StitchType,
+  usesBorderColor,
+} from "./patch";
 
 /** What a logo's visible pixels are like, on the 0-1 brightness scale of the one-color threshold. */
 export interface LogoTone {
-  /** The average color. */
-  hex: string;
+  /** Its darkest and lightest colors that cover enough of it to count. */
+  shades: [dark: string, light: string];
   /** The one-color settings that keep the most of the design. */
   threshold: number;
   invert: boolean;
@@ -13,7 +20,7 @@ export interface LogoTone {
 }
 
 /** A part smaller than this is detail, and cannot stand for the logo by itself. */
-const MIN_PART_SHARE = 0.15;
+export const MIN_PART_SHARE = 0.15;
 
 const USUAL_EDGES: Record<Material, { borderStyle: BorderStyle; stitchType: StitchType }> = {
   leather: { borderStyle: "raw", stitchType: "single" },
@@ -27,9 +34,12 @@ const USUAL_EDGES: Record<Material, { borderStyle: BorderStyle; stitchType: Stit
 const hasTwoTones = ({ lightShare }: LogoTone): boolean =>
   Math.min(lightShare, 1 - lightShare) >= MIN_PART_SHARE;
 
+export const isLostOn = ({ shades }: LogoTone, ground: string): boolean =>
+  !shades.some((shade) => showsOn(shade, ground));
+
 /** Light ink stands for the logo's light part, unless it has none to speak of. */
 export const invertsFor = (tone: LogoTone, ink: string, ground: string): boolean =>
-  tone.invert || (hasTwoTones(tone) && isLighter(ink, ground));
+  tone.invert || (hasTwoTones(tone) && isLighter(ink, ground) && !isLostOn(tone, ground));
 
 /** The color that new art takes. */
 export function inkOf(patch: PatchDesign): string {
@@ -44,7 +54,7 @@ export function logoFinish(
   tone: LogoTone,
 ): Pick<LogoLayer, "mode" | "tint" | "threshold" | "invert"> {
   const tint = inkOf(patch);
-  const lost = !hasTwoTones(tone) && !showsOn(tone.hex, patch.fillColor);
+  const lost = isLostOn(tone, patch.fillColor);
   return {
     mode: patch.material === "leather" || lost ? "oneColor" : "original",
     tint,
@@ -113,4 +123,18 @@ export function withMaterial(patch: PatchDesign, material: Material, tone: LogoT
     logo.mode === "colorize" && logo.tint !== null && !sameColor(logo.tint, patch.engraveColor);
   if (ownColor && showsOn(logo.tint!, colors.fillColor)) return moved;
   return { ...moved, logo: { ...logo, ...logoFinish(moved, tone) } };
+}
+
+/** Thread that was out of use may have been left in the fill's own color, where choosing it would seem to do nothing. */
+const showing = (color: string, patch: PatchDesign): string =>
+  sameColor(color, patch.fillColor) ? inkOf(patch) : color;
+
+export function withBorder(patch: PatchDesign, borderStyle: BorderStyle): PatchDesign {
+  const borderColor = usesBorderColor(patch) ? patch.borderColor : showing(patch.borderColor, patch);
+  return { ...patch, borderStyle, borderColor };
+}
+
+export function withStitching(patch: PatchDesign, stitchType: StitchType): PatchDesign {
+  const stitchColor = patch.stitchType === "none" ? showing(patch.stitchColor, patch) : patch.stitchColor;
+  return { ...patch, stitchType, stitchColor };
 }

@@ -1,3 +1,5 @@
+import { withSampleOf } from "./layoutEdits";
+import { CLASSIC } from "./layouts";
 import type { HatChoice, Mockup } from "./mockup";
 import { SHEETS } from "./palettes";
 import type { PatchDesign } from "./patch";
@@ -55,3 +57,7 @@ export function newMockup(stamp: Stamp, hat: HatChoice, patch: PatchDesign = new
     updatedAt: stamp.now,
   };
 }
+
+/** What a tap on a hat opens: a finished patch to show the customer, whose sample wording gives way to their own. */
+export const starterMockup = (stamp: Stamp, hat: HatChoice): Mockup =>
+  newMockup(stamp, hat, withSampleOf(newPatch(stamp), CLASSIC));

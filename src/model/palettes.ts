@@ -25,6 +25,8 @@ export const FOREST = "#1f4631";
 export const GOLD = "#e2a72e";
 export const RED = "#c8202f";
 export const RUST = "#b24d22";
+export const ORANGE = "#ee6a1f";
+export const KHAKI = "#b39d73";
 
 const BURNT = "#1c1512";
 const FLAX = "#e3cfa6";
@@ -68,12 +70,12 @@ export const THREADS = named({
   Gold: GOLD,
   Forest: FOREST,
   Royal: "#1f4fb0",
-  Orange: "#ee6a1f",
+  Orange: ORANGE,
   Rust: RUST,
   Maroon: "#6c1d2c",
   Brown: "#54361f",
   Flax: FLAX,
-  Khaki: "#b39d73",
+  Khaki: KHAKI,
   Olive: "#5c6238",
   Kelly: "#1e8a47",
   Teal: "#14777d",
@@ -93,7 +95,7 @@ export const artPalette = ({ material, engraveColor }: PatchDesign): NamedColor[
     : THREADS;
 
 /** Below this ratio, art is hard to make out from across a room. */
-const MIN_ART_CONTRAST = 1.8;
+const MIN_ART_CONTRAST = 2;
 
 export const sameColor = (a: string | null, b: string | null): boolean =>
   a?.toLowerCase() === b?.toLowerCase();

@@ -187,6 +187,15 @@ export const SHAPES: ShapePreset[] = [
       }).slice(1),
   },
   {
+    id: "arrowhead",
+    name: "Arrowhead",
+    sizes: TALL,
+    edge: symmetric(
+      [...pairs(0.3, 0, 0.33, 0.13, 0.5, 0.17), ...curve(0.5, 0.17, 0.52, 0.55, 0.32, 0.84, 0, 1)],
+      0.1,
+    ),
+  },
+  {
     id: "triangle",
     name: "Triangle",
     sizes: pairs(2.75, 2.35, 2.5, 2.15, 1.5, 1.3) as ShapePreset["sizes"],

@@ -9,7 +9,7 @@ import { HelpButton } from "@/components/HelpButton";
 import { pickHatPhoto } from "@/components/pickHatPhoto";
 import { tourTarget } from "@/components/tourTargets";
 import type { HatChoice, Mockup } from "@/model/mockup";
-import { newMockup } from "@/model/newMockup";
+import { starterMockup } from "@/model/newMockup";
 import { newId, nowIso } from "@/platform/ids";
 import { openEditor } from "@/store/editorSession";
 import { rememberHat } from "@/store/usualHats";
@@ -17,7 +17,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { toastError } from "@/ui/toast";
 
-const mockupOn = (hat: HatChoice): Mockup => newMockup({ id: newId(), now: nowIso() }, hat);
+const mockupOn = (hat: HatChoice): Mockup => starterMockup({ id: newId(), now: nowIso() }, hat);
 
 export function CatalogScreen(): ReactNode {
   const navigation = useNavigation();

@@ -56,7 +56,7 @@ function Preview({ logo }: Pick<Props, "logo">): ReactNode {
   const { fileUri, visible } = logo;
   // A file that cannot be read shows as a broken picture.
   useEffect(() => void learnTone({ fileUri, visible }).then(setTone, () => {}), [fileUri, visible]);
-  const pale = tone !== null && !showsOn(tone.hex, palettes.light.stage);
+  const pale = tone !== null && !showsOn(tone.shades[1], palettes.light.stage);
   return (
     <View
       style={[styles.preview, { backgroundColor: pale ? palettes.light.muted : palettes.light.stage }]}

@@ -2,7 +2,9 @@ import PenTool from "lucide-react-native/icons/pen-tool";
 import Scissors from "lucide-react-native/icons/scissors";
 import { type ReactNode, useState } from "react";
 
-import { fontsOf, type Layout, LAYOUTS, ownWording, withLayout } from "@/model/layouts";
+import { fontsOf, withLayout } from "@/model/layoutEdits";
+import { type Layout, LAYOUTS } from "@/model/layouts";
+import { ownWording } from "@/model/sampleWording";
 import type { Mockup } from "@/model/mockup";
 import type { PatchDesign } from "@/model/patch";
 import { withContour, withPreset } from "@/model/shapeEdits";
