@@ -9,7 +9,6 @@ export default defineConfig({
   // Without a graphics card, WebGL takes every core that it can get.
   workers: 1,
   timeout: 300_000,
-  expect: { timeout: 60_000 },
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },

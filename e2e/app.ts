@@ -1,11 +1,12 @@
 import { readFile } from "node:fs/promises";
 
-import { test as base, expect, type Locator, type Page } from "@playwright/test";
+import { test as base, expect as baseExpect, type Locator, type Page } from "@playwright/test";
 import sharp from "sharp";
 
 import { serveFolder } from "../tools/harness/serve";
 
-export { expect };
+/** Set here and not in the configuration, since the benchmark takes these steps outside the test runner. */
+export const expect = baseExpect.configure({ timeout: 60_000 });
 
 /** Serves the web build, and fails any test in which the page throws or asks another origin for anything. */
 export const test = base.extend<{ strangers: string[] }, { siteUrl: string }>({
