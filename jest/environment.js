@@ -7,5 +7,10 @@ module.exports = class SkiaEnvironment extends NativeEnvironment {
     await super.setup();
     // CanvasKit runs outside the sandbox and checks typed arrays with instanceof.
     Object.assign(this.global, { CanvasKit: await loadCanvasKit(), Float32Array, Uint8Array, ArrayBuffer });
+    // The lock's timeout is minutes long, and must not keep Jest from ending.
+    this.global.setTimeout = (task, ms, ...rest) => {
+      const timer = setTimeout(task, ms, ...rest);
+      return ms >= 60_000 ? timer.unref() : timer;
+    };
   }
 };

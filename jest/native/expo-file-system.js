@@ -27,6 +27,16 @@ class Entry {
 }
 
 class Directory extends Entry {
+  get parentDirectory() {
+    return new Directory(this, "..");
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
+  }
+
   create({ idempotent = false, intermediates = false } = {}) {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });

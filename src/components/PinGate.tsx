@@ -1,39 +1,21 @@
-import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useEffect, useSyncExternalStore } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
 import { appSwitcher } from "@/platform/appSwitcher";
-import { checkLock, currentLock, type Lock, resetPinByWiping, setPin, useLock } from "@/store/lock";
+import { checkLock, currentLock, holdLockOpen, type Lock, setPin, useLock } from "@/store/lock";
 import { Button } from "@/ui/Button";
-import { cancelDialogs, confirm } from "@/ui/dialogs";
+import { cancelDialogs } from "@/ui/dialogs";
 import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
 import { Progress } from "@/ui/Progress";
 import { Screen } from "@/ui/Screen";
 import { makeStyles } from "@/ui/theme";
-import { toast } from "@/ui/toast";
-import { useTask } from "@/ui/useTask";
 
+import { ForgotPin } from "./ForgotPin";
+import { HelpButton } from "./HelpButton";
 import { AskPin, ChoosePin } from "./PinEntry";
-
-async function offerWipe(): Promise<void> {
-  const agreed = await confirm({
-    title: "Erase all orders and reset the PIN?",
-    message:
-      "A forgotten PIN can be reset only by erasing every order, payment and approval on this device. Your mockups and patches stay. This can't be undone, except from a backup file.",
-    confirmLabel: "Erase all orders",
-    danger: true,
-  });
-  if (!agreed) return;
-  await resetPinByWiping();
-  toast("Orders erased");
-}
-
-function ForgotPin({ label }: { label: string }): ReactNode {
-  const { busy, run } = useTask();
-  return <Button kind="plain" label={label} busy={busy} onPress={() => run(offerWipe)} testID="pin-forgot" />;
-}
 
 function Challenge({ lock }: { lock: Lock }): ReactNode {
   useEffect(() => {
@@ -87,8 +69,10 @@ function Unlocked({ focused, children }: { focused: boolean; children: ReactNode
   useEffect(() => {
     if (!focused) return undefined;
     const reveal = appSwitcher.hide();
+    const release = holdLockOpen();
     return () => {
       reveal();
+      release();
       if (currentLock().state !== "unlocked") cancelDialogs();
     };
   }, [focused]);
@@ -109,15 +93,14 @@ function Unlocked({ focused, children }: { focused: boolean; children: ReactNode
  * Wraps a whole screen. While locked, the screen and its sheets are unmounted and not merely covered, so state that
  * must outlive a lock belongs in the component that renders the gate.
  */
-export function PinGate({ children }: { children: ReactNode }): ReactNode {
+export function PinGate({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const lock = useLock();
   const focused = useIsFocused();
   const navigation = useNavigation();
-  const { name } = useRoute();
   if (lock.state === "unlocked") return <Unlocked focused={focused}>{children}</Unlocked>;
   const isTab = navigation.getState()?.type === "tab";
   return (
-    <Screen title={name} onBack={isTab ? undefined : () => navigation.goBack()}>
+    <Screen title={title} onBack={isTab ? undefined : () => navigation.goBack()} actions={<HelpButton article="pin" />}>
       {focused && <Challenge lock={lock} />}
     </Screen>
   );

@@ -1,16 +1,16 @@
 import Delete from "lucide-react-native/icons/delete";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { MAX_PIN_LENGTH, pinSchema } from "@/model/pin";
+import { MAX_PIN_LENGTH, MIN_PIN_LENGTH, pinSchema } from "@/model/pin";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { makeStyles } from "@/ui/theme";
-import { radius, space, typeScale } from "@/ui/tokens";
+import { radius, space, TOUCH_TARGET, typeScale } from "@/ui/tokens";
 
 const DIGIT_ROWS = [
   ["1", "2", "3"],
@@ -32,6 +32,13 @@ interface Props {
   children?: ReactNode;
 }
 
+function Dots({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  return Array.from({ length: Math.max(MIN_PIN_LENGTH, count) }, (_, index) => (
+    <View key={index} style={[styles.dot, index < count && styles.filled]} />
+  ));
+}
+
 /** Has keys of its own, since a phone's number pad would cover the tabs. A real keyboard types into the field. */
 export function PinPad({
   heading,
@@ -46,6 +53,7 @@ export function PinPad({
   const styles = useStyles();
   const roomy = useWindowDimensions().height >= ROOMY_FROM_HEIGHT;
   const [pin, setPin] = useState("");
+  const [focused, setFocused] = useState(false);
   const [mistake, setMistake] = useState<string>();
   const problem = mistake ?? (pin === "" || disabled ? error : undefined);
 
@@ -96,9 +104,14 @@ export function PinPad({
         >
           {problem ?? hint}
         </Text>
+        <View style={[styles.entry, focused && styles.focused]}>
+        <Dots count={pin.length} />
         <TextField
           label="PIN"
           hideLabel
+          caretHidden
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           value={pin}
           onChangeText={type}
           onSubmitEditing={submit}
@@ -109,9 +122,10 @@ export function PinPad({
           autoFocus
           autoComplete="off"
           inputMode="none"
-          style={styles.entry}
+          containerStyle={[StyleSheet.absoluteFill, styles.input]}
           testID="pin-input"
         />
+        </View>
         {DIGIT_ROWS.map((digits) => (
           <View key={digits[0]} style={styles.row}>
             {digits.map(digitKey)}
@@ -152,7 +166,21 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accentWash,
   },
   note: { minHeight: 2 * typeScale.body.lineHeight },
-  entry: { textAlign: "center", fontSize: 28, letterSpacing: 10 },
+  entry: {
+    height: TOUCH_TARGET,
+    marginBottom: space.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.lg,
+    borderBottomWidth: 2,
+    borderBottomColor: "transparent",
+  },
+  focused: { borderBottomColor: colors.accent },
+  // The dots are drawn beneath it, and the rule shows the focus. iOS sends no touches to a view any clearer.
+  input: { opacity: 0.011 },
+  dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 2, borderColor: colors.outline },
+  filled: { borderColor: colors.text, backgroundColor: colors.text },
   row: { flexDirection: "row", gap: space.sm },
   cell: {
     flex: 1,

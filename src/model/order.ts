@@ -19,6 +19,7 @@ export const MAX_LINES = 500;
 
 export const QUANTITY_RULE = "Enter a whole number from 1 to 100,000";
 export const TAX_RULE = "Enter a tax from 0 to 100, with at most three decimals";
+export const LINES_RULE = `An order holds at most ${MAX_LINES} lines`;
 export const DISCOUNT_RULE = "The discount can't be more than the subtotal";
 
 const text = (maxLength: number): z.ZodString =>
@@ -73,7 +74,7 @@ export const orderFieldsSchema = z.object({
   dueDate: z.iso.date("Choose a date from the calendar").nullable(),
   discountCents: z.int(DISCOUNT_RULE).nonnegative(),
   taxPercent: taxPercentSchema,
-  lines: z.array(orderLineSchema).max(MAX_LINES, `An order holds at most ${MAX_LINES} lines`),
+  lines: z.array(orderLineSchema).max(MAX_LINES, LINES_RULE),
   payments: z.array(paymentSchema),
   approvedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,

@@ -45,6 +45,16 @@ test.each([
   expect(errors(changes)).toEqual([expect.stringContaining(error)]);
 });
 
+test("a line that is put right, or spoiled, is judged afresh by the same form", () => {
+  const schema = orderFormSchema(".");
+  const line = newLineValues("only", "hat");
+  const paths = (quantity) => {
+    line.quantity = quantity;
+    return schema.safeParse(typed({ lines: [line] })).error?.issues.map(({ path }) => path.join("."));
+  };
+  expect(["0", "0", "2", "x"].map(paths)).toEqual([["lines.0.quantity"], ["lines.0.quantity"], undefined, ["lines.0.quantity"]]);
+});
+
 test("the limits themselves are allowed", () => {
   expect(
     errors({ lines: [line("100000", "1000000")], taxPercent: "100", discountCents: "100000000000" }),

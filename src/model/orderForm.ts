@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { z } from "zod";
 
 import { idSchema, timestampSchema } from "./fields";
@@ -16,6 +17,8 @@ import {
 import {
   DISCOUNT_RULE,
   discountFits,
+  LINES_RULE,
+  MAX_LINES,
   orderFieldsSchema,
   orderLineSchema,
   paymentSchema,
@@ -92,6 +95,20 @@ export const taxField: TypedNumber = z
 const trimmed = z.string().trim();
 const orNull = trimmed.transform((text) => text || null);
 
+/** The form is checked at each keystroke, which changes one line of up to 500, so each line's verdict is kept. */
+function checkedOnce(schema: z.ZodType<OrderLine, LineValues>): z.ZodType<OrderLine, LineValues> {
+  const verdicts = new Map<string, { typed: string; result: z.ZodSafeParseResult<OrderLine> }>();
+  return z.transform((line: LineValues, context) => {
+    const typed = JSON.stringify(line);
+    const known = verdicts.get(line.id);
+    const result = known?.typed === typed ? known.result : schema.safeParse(line);
+    verdicts.set(line.id, { typed, result });
+    for (const { path, message } of result.error?.issues ?? [])
+      context.issues.push({ code: "custom", path: [...path], message, input: line });
+    return result.data ?? z.NEVER;
+  });
+}
+
 export function orderFormSchema(separator: Separator): z.ZodType<OrderEdits, OrderValues> {
   const order = orderFieldsSchema.shape;
   const line = orderLineSchema.shape;
@@ -110,7 +127,7 @@ export function orderFormSchema(separator: Separator): z.ZodType<OrderEdits, Ord
       dueDate: order.dueDate,
       discountCents: centsField(separator, order.discountCents),
       taxPercent: taxField,
-      lines: z.array(typedLine).pipe(order.lines),
+      lines: z.array(checkedOnce(typedLine)).max(MAX_LINES, LINES_RULE),
     })
     .refine(discountFits, {
       path: ["discountCents"],
@@ -142,6 +159,14 @@ export function orderValues(order: OrderEdits, separator: Separator): OrderValue
       unitPriceCents: amount(line.unitPriceCents),
     })),
   };
+}
+
+/** `stored` with whatever has been typed since the form held `since`, so that a save from another tab undoes nothing. */
+export function mergeTyping(since: OrderValues, typed: OrderValues, stored: OrderValues): OrderValues {
+  const keys = orderValuesSchema.keyof().options;
+  return Object.fromEntries(
+    keys.map((key) => [key, dequal(typed[key], since[key]) ? stored[key] : typed[key]]),
+  ) as OrderValues;
 }
 
 export function newLineValues(id: string, kind: OrderLine["kind"]): LineValues {

@@ -47,11 +47,14 @@ function searchTerms(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }
 
-/** Orders that hold every word of the query in their name, phone, email or number, accents aside. */
+/** Orders that hold every word of the query in their name, phone, email or number, accents aside. An exact number leads. */
 export function searchOrders<Row extends OrderCells>(rows: readonly Row[], query: string): readonly Row[] {
   const terms = searchTerms(query);
   if (terms.length === 0) return rows;
-  return rows.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+  const found = rows.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+  const number = Number(query.trim().replace(/^#/, ""));
+  const named = found.find((row) => row.number === number);
+  return named ? [named, ...found.filter((row) => row !== named)] : found;
 }
 
 /** A quote that nobody has approved and a cancelled order are not owed. */
@@ -79,6 +82,25 @@ export function groupOrders<Row extends OrderCells>(
   }
   return groups;
 }
+
+/** The filters that are a queue of work. */
+export const isQueue = (filter: OrderFilter): boolean =>
+  filter === "overdue" || filter === "approved" || filter === "in_production" || filter === "ready";
+
+/** Orders with no due date come last, and ties keep their order. */
+export function soonestFirst<Row extends OrderCells>(rows: readonly Row[]): Row[] {
+  const byDay = new Map<string, Row[]>();
+  for (const row of rows) {
+    const day = row.dueDate ?? "none";
+    const due = byDay.get(day) ?? [];
+    due.push(row);
+    byDay.set(day, due);
+  }
+  return [...byDay.keys()].sort().flatMap((day) => byDay.get(day) ?? []);
+}
+
+export const owedCents = (rows: readonly OrderCells[]): bigint =>
+  rows.reduce((sum, row) => (isOwed(row) ? sum + BigInt(row.balanceCents) : sum), 0n);
 
 const MAX_SUGGESTIONS = 3;
 

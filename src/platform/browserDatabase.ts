@@ -1,4 +1,4 @@
-import { openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction, type StoreNames } from "idb";
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction, type StoreNames } from "idb";
 
 import type { StoredCells, StoredDocument } from "./database.types";
 
@@ -11,15 +11,47 @@ interface Stores extends DBSchema {
   images: { key: string; value: Uint8Array<ArrayBuffer> };
 }
 
+const NAMES = ["hat-mockup", "hat-mockup-2"] as const;
+const USED_KEY = "hat-mockup.store";
+const OTHER_KEY = "hat-mockup.other-store";
+
+const usedName = (): string => localStorage.getItem(USED_KEY) ?? NAMES[0];
+
 let connection: Promise<IDBPDatabase<Stores>> | null = null;
 
 function forget(): void {
   connection = null;
 }
 
+export function hasOtherDatabase(): boolean {
+  try {
+    return localStorage.getItem(OTHER_KEY) !== null;
+  } catch {
+    // The recovery screen asks, and it is what shows in a browser that allows no storage at all.
+    return false;
+  }
+}
+
+export function switchDatabases(): void {
+  const left = usedName();
+  localStorage.setItem(OTHER_KEY, left);
+  localStorage.setItem(USED_KEY, left === NAMES[0] ? NAMES[1] : NAMES[0]);
+  void connection?.then(
+    (open) => open.close(),
+    () => undefined,
+  );
+  forget();
+}
+
+export async function deleteOtherDatabase(): Promise<void> {
+  const other = localStorage.getItem(OTHER_KEY);
+  if (other !== null && other !== usedName()) await deleteDB(other);
+  localStorage.removeItem(OTHER_KEY);
+}
+
 /** The web build's one IndexedDB connection. Safari drops it in the background, and the next call opens another. */
 export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
-  connection ??= openDB<Stores>("hat-mockup", 1, {
+  connection ??= openDB<Stores>(usedName(), 1, {
     upgrade(created) {
       for (const name of ["cells", "documents", "images"] as const) created.createObjectStore(name);
     },

@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 import type { Database, IdRange, StoredRow, Write } from "./database.types";
 import { createQueue } from "./queue";
+import { otherStoreFiles, storeNames, switchStores } from "./storeFiles";
 
 // Apple's fsync stops at the drive's cache; fullfsync goes through it, and Android ignores the setting.
 // `document` comes last so that reading a list never follows a long record's overflow pages.
@@ -63,8 +64,8 @@ export const database: Database = {
     inTurn(async () => {
       const former = connection;
       connection = null;
-      await former?.closeAsync();
-      connection = await openDatabaseAsync("shop.db");
+      await former?.closeAsync().catch(() => undefined);
+      connection = await openDatabaseAsync(storeNames().used.database);
       await connection.execAsync(SET_UP);
     }),
   read: (collection, id) =>
@@ -94,5 +95,10 @@ export const database: Database = {
     ),
   exclusively: (task) => task(),
   isOpenElsewhere: async () => false,
+  switchToOther: switchStores,
+  hasOther: () => otherStoreFiles().length > 0,
+  async deleteOther() {
+    for (const entry of otherStoreFiles()) entry.delete();
+  },
   keepForGood: async () => true,
 };

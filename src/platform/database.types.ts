@@ -36,6 +36,13 @@ export interface Database {
   /** Runs `task` while no other tab is running one. */
   exclusively<T>(task: () => Promise<T>): Promise<T>;
   isOpenElsewhere(): Promise<boolean>;
+  /**
+   * Changes to the device's other store, images and all, which starts out empty. The one that is left stays untouched,
+   * so a database that will not open can be set aside and tried again later. Call `open` afterward.
+   */
+  switchToOther(): void;
+  hasOther(): boolean;
+  deleteOther(): Promise<void>;
   /** Asks the system not to evict the data when space runs low, and tells whether it agreed. */
   keepForGood(): Promise<boolean>;
 }

@@ -1,4 +1,4 @@
-import { browserDatabase, writeDurably } from "./browserDatabase";
+import { browserDatabase, deleteOtherDatabase, hasOtherDatabase, switchDatabases, writeDurably } from "./browserDatabase";
 import type { Database, IdRange } from "./database.types";
 
 const WRITE_LOCK = "hat-mockup-write";
@@ -67,5 +67,8 @@ export const database: Database = {
     const { held = [] } = await navigator.locks.query();
     return held.filter((lock) => lock.name === TAB_LOCK).length > 1;
   },
+  switchToOther: switchDatabases,
+  hasOther: hasOtherDatabase,
+  deleteOther: deleteOtherDatabase,
   keepForGood: () => navigator.storage.persist(),
 };

@@ -4,9 +4,9 @@ import { readDirectoryAsync } from "expo-file-system/legacy";
 import { claimImageName, imagesInUse, matchesImageName, MissingImageError } from "./imageNames";
 import type { Images } from "./images.types";
 import { createQueue } from "./queue";
+import { storeNames } from "./storeFiles";
 
-// An iOS update moves the documents folder, so its path is never kept.
-const folder = (): Directory => new Directory(Paths.document, "images");
+const folder = (): Directory => new Directory(Paths.document, storeNames().used.images);
 const fileNamed = (name: string): File => new File(folder(), name);
 
 const inTurn = createQueue();

@@ -1,7 +1,5 @@
-import { Directory, Paths } from "expo-file-system";
-
 import type { TempFiles } from "./tempFiles.types";
-import { newTempFile, TEMP_FOLDERS } from "./tempFolders";
+import { leftovers, newTempFile } from "./tempFolders";
 
 export const tempFiles: TempFiles = {
   async write(name, bytes) {
@@ -10,9 +8,6 @@ export const tempFiles: TempFiles = {
     return file.uri;
   },
   async purge() {
-    for (const name of TEMP_FOLDERS) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
+    for (const entry of leftovers()) entry.delete();
   },
 };

@@ -3,6 +3,8 @@ import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { Platform } from "react-native";
+
 import { images } from "@/platform/images";
 import { tempFiles } from "@/platform/tempFiles";
 
@@ -256,6 +258,10 @@ test("the purge removes shared files and the pickers' copies, and leaves the res
   expect(path.basename(shared)).toBe("Invoice 12.pdf");
   for (const folder of ["DocumentPicker", "ImagePicker", "fonts"])
     fs.writeFileSync(path.join(device.folder(`cache/${folder}`), "file"), "");
+  fs.writeFileSync(path.join(device.folder("cache"), "ReactNative-snapshot-image42.png"), "");
+  const iosFolders = Platform.OS === "ios" ? ["tmp/com.example.app-Inbox", "tmp/ReactNative"] : [];
+  for (const folder of iosFolders) fs.writeFileSync(path.join(device.folder(folder), "file"), "");
   await tempFiles.purge();
   expect(fs.readdirSync(device.folder("cache"))).toEqual(["fonts"]);
+  expect(iosFolders.flatMap((folder) => fs.readdirSync(device.folder(folder)))).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { database } from "@/platform/database";
 import { imagesInUse } from "@/platform/imageNames";
 import { images } from "@/platform/images";
 
-import { clearShelf, countRecords, spareShelf, sumOf } from "./backup/shelves";
+import { clearShelf, isFilling, spareShelf } from "./backup/shelves";
 import { fromStoredOrNull, imagesOf } from "./format";
 import { storeState } from "./memory";
 import { countCommitsElsewhere, whenOpen, withStore } from "./open";
@@ -15,7 +15,7 @@ import { scrubIfDue } from "./wipeOrders";
 function clearKilledImport(): Promise<void> {
   return withStore(async () => {
     const shelf = spareShelf(storeState().root);
-    if (sumOf(await countRecords(shelf)) > 0) await database.write(clearShelf(shelf));
+    if (await isFilling(shelf)) await database.write(clearShelf(shelf));
   });
 }
 

@@ -8,6 +8,7 @@ import {
   type Instant,
   type PinSecret,
 } from "@/model/pin";
+import { database } from "@/platform/database";
 import { hashPin, newSalt, PIN_ROUNDS } from "@/platform/pinHash";
 import { createQueue } from "@/platform/queue";
 import { secrets } from "@/platform/secrets";
@@ -46,8 +47,27 @@ function watchBackground(): NativeEventSubscription {
   });
 }
 
+/** Long enough to cross from one guarded screen to the next, even when the timeout is "Immediately". */
+const LEAST_AWAY_MS = 3000;
+let screensOnShow = 0;
+let awayTimer: ReturnType<typeof setTimeout> | undefined;
+
+/**
+ * For as long as a guarded screen is on show. With none on show the timeout runs as it does in the background, since
+ * the phone is then often in a customer's hands.
+ */
+export function holdLockOpen(): () => void {
+  screensOnShow++;
+  clearTimeout(awayTimer);
+  return () => {
+    if (--screensOnShow > 0 || lock.state !== "unlocked") return;
+    awayTimer = setTimeout(lockNow, Math.max(LEAST_AWAY_MS, getSettings().lockTimeoutMin * 60_000));
+  };
+}
+
 function setLock(next: Lock): void {
   lock = next;
+  clearTimeout(awayTimer);
   backgroundWatch?.remove();
   backgroundWatch = next.state === "unlocked" ? watchBackground() : null;
   announce();
@@ -62,7 +82,7 @@ export function lockNow(): void {
 
 async function holdsOrderData(): Promise<boolean> {
   const lists = await Promise.all([readRows("orders"), readRows("orderDrafts")]);
-  return lists.some((rows) => rows.length > 0) || storeState().root.safetyCopy !== null;
+  return lists.some((rows) => rows.length > 0) || storeState().root.safetyCopy !== null || database.hasOther();
 }
 
 async function readSecret(): Promise<PinSecret | null> {

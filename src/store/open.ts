@@ -1,9 +1,10 @@
 import { database } from "@/platform/database";
 import { createQueue } from "@/platform/queue";
 
+import { filledShelves } from "./backup/shelves";
 import { dropLists, loadList, refreshRow } from "./lists";
 import { setStoreState, storeState } from "./memory";
-import { readRoot, type Root } from "./root";
+import { DamagedRootError, EMPTY_ROOT, readRoot, type Root } from "./root";
 import { TABLE_NAMES } from "./tables";
 
 const inTurn = createQueue();
@@ -48,7 +49,10 @@ export function openStore(): Promise<void> {
   opening = inTurn(async () => {
     try {
       await database.open(() => void withStore(async () => undefined).catch(failStore));
-      await reload(await readRoot());
+      const root = await readRoot();
+      // Every commit writes the root, so records with none mean that it was lost.
+      if (root === EMPTY_ROOT && (await filledShelves()).length > 0) throw new DamagedRootError();
+      await reload(root);
       setStoreState({ status: { state: "open" } });
     } catch (error) {
       failStore(error);

@@ -56,12 +56,19 @@ export function collectionsOf(table: TableName): string[] {
   return [...new Set(SHELVES.map((shelf) => collectionOf(table, shelf)))];
 }
 
+/** The records may all be whole, but nothing says which shelf is the shop. */
+export class DamagedRootError extends Error {
+  constructor() {
+    super("The index of the shop's database is damaged.");
+  }
+}
+
 export async function readRoot(): Promise<Root> {
   const stored = await database.read(ROOT, ROOT);
   if (!stored) return EMPTY_ROOT;
   if (stored.format > FORMAT_VERSION) throw new NewerFormatError("The shop on this device", stored.format);
   const root = rootSchema.safeParse(parseJson(stored.document));
-  if (!root.success) throw new Error("The index of the shop's database is damaged.");
+  if (!root.success) throw new DamagedRootError();
   return root.data;
 }
 

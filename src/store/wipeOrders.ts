@@ -19,7 +19,10 @@ export function scrubIfDue(): Promise<void> {
 
 /** Removes all order data, from the safety copy and from temporary files too, and no designs. */
 export async function wipeOrderData(): Promise<void> {
-  await tempFiles.purge();
+  // Each start purges again, so a file that will not go now must not keep the owner from a new PIN.
+  await tempFiles.purge().catch(() => undefined);
+  // A store that was set aside cannot be opened to pick its orders out.
+  await database.deleteOther();
   await withStore(async () => {
     const writes = TABLE_NAMES.filter((table) => TABLES[table].isOrderData)
       .flatMap(collectionsOf)

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { makeStyles } from "./theme";
-import { COLUMN_WIDTH, space } from "./tokens";
+import { COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from "./tokens";
 
 interface Props {
   title: string;
@@ -19,6 +19,8 @@ interface Props {
   scroll?: boolean;
   /** Insets scrolling content and spaces its children. Leave it off for rows, which run edge to edge. */
   padded?: boolean;
+  /** Lets the column grow for content that lays itself out side by side. */
+  wide?: boolean;
   /** Stays at the bottom, for the main action. */
   footer?: ReactNode;
   children: ReactNode;
@@ -31,6 +33,7 @@ export function Screen({
   actions,
   scroll,
   padded,
+  wide,
   footer,
   children,
   testID,
@@ -62,6 +65,7 @@ export function Screen({
           <View
             style={[
               styles.column,
+              wide && styles.wide,
               padded && styles.padded,
               { paddingBottom: space.xl + (footer ? 0 : homeBar) },
             ]}
@@ -74,7 +78,7 @@ export function Screen({
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: space.md + homeBar }]}>
-          <View style={[styles.column, styles.footerColumn]}>{footer}</View>
+          <View style={[styles.column, wide && styles.wide, styles.footerColumn]}>{footer}</View>
         </View>
       )}
     </View>
@@ -98,6 +102,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.rule,
   },
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  wide: { maxWidth: WIDE_COLUMN_WIDTH },
   padded: { padding: space.lg, gap: space.lg },
   footer: {
     paddingTop: space.md,

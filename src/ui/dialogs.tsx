@@ -52,21 +52,22 @@ async function ask<Value>(question: Omit<Question, "key" | "answer">): Promise<V
 export const choose = <const Value,>(question: Words & { choices: Choice<Value>[] }): Promise<Value | null> =>
   ask(question);
 
-export async function confirm(
-  question: Words & { confirmLabel: string; danger?: boolean },
-): Promise<boolean> {
-  const kind = question.danger ? "danger" : "primary";
-  const choices = [{ value: true, label: question.confirmLabel, kind, testID: "dialog-confirm" } as const];
-  return (await choose({ ...question, choices })) ?? false;
+interface Confirming {
+  confirmLabel: string;
+  danger?: boolean;
+}
+
+function confirmChoice({ confirmLabel, danger }: Confirming): Choice<true> {
+  return { value: true, label: confirmLabel, kind: danger ? "danger" : "primary", testID: "dialog-confirm" };
+}
+
+export async function confirm(question: Words & Confirming): Promise<boolean> {
+  return (await choose({ ...question, choices: [confirmChoice(question)] })) ?? false;
 }
 
 /** Resolves with the typed text, trimmed, or null when the dialog is cancelled. */
-export const prompt = (question: Words & Field & { confirmLabel: string }): Promise<string | null> =>
-  ask({
-    ...question,
-    field: question,
-    choices: [{ value: null, label: question.confirmLabel, kind: "primary", testID: "dialog-confirm" }],
-  });
+export const prompt = (question: Words & Field & Confirming): Promise<string | null> =>
+  ask({ ...question, field: question, choices: [confirmChoice(question)] });
 
 /** Cancels every open dialog, as when what they ask about is no longer on show. */
 export const cancelDialogs = (): void => questions.get().forEach((question) => question.answer(null));

@@ -59,6 +59,8 @@ export const ICON_SIZE = 22;
 export const WIDE_FROM = 900;
 /** Forms and lists stop growing here. */
 export const COLUMN_WIDTH = 720;
+/** Tables and two-column pages stop growing here. */
+export const WIDE_COLUMN_WIDTH = 1120;
 export const MAX_TEXT_SCALE = 1.5;
 export const LIFTED = "0 4px 16px rgba(24, 19, 13, 0.28)";
 

@@ -94,7 +94,7 @@ export default function BackupScreen({ navigation, route }: ScreenProps<"Backup"
   }, [outcome]);
 
   return (
-    <PinGate>
+    <PinGate title="Backup">
       <CurrentStep jobs={jobs} onBack={() => navigation.goBack()} />
     </PinGate>
   );

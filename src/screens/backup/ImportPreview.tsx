@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { formatCount, momentText } from "@/components/shopWords";
 import type { Manifest } from "@/store/backup/layout";
 import { storeState, useMemory } from "@/store/memory";
 import { Notice } from "@/ui/Notice";
@@ -9,7 +10,7 @@ import { makeStyles } from "@/ui/theme";
 import { space } from "@/ui/tokens";
 
 import { useCounts } from "./useCounts";
-import { formatCount, formatMoment, gapsIn } from "./wording";
+import { gapsIn } from "./wording";
 
 const KINDS = [
   ["mockups", "Mockups"],
@@ -28,7 +29,7 @@ export function ImportPreview({ manifest }: { manifest: Manifest }): ReactNode {
   return (
     <>
       <View style={styles.words}>
-        <Text variant="strong">Backup of {formatMoment(manifest.createdAt)}</Text>
+        <Text variant="strong">Backup of {momentText(manifest.createdAt)}</Text>
         <Text color="muted">Every record and image in it has been checked.</Text>
       </View>
       <View role="table" aria-label="What the backup replaces" testID="backup-preview">
@@ -64,7 +65,7 @@ export function ImportPreview({ manifest }: { manifest: Manifest }): ReactNode {
         Importing replaces all of these and your shop settings. Your PIN stays. What is here now is kept as a
         safety copy
         {safetyCopy
-          ? `, in place of the one from ${formatMoment(safetyCopy.takenAt)}.`
+          ? `, in place of the one from ${momentText(safetyCopy.takenAt)}.`
           : " that you can restore."}
       </Text>
     </>

@@ -1,25 +1,7 @@
-import { getLocales } from "expo-localization";
-
+import { counted } from "@/components/shopWords";
 import { BackupRefusal, type Manifest } from "@/store/backup/layout";
 import { isStorageFull, reasonOf } from "@/store/commit";
 import { NewerFormatError } from "@/store/format";
-
-export function formatMoment(at: string): string {
-  const parts = {
-    year: "numeric",
-    month: "short",
-    day: "numeric",
-    hour: "numeric",
-    minute: "2-digit",
-  } as const;
-  return new Intl.DateTimeFormat(getLocales()[0].languageTag, parts).format(new Date(at));
-}
-
-export const formatCount = (count: number): string => count.toLocaleString(getLocales()[0].languageTag);
-
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
-}
 
 /** What the device had already lost when the backup was made, or null if nothing. */
 export function gapsIn({ unreadableRecords, missingImages }: Manifest): string | null {

@@ -7,6 +7,7 @@ import { Linking, StyleSheet, View } from "react-native";
 
 import { FormField } from "@/components/FormField";
 import { emailLink, phoneLink } from "@/model/contactLinks";
+import { orderFieldsSchema } from "@/model/order";
 import { suggestCustomers, type Customer } from "@/model/orderList";
 import { useRows } from "@/store/records";
 import type { Glyph } from "@/ui/Icon";
@@ -58,11 +59,16 @@ function Suggestions({
   );
 }
 
-export function CustomerFields({ editor: { form, order } }: { editor: OrderEditor }): ReactNode {
+interface Props {
+  editor: OrderEditor;
+  first: boolean;
+}
+
+export function CustomerFields({ editor: { form, order }, first }: Props): ReactNode {
   const { control } = form;
   const [name, phone, email] = useWatch({ control, name: ["customerName", "phone", "email"] });
   const call = phoneLink(phone);
-  const write = email.includes("@") && emailLink(email, order ? `Order ${order.number}` : "Your order");
+  const write = orderFieldsSchema.shape.email.safeParse(email.trim()).success && emailLink(email, order ? `Order ${order.number}` : "Your order");
 
   function fill(customer: Customer): void {
     for (const key of ["customerName", "phone", "email"] as const)
@@ -71,7 +77,7 @@ export function CustomerFields({ editor: { form, order } }: { editor: OrderEdito
 
   // The owner's own name and number are what autofill would offer, so it is off.
   return (
-    <Part title="Customer">
+    <Part title="Customer" first={first}>
       <FormField
         control={control}
         name="customerName"
@@ -89,6 +95,7 @@ export function CustomerFields({ editor: { form, order } }: { editor: OrderEdito
         name="phone"
         label="Phone"
         inputMode="tel"
+        enterKeyHint="next"
         autoComplete="off"
         onSubmitEditing={() => form.setFocus("email")}
         trailing={call && <LinkButton icon={Phone} label="Call the customer" link={call} />}

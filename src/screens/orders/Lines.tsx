@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { designKey, type OrderDesigns } from "@/model/approval";
 import { parseQuantity } from "@/model/money";
-import { hatCount, hatsText, MAX_LINES } from "@/model/order";
+import { hatCount, hatsText, LINES_RULE, MAX_LINES } from "@/model/order";
 import { newLineValues, type LineValues } from "@/model/orderForm";
 import { breakFor } from "@/model/priceBreaks";
 import { newId } from "@/platform/ids";
@@ -146,7 +146,7 @@ export function Lines({
       </View>
       {full && (
         <Text variant="caption" color="muted">
-          An order holds at most {MAX_LINES} lines.
+          {LINES_RULE}.
         </Text>
       )}
       <PriceSuggestion form={form} lines={lines} hats={hats} />

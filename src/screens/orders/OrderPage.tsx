@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { FormField } from "@/components/FormField";
 import { HelpButton } from "@/components/HelpButton";
@@ -10,6 +11,8 @@ import { useOrderDesigns } from "@/store/orderDesigns";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
+import { useIsWide } from "@/ui/theme";
+import { space } from "@/ui/tokens";
 
 import { CustomerFields } from "./CustomerFields";
 import { DesignCards, DesignNotices } from "./Designs";
@@ -26,6 +29,7 @@ import type { OrderEditor } from "./useOrderEditor";
 export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
   const navigation = useNavigation();
   const { decimalSeparator } = useMoney();
+  const wide = useIsWide();
   const { form, order } = editor;
   const { control } = form;
   const [lines, discountCents, taxPercent] = useWatch({
@@ -34,6 +38,41 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
   });
   const totals = typedTotals({ lines, discountCents, taxPercent }, order?.payments ?? [], decimalSeparator);
   const designs = useOrderDesigns(lines);
+
+  const standing = (
+    <>
+      <StatusAndDueDate editor={editor} />
+      {order && <ReorderButton editor={editor} order={order} />}
+      <DesignNotices editor={editor} designs={designs} />
+    </>
+  );
+  const work = (
+    <>
+      <CustomerFields editor={editor} first={wide} />
+      <Lines form={form} lines={lines} designs={designs} />
+    </>
+  );
+  const money = (
+    <>
+      <Totals control={control} totals={totals} />
+      {order && <Payments editor={editor} order={order} totals={totals} />}
+      <DesignCards editor={editor} designs={designs} />
+      {lines.length > 0 && <Paperwork editor={editor} />}
+    </>
+  );
+  const notes = (
+    <Part title="Notes">
+      <FormField
+        control={control}
+        name="notes"
+        label="Notes"
+        hideLabel
+        hint="Printed on the job ticket, never on a quote or an invoice."
+        multiline
+        testID="order-notes"
+      />
+    </Part>
+  );
 
   return (
     <Screen
@@ -48,6 +87,7 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
       footer={<SaveBar editor={editor} totals={totals} />}
       scroll
       padded
+      wide={wide}
       testID="order-screen"
     >
       {editor.restored && (
@@ -58,26 +98,31 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
           <Button label="Discard changes" onPress={() => void editor.discard()} />
         </Notice>
       )}
-      <StatusAndDueDate editor={editor} />
-      {order && <ReorderButton editor={editor} order={order} />}
-      <DesignNotices editor={editor} designs={designs} />
-      <CustomerFields editor={editor} />
-      <Lines form={form} lines={lines} designs={designs} />
-      <Totals control={control} totals={totals} />
-      {order && <Payments editor={editor} order={order} totals={totals} />}
-      <DesignCards editor={editor} designs={designs} />
-      {lines.length > 0 && <Paperwork editor={editor} />}
-      <Part title="Notes">
-        <FormField
-          control={control}
-          name="notes"
-          label="Notes"
-          hideLabel
-          hint="Printed on the job ticket, never on a quote or an invoice."
-          multiline
-          testID="order-notes"
-        />
-      </Part>
+      {wide ? (
+        <View style={styles.columns}>
+          <View style={styles.main}>
+            {work}
+            {notes}
+          </View>
+          <View style={styles.side}>
+            {standing}
+            {money}
+          </View>
+        </View>
+      ) : (
+        <>
+          {standing}
+          {work}
+          {money}
+          {notes}
+        </>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", alignItems: "flex-start", gap: space.xxl },
+  main: { flex: 3, gap: space.lg },
+  side: { flex: 2, gap: space.lg },
+});

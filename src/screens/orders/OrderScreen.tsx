@@ -18,7 +18,7 @@ import { useOrderEditor } from "./useOrderEditor";
 function Editing({ opened }: { opened: OpenedOrder }): ReactNode {
   const editor = useOrderEditor(opened);
   return (
-    <PinGate>
+    <PinGate title="Order">
       <OrderPage editor={editor} />
     </PinGate>
   );
@@ -43,7 +43,7 @@ function Opening({ navigation, route }: ScreenProps<"Order">): ReactNode {
     );
   }
   return (
-    <PinGate>
+    <PinGate title="Order">
       <Screen title="Order" onBack={back}>
         <EmptyState icon={CircleAlert} title="Can't open this order" message={result.problem}>
           <Button label="Go back" onPress={back} />

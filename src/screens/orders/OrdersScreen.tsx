@@ -11,9 +11,10 @@ import { View } from "react-native";
 import { BackupReminder } from "@/components/BackupReminder";
 import { HelpButton } from "@/components/HelpButton";
 import { PinGate } from "@/components/PinGate";
+import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
 import { ORDER_STATUSES } from "@/model/order";
-import { FILTER_LABELS, groupOrders, searchOrders, type OrderFilter } from "@/model/orderList";
+import { FILTER_LABELS, groupOrders, isQueue, owedCents, searchOrders, soonestFirst, type OrderCells, type OrderFilter } from "@/model/orderList";
 import { nowIso } from "@/platform/ids";
 import { lockNow } from "@/store/lock";
 import { useRows } from "@/store/records";
@@ -26,8 +27,9 @@ import { ListRow } from "@/ui/ListRow";
 import { Progress } from "@/ui/Progress";
 import { Screen } from "@/ui/Screen";
 import { SearchField } from "@/ui/SearchField";
-import { makeStyles } from "@/ui/theme";
-import { COLUMN_WIDTH, space } from "@/ui/tokens";
+import { Text } from "@/ui/Text";
+import { makeStyles, useIsWide } from "@/ui/theme";
+import { COLUMN_WIDTH, space, WIDE_COLUMN_WIDTH } from "@/ui/tokens";
 
 import { CsvButton } from "./CsvButton";
 import { OrderRow } from "./OrderRow";
@@ -48,9 +50,28 @@ function UnsavedOrders({ onOpen }: { onOpen(this: void, orderId: string): void }
   ));
 }
 
+function Summary({ rows, filter }: { rows: readonly OrderCells[]; filter: OrderFilter }): ReactNode {
+  const styles = useStyles();
+  const { amount } = useMoney();
+  const owed = useMemo(() => owedCents(rows), [rows]);
+  return (
+    <View style={styles.summary}>
+      <Text variant="label" color="muted">
+        {isQueue(filter) ? "Soonest due first" : "Newest first"}
+      </Text>
+      {owed > 0 && (
+        <Text variant="label" color="muted" figures testID="orders-owed">
+          {amount(owed)} to collect
+        </Text>
+      )}
+    </View>
+  );
+}
+
 function Orders(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const wide = useIsWide();
   const rows = useRows("orders");
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<OrderFilter>("all");
@@ -58,7 +79,7 @@ function Orders(): ReactNode {
   const today = calendarDate(nowIso());
   const groups = useMemo(() => groupOrders(searchOrders(rows ?? [], sought), today), [rows, sought, today]);
   const open = useCallback((orderId: string) => navigation.navigate("Order", { orderId }), [navigation]);
-  const shown = groups[filter];
+  const shown = useMemo(() => (isQueue(filter) ? soonestFirst(groups[filter]) : groups[filter]), [groups, filter]);
   const hasOrders = rows !== undefined && rows.length > 0;
   const alerts = (["overdue", "owed"] as const).filter((name) => groups[name].length > 0 || name === filter);
 
@@ -104,8 +125,8 @@ function Orders(): ReactNode {
         key={filter}
         data={shown}
         keyExtractor={(row) => row.id}
-        renderItem={({ item }) => <OrderRow row={item} today={today} onOpen={open} />}
-        ListHeaderComponent={top}
+        renderItem={({ item }) => <OrderRow row={item} today={today} wide={wide} onOpen={open} />}
+        ListHeaderComponent={<>{top}<Summary rows={shown} filter={filter} /></>}
         contentContainerStyle={styles.rows}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -125,7 +146,7 @@ function Orders(): ReactNode {
         </>
       }
     >
-      <View style={styles.column}>
+      <View style={[styles.column, wide && styles.wide]}>
         {hasOrders && (
           <View style={styles.filters}>
             <SearchField
@@ -159,7 +180,7 @@ function Orders(): ReactNode {
 
 export default function OrdersScreen(): ReactNode {
   return (
-    <PinGate>
+    <PinGate title="Orders">
       <Orders />
     </PinGate>
   );
@@ -167,7 +188,18 @@ export default function OrdersScreen(): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
-  filters: { gap: space.xs, paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  wide: { maxWidth: WIDE_COLUMN_WIDTH },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  filters: { gap: space.xs },
   search: { marginHorizontal: space.lg },
   rows: { paddingBottom: FAB_CLEARANCE },
 }));

@@ -10,17 +10,20 @@ export function Part({
   title,
   note,
   action,
+  first,
   children,
 }: {
   title: string;
   note?: string;
   /** An icon button at the end of the heading. */
   action?: ReactNode;
+  /** At the top of a column, with nothing to be ruled off from. */
+  first?: boolean;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.part}>
+    <View style={[styles.part, !first && styles.ruled]}>
       <View style={styles.heading}>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
@@ -58,8 +61,8 @@ export function AmountRow({ label, amount, strong, testID }: AmountProps): React
 }
 
 const useStyles = makeStyles((colors) => ({
-  part: {
-    gap: space.md,
+  part: { gap: space.md },
+  ruled: {
     marginTop: space.xs,
     paddingTop: space.lg,
     borderTopWidth: 1,

@@ -1,5 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/components/useMoney";
@@ -21,6 +22,7 @@ export function SaveBar({
 }): ReactNode {
   const { amount } = useMoney();
   const { busy, run } = useTask();
+  const { errors, isSubmitted } = useFormState({ control: editor.form.control });
   const saved = editor.order !== null && !editor.unsaved;
 
   async function save(): Promise<void> {
@@ -31,6 +33,12 @@ export function SaveBar({
   }
 
   return (
+    <>
+    {isSubmitted && Object.keys(errors).length > 0 && (
+      <Text variant="caption" color="danger" role="alert" testID="order-problem">
+        Not saved yet. Fix what is marked in red.
+      </Text>
+    )}
     <View style={styles.bar}>
       <View style={styles.total} aria-live="polite">
         <Text variant="label" color="muted">
@@ -50,6 +58,7 @@ export function SaveBar({
         testID="order-save"
       />
     </View>
+    </>
   );
 }
 

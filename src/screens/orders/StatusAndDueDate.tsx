@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
-import type { OrderStatus } from "@/model/order";
+import { ORDER_STATUSES, type OrderStatus } from "@/model/order";
 import { isOverdue, NEXT_STATUSES, STATUS_LABELS } from "@/model/status";
 import { nowIso } from "@/platform/ids";
 import { moveOrder } from "@/store/orders";
@@ -20,6 +20,7 @@ import { type Glyph, Icon } from "@/ui/Icon";
 import { Menu } from "@/ui/Menu";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
+import { useColors } from "@/ui/theme";
 import { space } from "@/ui/tokens";
 
 import { DateInput } from "./DateInput";
@@ -44,6 +45,21 @@ const confirmCancelling = (): Promise<boolean> =>
     cancelLabel: "Keep it",
     danger: true,
   });
+
+const STEPS = ORDER_STATUSES.filter((status) => status !== "cancelled");
+
+/** How far along the order is, at a glance. The status field says it in words. */
+function Track({ status }: { status: (typeof STEPS)[number] }): ReactNode {
+  const { accent, rule } = useColors();
+  const reached = STEPS.indexOf(status);
+  return (
+    <View style={styles.track} aria-hidden>
+      {STEPS.map((step, index) => (
+        <View key={step} style={[styles.step, { backgroundColor: index <= reached ? accent : rule }]} />
+      ))}
+    </View>
+  );
+}
 
 export function StatusAndDueDate({ editor: { form, order, save } }: { editor: OrderEditor }): ReactNode {
   const { day } = useMoney();
@@ -91,6 +107,7 @@ export function StatusAndDueDate({ editor: { form, order, save } }: { editor: Or
       <FieldBox label="Due date" error={fieldState.error?.message ?? (overdue ? "Overdue" : undefined)}>
         <DateInput label="Due date" value={field.value} onChange={field.onChange} testID="order-due" />
       </FieldBox>
+      {order && status !== "cancelled" && <Track status={status} />}
       {order && (
         <Text variant="caption" color="muted" style={styles.history} testID="order-history">
           Taken {day(calendarDate(order.createdAt))}
@@ -103,5 +120,7 @@ export function StatusAndDueDate({ editor: { form, order, save } }: { editor: Or
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  track: { width: "100%", flexDirection: "row", gap: space.xs, marginTop: space.xs },
+  step: { flex: 1, height: 4 },
   history: { width: "100%" },
 });

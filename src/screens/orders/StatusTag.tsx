@@ -8,11 +8,11 @@ import { useColors } from "@/ui/theme";
 import { type ColorName, radius, space } from "@/ui/tokens";
 
 const TONES: Record<OrderStatus, { ink: ColorName; ground: ColorName }> = {
-  pending: { ink: "warning", ground: "warningWash" },
-  approved: { ink: "accent", ground: "accentWash" },
-  in_production: { ink: "background", ground: "text" },
+  pending: { ink: "text", ground: "sunken" },
+  approved: { ink: "warning", ground: "warningWash" },
+  in_production: { ink: "accent", ground: "accentWash" },
   ready: { ink: "success", ground: "successWash" },
-  completed: { ink: "muted", ground: "sunken" },
+  completed: { ink: "background", ground: "muted" },
   cancelled: { ink: "danger", ground: "dangerWash" },
 };
 

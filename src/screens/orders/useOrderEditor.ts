@@ -7,6 +7,7 @@ import { useLeaveQuestion } from "@/components/useLeaveQuestion";
 import { useMoney } from "@/components/useMoney";
 import type { Order } from "@/model/order";
 import {
+  mergeTyping,
   orderFormSchema,
   orderValues,
   paymentFormSchema,
@@ -74,11 +75,12 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
     draft.current?.changed();
   }
 
-  /** Shows a stored order, unless something has been typed since the form held `since`. */
+  /** Shows a stored order, in every field that has not been typed in since the form held `since`. */
   function adopt(stored: Order, since: OrderValues): void {
     const values = orderValues(stored, decimalSeparator);
     savedValues.current = values;
-    if (dequal(form.getValues(), since) && isUnsaved()) form.reset(values);
+    const merged = mergeTyping(since, form.getValues(), values);
+    if (!dequal(merged, form.getValues())) form.reset(copyOf(merged), { keepErrors: true, keepIsSubmitted: true });
     setOrder(stored);
     noteChange();
   }
@@ -114,13 +116,10 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
   async function saveForm(): Promise<Order | null> {
     const typed = copyOf(form.getValues());
     let saved: Order | null = null;
-    await form.handleSubmit(
-      async (edits) => {
-        saved = await saveOrder(id, edits);
-        adopt(saved, typed);
-      },
-      () => toastError("Fix the marked fields, then try again."),
-    )();
+    await form.handleSubmit(async (edits) => {
+      saved = await saveOrder(id, edits);
+      adopt(saved, typed);
+    })();
     return saved;
   }
 
@@ -138,7 +137,7 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
   }
 
   async function discard(): Promise<void> {
-    form.reset(savedValues.current);
+    form.reset(copyOf(savedValues.current));
     noteChange();
     // A draft that a full device could not remove is only offered again.
     await discardOrderDraft(id).catch(() => undefined);

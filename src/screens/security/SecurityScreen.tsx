@@ -4,6 +4,7 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { HelpButton } from "@/components/HelpButton";
 import { AskPin, ChoosePin } from "@/components/PinEntry";
 import { PinGate } from "@/components/PinGate";
 import type { ScreenProps } from "@/components/routes";
@@ -19,6 +20,7 @@ import { makeStyles } from "@/ui/theme";
 import { toast, toastError } from "@/ui/toast";
 import { space } from "@/ui/tokens";
 
+const TITLE = "PIN and lock";
 const TIMEOUTS_MIN = [0, 1, 5, 15, 30, 60];
 
 function timeoutLabel(minutes: number): string {
@@ -71,7 +73,7 @@ function Timeouts(): ReactNode {
         </Tappable>
       ))}
       <Text variant="caption" color="muted" style={styles.note}>
-        Orders lock after this long in the background, and whenever the app starts. The PIN is a screen lock:
+        Orders lock after this long in the background or on other screens, and whenever the app starts. The PIN is a screen lock:
         it does not encrypt your orders or your backup files.
       </Text>
     </View>
@@ -87,7 +89,7 @@ function Security({ onBack }: { onBack(this: void): void }): ReactNode {
     toast("Orders locked");
   }
   return (
-    <Screen title="Security" onBack={onBack} scroll>
+    <Screen title={TITLE} onBack={onBack} actions={<HelpButton article="pin" />} scroll>
       <Section title="PIN">
         <ListRow icon={KeyRound} title="Change PIN" onPress={() => setChanging(true)} testID="pin-change" />
         <ListRow icon={LockKeyhole} title="Lock now" trailing={null} onPress={lock} />
@@ -101,7 +103,7 @@ function Security({ onBack }: { onBack(this: void): void }): ReactNode {
 
 export default function SecurityScreen({ navigation }: ScreenProps<"Security">): ReactNode {
   return (
-    <PinGate>
+    <PinGate title={TITLE}>
       <Security onBack={() => navigation.goBack()} />
     </PinGate>
   );

@@ -355,7 +355,7 @@ describe("over a shop with work in it", () => {
     const backup = await exported();
     expect(hasNewWork(storeState().root)).toBe(true);
     await markBackedUp(backup);
-    await updateSettings({ favoriteHatIds: ["richardson-112"] });
+    await updateSettings({ recentColors: ["#123456"] });
     await saveDraft(sampleMockup(0));
     expect([hasNewWork(storeState().root), getSettings().lastBackupAt]).toEqual([
       false,

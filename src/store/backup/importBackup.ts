@@ -7,14 +7,14 @@ import { imagesInUse } from "@/platform/imageNames";
 import { images } from "@/platform/images";
 import { writeWithRoot } from "@/store/commit";
 import { fromStoredOrNull, toStored } from "@/store/format";
-import { storeState } from "@/store/memory";
+import { setStoreState, storeState } from "@/store/memory";
 import { failStore, reload, withStore } from "@/store/open";
 import { collectionOf, type Root, type Shelf } from "@/store/root";
 import { getSettings } from "@/store/settings";
 
 import type { Manifest, Report } from "./layout";
 import { readBackup } from "./readBackup";
-import { clearShelf, spareShelf } from "./shelves";
+import { clearShelf, markFilling, spareShelf } from "./shelves";
 
 function settingWrite(table: "settings" | "deviceSettings", shelf: Shelf, id: string, value: unknown): Write {
   return { kind: "put", collection: collectionOf(table, shelf), row: toStored(table, { id, value }) };
@@ -47,7 +47,7 @@ async function fillShelf(
   addedImages: string[],
 ): Promise<Manifest> {
   const known = new Set([...(await images.list()), ...imagesInUse]);
-  await database.write(clearShelf(shelf));
+  await database.write([...clearShelf(shelf), markFilling(shelf, true)]);
   return readBackup(file, report, {
     rows: (table, rows) =>
       database.write(rows.map((row) => ({ kind: "put", collection: collectionOf(table, shelf), row }))),
@@ -83,7 +83,7 @@ export function importBackup(file: LargeFile, report: Report): Promise<void> {
       const formerCopy = root.safetyCopy ? clearShelf(root.safetyCopy.shelf) : [];
       swapped = await swapTo(
         shelf,
-        [...formerCopy, settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt)],
+        [...formerCopy, markFilling(shelf, false), settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt)],
         true,
       );
     } catch (error) {
@@ -100,5 +100,12 @@ export function restoreSafetyCopy(): Promise<void> {
     const { safetyCopy } = storeState().root;
     if (!safetyCopy) throw new Error("There is no safety copy on this device.");
     await reload(await swapTo(safetyCopy.shelf, [], false)).catch(failStore);
+  });
+}
+
+export function deleteSafetyCopy(): Promise<void> {
+  return withStore(async () => {
+    const { safetyCopy } = storeState().root;
+    if (safetyCopy) setStoreState({ root: await writeWithRoot(clearShelf(safetyCopy.shelf), { safetyCopy: null, changed: [] }) });
   });
 }
