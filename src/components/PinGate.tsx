@@ -100,7 +100,11 @@ export function PinGate({ title, children }: { title: string; children: ReactNod
   if (lock.state === "unlocked") return <Unlocked focused={focused}>{children}</Unlocked>;
   const isTab = navigation.getState()?.type === "tab";
   return (
-    <Screen title={title} onBack={isTab ? undefined : () => navigation.goBack()} actions={<HelpButton article="pin" />}>
+    <Screen
+      title={title}
+      onBack={isTab ? undefined : () => navigation.goBack()}
+      actions={<HelpButton article="pin" />}
+    >
       {focused && <Challenge lock={lock} />}
     </Screen>
   );

@@ -105,26 +105,26 @@ export function PinPad({
           {problem ?? hint}
         </Text>
         <View style={[styles.entry, focused && styles.focused]}>
-        <Dots count={pin.length} />
-        <TextField
-          label="PIN"
-          hideLabel
-          caretHidden
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          value={pin}
-          onChangeText={type}
-          onSubmitEditing={submit}
-          blurOnSubmit={false}
-          editable={!disabled}
-          aria-disabled={disabled}
-          secureTextEntry
-          autoFocus
-          autoComplete="off"
-          inputMode="none"
-          containerStyle={[StyleSheet.absoluteFill, styles.input]}
-          testID="pin-input"
-        />
+          <Dots count={pin.length} />
+          <TextField
+            label="PIN"
+            hideLabel
+            caretHidden
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            value={pin}
+            onChangeText={type}
+            onSubmitEditing={submit}
+            blurOnSubmit={false}
+            editable={!disabled}
+            aria-disabled={disabled}
+            secureTextEntry
+            autoFocus
+            autoComplete="off"
+            inputMode="none"
+            containerStyle={[StyleSheet.absoluteFill, styles.input]}
+            testID="pin-input"
+          />
         </View>
         {DIGIT_ROWS.map((digits) => (
           <View key={digits[0]} style={styles.row}>

@@ -52,7 +52,12 @@ test("a line that is put right, or spoiled, is judged afresh by the same form", 
     line.quantity = quantity;
     return schema.safeParse(typed({ lines: [line] })).error?.issues.map(({ path }) => path.join("."));
   };
-  expect(["0", "0", "2", "x"].map(paths)).toEqual([["lines.0.quantity"], ["lines.0.quantity"], undefined, ["lines.0.quantity"]]);
+  expect(["0", "0", "2", "x"].map(paths)).toEqual([
+    ["lines.0.quantity"],
+    ["lines.0.quantity"],
+    undefined,
+    ["lines.0.quantity"],
+  ]);
 });
 
 test("the limits themselves are allowed", () => {

@@ -1,9 +1,22 @@
 import { sampleOrder } from "../../tools/shop/sampleRecords";
-import { groupOrders, orderCells, owedCents, searchOrders, soonestFirst, suggestCustomers } from "./orderList";
+import {
+  groupOrders,
+  orderCells,
+  owedCents,
+  searchOrders,
+  soonestFirst,
+  suggestCustomers,
+} from "./orderList";
 
 const rows = [
   { customerName: "O’Brien Plumbing", phone: "(312) 555-1001", status: "ready", dueDate: null },
-  { customerName: "Łódź Rowing", phone: null, email: "oars@example.pl", status: "approved", dueDate: "2026-03-02" },
+  {
+    customerName: "Łódź Rowing",
+    phone: null,
+    email: "oars@example.pl",
+    status: "approved",
+    dueDate: "2026-03-02",
+  },
   { customerName: "Peña Roofing", phone: null, email: null, status: "cancelled", dueDate: "2026-01-05" },
   { customerName: "Peña Roofing", phone: "555-0199", status: "pending", dueDate: "2026-02-01" },
 ].map((order, index) => orderCells({ ...sampleOrder(3 - index), ...order }));

@@ -1,4 +1,10 @@
-import { browserDatabase, deleteOtherDatabase, hasOtherDatabase, switchDatabases, writeDurably } from "./browserDatabase";
+import {
+  browserDatabase,
+  deleteOtherDatabase,
+  hasOtherDatabase,
+  switchDatabases,
+  writeDurably,
+} from "./browserDatabase";
 import type { Database, IdRange } from "./database.types";
 
 const WRITE_LOCK = "hat-mockup-write";

@@ -6,7 +6,9 @@ import { newId } from "./ids";
 const OWN_FOLDER = "outgoing";
 
 /** This app's folder, those of the Expo modules that it uses, and view-shot's captures on Android. */
-const IN_CACHE = new RegExp(`^(${OWN_FOLDER}|DocumentPicker|ImagePicker|ImageManipulator|ReactNative-snapshot-image.*)$`);
+const IN_CACHE = new RegExp(
+  `^(${OWN_FOLDER}|DocumentPicker|ImagePicker|ImageManipulator|ReactNative-snapshot-image.*)$`,
+);
 /** Where iOS first copies a picked file, a whole backup included, and where view-shot captures to. */
 const IN_IOS_TMP = /-Inbox$|^ReactNative$/;
 
@@ -18,7 +20,9 @@ export function leftovers(): (File | Directory)[] {
   return [
     ...entriesOf(Paths.cache).filter(({ name }) => IN_CACHE.test(name)),
     // These folders are emptied and kept, since their owners make them only once.
-    ...iosTmp.flatMap((entry) => (entry instanceof Directory && IN_IOS_TMP.test(entry.name) ? entry.list() : [])),
+    ...iosTmp.flatMap((entry) =>
+      entry instanceof Directory && IN_IOS_TMP.test(entry.name) ? entry.list() : [],
+    ),
   ];
 }
 

@@ -71,7 +71,11 @@ test("a lockout doubles, refuses the right PIN, outlasts a restart and a clock s
 test("the timeout runs in the background", () => {
   const change = AppState.addEventListener.mock.lastCall[1];
   const away = (ms) => (change("background"), wait(ms), change("active"), state());
-  expect([away(5 * MINUTE_MS - 1), away(MINUTE_MS), away(5 * MINUTE_MS)]).toEqual(["unlocked", "unlocked", "locked"]);
+  expect([away(5 * MINUTE_MS - 1), away(MINUTE_MS), away(5 * MINUTE_MS)]).toEqual([
+    "unlocked",
+    "unlocked",
+    "locked",
+  ]);
 });
 
 test("the timeout runs while no guarded screen is on show", async () => {

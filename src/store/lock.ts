@@ -82,7 +82,9 @@ export function lockNow(): void {
 
 async function holdsOrderData(): Promise<boolean> {
   const lists = await Promise.all([readRows("orders"), readRows("orderDrafts")]);
-  return lists.some((rows) => rows.length > 0) || storeState().root.safetyCopy !== null || database.hasOther();
+  return (
+    lists.some((rows) => rows.length > 0) || storeState().root.safetyCopy !== null || database.hasOther()
+  );
 }
 
 async function readSecret(): Promise<PinSecret | null> {

@@ -56,7 +56,7 @@ test("half an import is never offered as a shop, and goes at the next start", as
   };
   await expect(importBackup(backup(), dieHalfWay)).rejects.toThrow("killed");
   device.beforeWrite = null;
-  expect([await database.count("b/orders") > 0, await filledShelves()]).toEqual([true, ["a"]]);
+  expect([(await database.count("b/orders")) > 0, await filledShelves()]).toEqual([true, ["a"]]);
   await tidyStorage();
   expect([await database.count("b/orders"), await wholeShop()]).toEqual([0, ours]);
 });

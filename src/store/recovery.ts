@@ -22,7 +22,9 @@ async function describe(shelf: Shelf): Promise<FoundShop> {
   let changedAt = "";
   for (const table of ["mockups", "patches", "orders"] as const) {
     await forEachDocument(collectionOf(table, shelf), ({ document }) => {
-      const at = timestampSchema.safeParse((parseJson(document) as { updatedAt?: unknown } | null)?.updatedAt).data;
+      const at = timestampSchema.safeParse(
+        (parseJson(document) as { updatedAt?: unknown } | null)?.updatedAt,
+      ).data;
       if (at && at > changedAt) changedAt = at;
     });
   }

@@ -64,7 +64,8 @@ function DeleteButton({ what, onDelete }: { what: string; onDelete(this: void): 
   const { busy, run } = useTask();
   async function offer(): Promise<void> {
     const message = "The shop that you are using stays as it is. This can't be undone.";
-    if (await confirm({ title: `Delete the ${what}?`, message, confirmLabel: "Delete", danger: true })) await onDelete();
+    if (await confirm({ title: `Delete the ${what}?`, message, confirmLabel: "Delete", danger: true }))
+      await onDelete();
   }
   return <Button kind="plain" label={`Delete ${what}`} busy={busy} onPress={() => run(offer)} />;
 }
@@ -84,8 +85,16 @@ function SetAsideShop(): ReactNode {
   return (
     <Part title="Set-aside shop">
       <Text>Another shop is kept on this device, from when one did not open. Backups leave it out.</Text>
-      <Button label="Open set-aside shop" busy={busy} onPress={() => run(offerSwitch)} testID="backup-other" />
-      <DeleteButton what="set-aside shop" onDelete={() => database.deleteOther().then(() => setThere(false))} />
+      <Button
+        label="Open set-aside shop"
+        busy={busy}
+        onPress={() => run(offerSwitch)}
+        testID="backup-other"
+      />
+      <DeleteButton
+        what="set-aside shop"
+        onDelete={() => database.deleteOther().then(() => setThere(false))}
+      />
     </Part>
   );
 }
@@ -147,8 +156,8 @@ export function BackupOverview({ jobs, outcome }: { jobs: BackupJobs; outcome?: 
       <LastBackup root={root} />
       <Part title="Export">
         <Text>
-          One zip file holds your shop{counts && ` (${contentsText(counts)})`} with every logo and photo. Anyone who
-          has the file can read your customers' details.
+          One zip file holds your shop{counts && ` (${contentsText(counts)})`} with every logo and photo.
+          Anyone who has the file can read your customers' details.
         </Text>
         <Button
           kind="primary"

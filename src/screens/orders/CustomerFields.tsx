@@ -68,7 +68,9 @@ export function CustomerFields({ editor: { form, order }, first }: Props): React
   const { control } = form;
   const [name, phone, email] = useWatch({ control, name: ["customerName", "phone", "email"] });
   const call = phoneLink(phone);
-  const write = orderFieldsSchema.shape.email.safeParse(email.trim()).success && emailLink(email, order ? `Order ${order.number}` : "Your order");
+  const write =
+    orderFieldsSchema.shape.email.safeParse(email.trim()).success &&
+    emailLink(email, order ? `Order ${order.number}` : "Your order");
 
   function fill(customer: Customer): void {
     for (const key of ["customerName", "phone", "email"] as const)

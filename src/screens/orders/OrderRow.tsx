@@ -32,7 +32,11 @@ function Thumbnail({ mockupId }: { mockupId: string | null }): ReactNode {
   const name = useRow("mockups", mockupId)?.thumbnailUri;
   return (
     <View style={styles.thumbnail}>
-      {name ? <StoredImage name={name} style={styles.picture} /> : <Icon glyph={ClipboardList} color="outline" />}
+      {name ? (
+        <StoredImage name={name} style={styles.picture} />
+      ) : (
+        <Icon glyph={ClipboardList} color="outline" />
+      )}
     </View>
   );
 }
@@ -43,8 +47,7 @@ export const OrderRow = memo(function OrderRow({ row, today, wide, onOpen }: Pro
   const [totalCents, balanceCents] = [BigInt(row.totalCents), BigInt(row.balanceCents)];
   const overdue = isOverdue(row, today);
   const due =
-    row.dueDate &&
-    `${overdue ? "Overdue ·" : "Due"} ${row.dueDate === today ? "today" : day(row.dueDate)}`;
+    row.dueDate && `${overdue ? "Overdue ·" : "Due"} ${row.dueDate === today ? "today" : day(row.dueDate)}`;
   const hasPayments = balanceCents !== totalCents && row.status !== "cancelled";
   const paid = balanceCents < 0 ? `${amount(-balanceCents)} overpaid` : "Paid";
   const balance = (isOwed(row) || hasPayments) && (balanceCents > 0 ? `${amount(balanceCents)} due` : paid);

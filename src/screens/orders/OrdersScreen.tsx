@@ -14,7 +14,16 @@ import { PinGate } from "@/components/PinGate";
 import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
 import { ORDER_STATUSES } from "@/model/order";
-import { FILTER_LABELS, groupOrders, isQueue, owedCents, searchOrders, soonestFirst, type OrderCells, type OrderFilter } from "@/model/orderList";
+import {
+  FILTER_LABELS,
+  groupOrders,
+  isQueue,
+  owedCents,
+  searchOrders,
+  soonestFirst,
+  type OrderCells,
+  type OrderFilter,
+} from "@/model/orderList";
 import { nowIso } from "@/platform/ids";
 import { lockNow } from "@/store/lock";
 import { useRows } from "@/store/records";
@@ -79,7 +88,10 @@ function Orders(): ReactNode {
   const today = calendarDate(nowIso());
   const groups = useMemo(() => groupOrders(searchOrders(rows ?? [], sought), today), [rows, sought, today]);
   const open = useCallback((orderId: string) => navigation.navigate("Order", { orderId }), [navigation]);
-  const shown = useMemo(() => (isQueue(filter) ? soonestFirst(groups[filter]) : groups[filter]), [groups, filter]);
+  const shown = useMemo(
+    () => (isQueue(filter) ? soonestFirst(groups[filter]) : groups[filter]),
+    [groups, filter],
+  );
   const hasOrders = rows !== undefined && rows.length > 0;
   const alerts = (["overdue", "owed"] as const).filter((name) => groups[name].length > 0 || name === filter);
 
@@ -126,7 +138,12 @@ function Orders(): ReactNode {
         data={shown}
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => <OrderRow row={item} today={today} wide={wide} onOpen={open} />}
-        ListHeaderComponent={<>{top}<Summary rows={shown} filter={filter} /></>}
+        ListHeaderComponent={
+          <>
+            {top}
+            <Summary rows={shown} filter={filter} />
+          </>
+        }
         contentContainerStyle={styles.rows}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

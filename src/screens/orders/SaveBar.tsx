@@ -34,30 +34,30 @@ export function SaveBar({
 
   return (
     <>
-    {isSubmitted && Object.keys(errors).length > 0 && (
-      <Text variant="caption" color="danger" role="alert" testID="order-problem">
-        Not saved yet. Fix what is marked in red.
-      </Text>
-    )}
-    <View style={styles.bar}>
-      <View style={styles.total} aria-live="polite">
-        <Text variant="label" color="muted">
-          Total
+      {isSubmitted && Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="danger" role="alert" testID="order-problem">
+          Not saved yet. Fix what is marked in red.
         </Text>
-        <Text variant="title" figures testID="order-total">
-          {amount(totals.totalCents)}
-        </Text>
+      )}
+      <View style={styles.bar}>
+        <View style={styles.total} aria-live="polite">
+          <Text variant="label" color="muted">
+            Total
+          </Text>
+          <Text variant="title" figures testID="order-total">
+            {amount(totals.totalCents)}
+          </Text>
+        </View>
+        <Button
+          kind={saved ? "secondary" : "primary"}
+          icon={saved ? Check : undefined}
+          label={saved ? "Saved" : "Save"}
+          busy={busy}
+          onPress={() => run(save)}
+          style={styles.save}
+          testID="order-save"
+        />
       </View>
-      <Button
-        kind={saved ? "secondary" : "primary"}
-        icon={saved ? Check : undefined}
-        label={saved ? "Saved" : "Save"}
-        busy={busy}
-        onPress={() => run(save)}
-        style={styles.save}
-        testID="order-save"
-      />
-    </View>
     </>
   );
 }

@@ -58,7 +58,9 @@ test("an order is typed behind the gate, outlasts the app switcher, a lock and a
   await keyIn("1234");
   await keyIn("1234");
   await screen.findByText("No orders yet", {}, PATIENT);
-  expect(Platform.OS === "ios" ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync).toHaveBeenCalled();
+  expect(
+    Platform.OS === "ios" ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
+  ).toHaveBeenCalled();
 
   await press("order-new");
   await press("line-add-hat");
@@ -90,7 +92,12 @@ test("an order is typed behind the gate, outlasts the app switcher, a lock and a
   await press("order-save");
   await waitFor(() => expect(screen.getByTestId("order-save")).toHaveTextContent("Saved"), PATIENT);
   expect((await wholeShop()).orders).toMatchObject([
-    { number: 1001, customerName: "Peña Roofing", dueDate: "2031-02-21", lines: [{ quantity: 12, unitPriceCents: 850 }] },
+    {
+      number: 1001,
+      customerName: "Peña Roofing",
+      dueDate: "2031-02-21",
+      lines: [{ quantity: 12, unitPriceCents: 850 }],
+    },
   ]);
   await act(async () => lockNow());
 }, 300_000);

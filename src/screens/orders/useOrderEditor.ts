@@ -80,7 +80,8 @@ export function useOrderEditor(opened: OpenedOrder): OrderEditor {
     const values = orderValues(stored, decimalSeparator);
     savedValues.current = values;
     const merged = mergeTyping(since, form.getValues(), values);
-    if (!dequal(merged, form.getValues())) form.reset(copyOf(merged), { keepErrors: true, keepIsSubmitted: true });
+    if (!dequal(merged, form.getValues()))
+      form.reset(copyOf(merged), { keepErrors: true, keepIsSubmitted: true });
     setOrder(stored);
     noteChange();
   }

@@ -73,8 +73,8 @@ function Timeouts(): ReactNode {
         </Tappable>
       ))}
       <Text variant="caption" color="muted" style={styles.note}>
-        Orders lock after this long in the background or on other screens, and whenever the app starts. The PIN is a screen lock:
-        it does not encrypt your orders or your backup files.
+        Orders lock after this long in the background or on other screens, and whenever the app starts. The
+        PIN is a screen lock: it does not encrypt your orders or your backup files.
       </Text>
     </View>
   );

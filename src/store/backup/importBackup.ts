@@ -83,7 +83,11 @@ export function importBackup(file: LargeFile, report: Report): Promise<void> {
       const formerCopy = root.safetyCopy ? clearShelf(root.safetyCopy.shelf) : [];
       swapped = await swapTo(
         shelf,
-        [...formerCopy, markFilling(shelf, false), settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt)],
+        [
+          ...formerCopy,
+          markFilling(shelf, false),
+          settingWrite("deviceSettings", shelf, "lastBackupAt", createdAt),
+        ],
         true,
       );
     } catch (error) {
@@ -106,6 +110,9 @@ export function restoreSafetyCopy(): Promise<void> {
 export function deleteSafetyCopy(): Promise<void> {
   return withStore(async () => {
     const { safetyCopy } = storeState().root;
-    if (safetyCopy) setStoreState({ root: await writeWithRoot(clearShelf(safetyCopy.shelf), { safetyCopy: null, changed: [] }) });
+    if (safetyCopy)
+      setStoreState({
+        root: await writeWithRoot(clearShelf(safetyCopy.shelf), { safetyCopy: null, changed: [] }),
+      });
   });
 }

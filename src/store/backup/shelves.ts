@@ -24,7 +24,11 @@ const FILLING = "filling";
 /** Marks a shelf as half an import, which may be cleared, or takes the mark off. No other shelf is ever tidied away. */
 export function markFilling(shelf: Shelf, isOn: boolean): Write {
   return isOn
-    ? { kind: "put", collection: FILLING, row: { id: shelf, format: FORMAT_VERSION, cells: "{}", document: "{}" } }
+    ? {
+        kind: "put",
+        collection: FILLING,
+        row: { id: shelf, format: FORMAT_VERSION, cells: "{}", document: "{}" },
+      }
     : { kind: "remove", collection: FILLING, id: shelf };
 }
 
@@ -41,6 +45,9 @@ export async function filledShelves(): Promise<Shelf[]> {
 }
 
 export function clearShelf(shelf: Shelf): Write[] {
-  const tables = SHOP_TABLES.map((table): Write => ({ kind: "clear", collection: collectionOf(table, shelf) }));
+  const tables = SHOP_TABLES.map((table): Write => ({
+    kind: "clear",
+    collection: collectionOf(table, shelf),
+  }));
   return [...tables, markFilling(shelf, false)];
 }
