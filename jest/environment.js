@@ -9,7 +9,7 @@ module.exports = class SkiaEnvironment extends NativeEnvironment {
     Object.assign(this.global, { CanvasKit: await loadCanvasKit(), Float32Array, Uint8Array, ArrayBuffer });
     // The lock's timeout is minutes long, and must not keep Jest from ending.
     this.global.setTimeout = (task, ms, ...rest) => {
-      const timer = setTimeout(task, ms, ...rest);
+      const timer = setTimeout(() => task(...rest), ms);
       return ms >= 60_000 ? timer.unref() : timer;
     };
   }
