@@ -1,10 +1,20 @@
 const SLICE_MS = 30;
 
-let resumedAt = 0;
+/** When work last took the thread, or null once the thread has been let go. */
+let sliceStart: number | null = null;
 
-/** Awaited between the steps of long work. Once a slice of time is used up, it lets the screen draw and take touches. */
+function startSlice(): void {
+  sliceStart = performance.now();
+  setTimeout(() => (sliceStart = null), 0);
+}
+
+/**
+ * Awaited before and between the steps of long work. Once a slice of time is used up, it lets the screen draw and
+ * take touches. Work that is done within one slice never waits.
+ */
 export async function pause(): Promise<void> {
-  if (performance.now() - resumedAt < SLICE_MS) return;
+  if (sliceStart === null) return startSlice();
+  if (performance.now() - sliceStart < SLICE_MS) return;
   await new Promise((resume) => setTimeout(resume, 0));
-  resumedAt = performance.now();
+  startSlice();
 }

@@ -1,6 +1,7 @@
 import type { Font as Face, Glyph } from "opentype.js";
 
 import type { Point } from "@/model/fields";
+import { recent } from "@/render/recent";
 
 import type { Font } from "./font";
 
@@ -61,7 +62,12 @@ function charactersOf(text: string): string[] {
   return characters.filter((character) => !INVISIBLE.test(character));
 }
 
-const capHeightOf = (face: Face): number => face.charToGlyph("H").getBoundingBox().y2;
+const capHeights = new WeakMap<Face, number>();
+
+function capHeightOf(face: Face): number {
+  if (!capHeights.has(face)) capHeights.set(face, face.charToGlyph("H").getBoundingBox().y2);
+  return capHeights.get(face)!;
+}
 
 // Glyphs are looked up one by one: opentype.js throws on the substitution tables of many real fonts.
 function fromFace(face: Face, character: string): Letter | null {
@@ -124,14 +130,22 @@ const STAR: Letter = {
   ],
 };
 
-function letterOf(font: Font, character: string): Letter | null {
-  if (/^[★⭐]\ufe0f?$/.test(character)) return STAR;
-  return fromFace(font.faces[0], character) ?? composed(font, character) ?? fromAnyFace(font, character);
-}
+const letters = recent<Letter | null>(400);
+
+const letterOf = (font: Font, character: string): Letter | null =>
+  /^[★⭐]\ufe0f?$/.test(character)
+    ? STAR
+    : letters(
+        `${font.id}|${character}`,
+        () => fromFace(font.faces[0], character) ?? composed(font, character) ?? fromAnyFace(font, character),
+      );
 
 /** The characters that can be drawn, in order. */
-export const lettersOf = (text: string, font: Font): Letter[] =>
-  charactersOf(text).flatMap((character) => letterOf(font, character) ?? []);
+export const lettersOf = (text: string, font: Font): (Letter & { character: string })[] =>
+  charactersOf(text).flatMap((character) => {
+    const letter = letterOf(font, character);
+    return letter ? { ...letter, character } : [];
+  });
 
 /** The characters that are left out of the lettering, such as emoji, each named once. */
 export const missingCharacters = (text: string, font: Font): string[] =>

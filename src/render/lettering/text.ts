@@ -9,10 +9,20 @@ import { extentOf, kerning, lettersOf, mapContours, type Contour } from "./lette
 
 type Wording = Pick<TextLayer, "content" | "size" | "arch" | "letterSpacing">;
 
+/** One letter of a line. Its contours are in cap heights about its own middle, and its center is in inches. */
+export interface SetLetter {
+  character: string;
+  contours: Contour[];
+  center: Point;
+  /** In radians, clockwise. */
+  turn: number;
+}
+
 const CURVES = [PathVerb.Line, PathVerb.Quad, PathVerb.Cubic];
 const layouts = recent<Contour[]>(48);
 
-function layOut({ content, size, arch, letterSpacing }: Wording, font: Font): Contour[] {
+/** Where each letter that has ink stands, about the layer's own center. */
+export function setLetters({ content, size, arch, letterSpacing }: Wording, font: Font): SetLetter[] {
   let pen = 0;
   const inked = lettersOf(content, font)
     .map((letter, index, letters) => {
@@ -29,15 +39,27 @@ function layOut({ content, size, arch, letterSpacing }: Wording, font: Font): Co
   // Text too long for its circle takes a wider one, so that its ends never overlap.
   const curvature = Math.sign(arch) * Math.min(Math.abs(arch) * size, (2 * Math.PI) / (right - left + 0.6));
 
-  return inked.flatMap(({ contours, start, advance }) => {
+  return inked.map(({ character, contours, start, advance }) => {
     const along = start + advance / 2 - (left + right) / 2;
-    const [sin, cos] = [Math.sin(along * curvature), Math.cos(along * curvature)];
-    const [centerX, centerY] = curvature === 0 ? [along, 0] : [sin / curvature, (1 - cos) / curvature];
-    return mapContours(contours, ([x, y]) => {
-      const [dx, dy] = [x - advance / 2, y + 0.5];
-      return [(centerX + dx * cos - dy * sin) * size, (centerY + dx * sin + dy * cos) * size];
-    });
+    const turn = along * curvature;
+    const [x, y] =
+      curvature === 0 ? [along, 0] : [Math.sin(turn) / curvature, (1 - Math.cos(turn)) / curvature];
+    return {
+      character,
+      contours: mapContours(contours, (point) => [point[0] - advance / 2, point[1] + 0.5]),
+      center: [x * size, y * size],
+      turn,
+    };
   });
+}
+
+/** Scales contours, turns them by so many radians, and moves their origin to `center`. */
+function posed(contours: Contour[], [centerX, centerY]: Point, turn: number, scale: number): Contour[] {
+  const [sin, cos] = [Math.sin(turn) * scale, Math.cos(turn) * scale];
+  return mapContours(contours, (point) => [
+    centerX + point[0] * cos - point[1] * sin,
+    centerY + point[0] * sin + point[1] * cos,
+  ]);
 }
 
 /** Names everything that decides the shape of a layer's letters. */
@@ -45,9 +67,14 @@ export const wordingKey = (wording: Wording, font: Font): string =>
   [font.id, wording.size, wording.arch, wording.letterSpacing, wording.content].join("|");
 
 const contoursOf = (wording: Wording, font: Font): Contour[] =>
-  layouts(wordingKey(wording, font), () => layOut(wording, font));
+  layouts(wordingKey(wording, font), () =>
+    setLetters(wording, font).flatMap(({ contours, center, turn }) =>
+      posed(contours, center, turn, wording.size),
+    ),
+  );
 
-function toPath(contours: Contour[]): SkPath {
+/** The caller disposes of the path. */
+export function contoursPath(contours: Contour[]): SkPath {
   const commands: number[][] = [];
   for (const contour of contours) {
     contour.forEach((points, index) =>
@@ -59,7 +86,7 @@ function toPath(contours: Contour[]): SkPath {
 }
 
 /** The letters about the layer's own center, unturned, in inches. The caller disposes of the path. */
-export const wordingPath = (wording: Wording, font: Font): SkPath => toPath(contoursOf(wording, font));
+export const wordingPath = (wording: Wording, font: Font): SkPath => contoursPath(contoursOf(wording, font));
 
 /**
  * The letters, without their outline, in inches from the patch's center at scale 1, y down. Joined letters overlap.
@@ -70,13 +97,8 @@ export function textPath(
   font: Font,
   patch: Pick<PatchDesign, "widthIn" | "heightIn">,
 ): SkPath {
-  const turn = (layer.rotation * Math.PI) / 180;
-  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
-  const place = ([x, y]: Point): Point => [
-    (layer.x - 0.5) * patch.widthIn + x * cos - y * sin,
-    (layer.y - 0.5) * patch.heightIn + x * sin + y * cos,
-  ];
-  return toPath(mapContours(contoursOf(layer, font), place));
+  const center: Point = [(layer.x - 0.5) * patch.widthIn, (layer.y - 0.5) * patch.heightIn];
+  return contoursPath(posed(contoursOf(layer, font), center, (layer.rotation * Math.PI) / 180, 1));
 }
 
 /** How far the outline reaches outside the letters. */

@@ -1,9 +1,9 @@
-import type { SkCanvas, SkRect } from "@shopify/react-native-skia";
+import type { SkCanvas, SkPath, SkRect } from "@shopify/react-native-skia";
 
 import type { Point } from "@/model/fields";
 import { LOGO_LAYER_ID, type LogoLayer, type PatchDesign, type TextLayer } from "@/model/patch";
 import { loadFont, type Font } from "@/render/lettering/font";
-import { outlineWidthIn, textBox, wordingKey, wordingPath } from "@/render/lettering/text";
+import { outlineWidthIn, textBox, wordingPath } from "@/render/lettering/text";
 import { scoped } from "@/render/scope";
 
 import { drawLogo, loadLogo, type Logo } from "./logo";
@@ -47,22 +47,23 @@ export async function loadArt(patch: PatchDesign): Promise<Art> {
   return layers.filter((layer) => layer.box.width > 0);
 }
 
-/** Names everything about a layer but where it is and how it is turned. */
-export function lookKey(layer: ArtLayer): string {
-  if ("logo" in layer) return JSON.stringify([layer.box, { ...layer.logo.layer, x: 0, y: 0, rotation: 0 }]);
-  return JSON.stringify([wordingKey(layer.text, layer.font), layer.text.color, layer.text.outline]);
+/** Fills letters, over an outline that reaches `width` times `size` outside them. */
+export function drawLetters(
+  canvas: SkCanvas,
+  letters: SkPath,
+  { color, outline, size }: Pick<TextLayer, "color" | "outline" | "size">,
+): void {
+  scoped((keep) => {
+    const pen = 2 * outlineWidthIn({ outline, size });
+    if (outline) canvas.drawPath(letters, strokePaint(keep, rgbOf(outline.color), pen));
+    canvas.drawPath(letters, fillPaint(keep, rgbOf(color)));
+  });
 }
 
 /** Draws one layer about the origin, unturned. */
 export function drawLayer(canvas: SkCanvas, layer: ArtLayer): void {
   if ("logo" in layer) return drawLogo(canvas, layer.logo, layer.box);
-  const { text, font } = layer;
-  scoped((keep) => {
-    const path = keep(wordingPath(text, font));
-    if (text.outline)
-      canvas.drawPath(path, strokePaint(keep, rgbOf(text.outline.color), 2 * outlineWidthIn(text)));
-    canvas.drawPath(path, fillPaint(keep, rgbOf(text.color)));
-  });
+  scoped((keep) => drawLetters(canvas, keep(wordingPath(layer.text, layer.font)), layer.text));
 }
 
 /** Runs `draw` with the origin at the layer's center and the axes turned with it. */

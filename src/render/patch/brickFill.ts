@@ -1,3 +1,5 @@
+import { pause } from "@/render/pause";
+
 import type { Regions } from "./regions";
 import type { Chord } from "./satin";
 
@@ -5,25 +7,20 @@ import type { Chord } from "./satin";
 const ANGLES = [-0.42, 0.7, 0.12, -1.05];
 /** Where each row's needle holes fall, as a share of the stitch length, so that they never line up. */
 const STAGGER = [0, 0.5, 0.25, 0.75];
+const CELLS_BETWEEN_PAUSES = 8192;
 
-/**
- * Marks with 1 each area that has room for a square of `side` cells, which is too wide for satin. With `byColor`
- * the rest of that color goes with it, so that the letters of a word match.
- */
-export function wideAreas({ labels, width }: Regions, side: number, byColor: boolean): Uint8Array {
+/** Marks with 1 each area that has room for a square of `side` cells, which is too wide for satin. */
+export async function wideAreas({ labels, width }: Regions, side: number): Promise<Uint8Array> {
   const wide = new Uint8Array(labels.length);
   const squares = new Uint16Array(labels.length);
   for (let cell = width + 1; cell < labels.length; cell++) {
+    if (cell % CELLS_BETWEEN_PAUSES === 0) await pause();
     const label = labels[cell]!;
     if (label === 0 || wide[cell]) continue;
     const above = cell - width;
     const inside = labels[cell - 1] === label && labels[above] === label && labels[above - 1] === label;
     squares[cell] = inside ? 1 + Math.min(squares[cell - 1]!, squares[above]!, squares[above - 1]!) : 1;
     if (squares[cell]! < side) continue;
-    if (byColor) {
-      for (let other = 0; other < labels.length; other++) if (labels[other] === label) wide[other] = 1;
-      continue;
-    }
     for (const open = [cell]; open.length > 0;) {
       let at = open.pop()!;
       while (labels[at - 1] === label && !wide[at - 1]) at--;
@@ -38,15 +35,21 @@ export function wideAreas({ labels, width }: Regions, side: number, byColor: boo
 }
 
 /** Covers the wide areas with rows `pitch` cells apart, of stitches `length` cells long, laid like bricks. */
-export function brickStitches(regions: Regions, wide: Uint8Array, pitch: number, length: number): Chord[] {
+export async function brickStitches(
+  regions: Regions,
+  wide: Uint8Array,
+  pitch: number,
+  length: number,
+): Promise<Chord[]> {
   const { labels, width, height } = regions;
   const stitches: Chord[] = [];
   if (!wide.includes(1)) return stitches;
-  ANGLES.slice(0, regions.palette.length).forEach((angle, group) => {
+  for (const [group, angle] of ANGLES.slice(0, regions.colorCount).entries()) {
     const [dx, dy] = [Math.cos(angle), Math.sin(angle)];
     const halfAlong = (width * Math.abs(dx) + height * Math.abs(dy)) / 2;
     const halfAcross = (width * Math.abs(dy) + height * Math.abs(dx)) / 2;
     for (let row = 0; row * pitch < 2 * halfAcross; row++) {
+      if (row % 16 === 0) await pause();
       const startX = width / 2 - dy * (row * pitch - halfAcross) - dx * halfAlong;
       const startY = height / 2 + dx * (row * pitch - halfAcross) - dy * halfAlong;
       let hole = STAGGER[row % STAGGER.length]! * length;
@@ -65,6 +68,6 @@ export function brickStitches(regions: Regions, wide: Uint8Array, pitch: number,
         else stitches.push((open = { x, y, dx, dy, ahead: 0.5, behind: 0.5, label }));
       }
     }
-  });
+  }
   return stitches;
 }

@@ -1,6 +1,6 @@
 import type { Point } from "@/model/fields";
+import { pause } from "@/render/pause";
 
-import { dimmed, type Rgb } from "./paints";
 import { seededRandom } from "./random";
 import type { Thread } from "./threads";
 
@@ -61,7 +61,7 @@ export function needleHoles(ring: Point[]): Point[] {
 }
 
 /** A lockstitch never lies quite in line: each one leaves its hole on one side and enters the next on the other. */
-export function rowThreads(holes: Point[], color: Rgb): Thread[] {
+export function rowThreads(holes: Point[]): Thread[] {
   const random = seededRandom(3);
   return holes.map((from, index) => {
     const to = holes[(index + 1) % holes.length]!;
@@ -69,12 +69,12 @@ export function rowThreads(holes: Point[], color: Rgb): Thread[] {
     const [dx, dy] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
     const [gap, slant] = [0.002 + 0.002 * random(), 0.002 + 0.004 * random()];
     const [x, y] = [dx * gap - dy * slant, dy * gap + dx * slant];
-    return { from: [from[0] + x, from[1] + y], to: [to[0] - x, to[1] - y], color, arch: 0.45 };
+    return { from: [from[0] + x, from[1] + y], to: [to[0] - x, to[1] - y], rise: 0.45 };
   });
 }
 
 /** Stations all around an edge, so spaced that threads `depthIn` long are never more than `pitchIn` apart. */
-function survey(edge: Point[], depthIn: number, pitchIn: number): Station[] {
+async function survey(edge: Point[], depthIn: number, pitchIn: number): Promise<Station[]> {
   const points = divide([...edge, edge[0]!], SURVEY_STEP_IN);
   const area = edge.reduce(
     (sum, [x, y], index) => sum + edge.at(index - 1)![0] * y - x * edge.at(index - 1)![1],
@@ -86,12 +86,14 @@ function survey(edge: Point[], depthIn: number, pitchIn: number): Station[] {
     const length = (distance(before, after) || 1) * Math.sign(area);
     return [(before[1] - after[1]) / length, (after[0] - before[0]) / length];
   };
+  await pause();
   // Threads lean over as they near a corner, and lengthen to meet in a miter.
   const stations = points.map((at, index): Station => {
     const [leaning, square] = [normal(index, span), normal(index, 1)];
     const stretch = 1 / Math.max(0.55, leaning[0] * square[0] + leaning[1] * square[1]);
     return { at, inward: [leaning[0] * stretch, leaning[1] * stretch] };
   });
+  await pause();
   const strides = stations.map((station, index) => {
     const before = stations.at(index - 1)!;
     const stride = distance(inside(before, depthIn), inside(station, depthIn));
@@ -106,53 +108,40 @@ function survey(edge: Point[], depthIn: number, pitchIn: number): Station[] {
 }
 
 /** Threads square to the edge, side by side. */
-export function satinBorder(edge: Point[], widthIn: number, pitchIn: number, color: Rgb): Thread[] {
+export async function satinBorder(edge: Point[], widthIn: number, pitchIn: number): Promise<Thread[]> {
   const random = seededRandom(4);
-  return survey(edge, widthIn, pitchIn).map((station) => ({
-    from: inside(station, -0.006 - 0.005 * random()),
-    to: inside(station, widthIn + 0.006 * random()),
-    color,
-    arch: 0.55,
+  return (await survey(edge, widthIn, pitchIn)).map((station) => ({
+    from: inside(station, -0.006 - 0.004 * random()),
+    to: inside(station, widthIn + 0.005 * random()),
+    rise: 0.55,
   }));
 }
 
 /** Slanted threads wrapped over the edge, each locked by a link of the chain that runs along the inside. */
-export function merrowBorder(edge: Point[], widthIn: number, pitchIn: number, color: Rgb): Thread[] {
+export async function merrowBorder(edge: Point[], widthIn: number, pitchIn: number): Promise<Thread[]> {
   const random = seededRandom(5);
-  const stations = survey(edge, widthIn, pitchIn);
+  const stations = await survey(edge, widthIn, pitchIn);
   const ahead = (index: number, by: number): Station => stations[(index + by) % stations.length]!;
   const wraps = stations.map((station, index): Thread => ({
-    from: inside(station, -0.014 - 0.005 * random()),
+    from: inside(station, -0.012 - 0.005 * random()),
     to: inside(ahead(index, 3), widthIn - 0.008 + 0.005 * random()),
-    color,
-    arch: 1,
+    rise: 0.9,
   }));
   const chain = stations.flatMap((station, index): Thread[] =>
     index % 2 === 0
-      ? [
-          {
-            from: inside(station, widthIn - 0.012),
-            to: inside(ahead(index, 3), widthIn),
-            color: dimmed(color, 0.92),
-            arch: 0.5,
-          },
-        ]
+      ? [{ from: inside(station, widthIn - 0.012), to: inside(ahead(index, 3), widthIn), rise: 0.5 }]
       : [],
   );
   return [...chain, ...wraps];
 }
 
-/** The ends of yarns and fibers that a cut through cloth leaves. */
-export function frayedEdge(edge: Point[], color: Rgb): Thread[] {
+/** The fibers that a cut through cloth loosens. Most lie along the edge, and a few stray from it. */
+export async function frayedEdge(edge: Point[]): Promise<Thread[]> {
   const random = seededRandom(6);
-  return survey(edge, 0.02, 0.009).map((station) => {
-    const [x, y] = inside(station, -0.003 - 0.02 * random() ** 5);
-    const lift = 0.04 + 0.12 * random();
-    return {
-      from: inside(station, 0.008 + 0.012 * random()),
-      to: [x + (random() - 0.5) * 0.016, y + (random() - 0.5) * 0.016],
-      color: color.map((channel) => channel + (1 - channel) * lift) as Rgb,
-      arch: 0.1,
-    };
-  });
+  const stations = await survey(edge, 0.02, 0.012);
+  return stations.map((station, index) => ({
+    from: inside(station, 0.003 + 0.008 * random()),
+    to: inside(stations.at(index - 1 - Math.floor(3 * random()))!, 0.001 - 0.011 * random() ** 3),
+    rise: 0.1,
+  }));
 }

@@ -2,10 +2,10 @@ import type { SkImage } from "@shopify/react-native-skia";
 
 import { recent } from "@/render/recent";
 import { scoped } from "@/render/scope";
-import { MAX_PAINT_PX, paintTexture } from "@/render/surface";
+import { MAX_PAINT_PX, paintImage } from "@/render/surface";
 
-import { lookKey, type ArtLayer } from "./art";
-import { drawLogo, type Logo } from "./logo";
+import { type ArtLayer } from "./art";
+import { drawLogo, logoShapeKey, logoTint, type Logo } from "./logo";
 import { MAX_COLORS, paletteOf } from "./palette";
 import { imageShader, shaderPaint } from "./shaders";
 
@@ -23,26 +23,29 @@ half4 main(float2 p) {
   return half4(nearest, 1.0) * smoothstep(0.3, 0.6, seen.a);
 }`;
 
-const flats = recent<SkImage>(3, (image) => image.dispose());
+const flats = recent<SkImage>(6, (image) => image.dispose());
 
 /**
- * A texture of the logo at twice the size it is drawn, so that the hard edges left by a threshold, or by `solid`
+ * The logo at twice the size it is drawn, so that the hard edges left by a threshold, or by `solid`
  * colors, come out smooth. It is cached, and is to be used before the next `await`.
  */
 export function flatLogo(layer: ArtLayer & { logo: Logo }, pxPerIn: number, solid: boolean): SkImage {
   const { box } = layer;
   const density = Math.min(2 * pxPerIn, (MAX_PAINT_PX - 1) / Math.max(box.width, box.height));
   const [width, height] = [Math.ceil(box.width * density), Math.ceil(box.height * density)];
-  return flats([width, height, solid, lookKey(layer)].join(), () => {
-    const smooth = paintTexture(width, height, (canvas) =>
-      drawLogo(canvas, layer.logo, { x: 0, y: 0, width, height }),
-    );
-    if (!solid) return smooth;
-    const colors = paletteOf(layer);
-    const palette = Array.from({ length: MAX_COLORS }, (_, index) => colors[index] ?? colors[0]!).flat();
-    return scoped((keep) => {
-      const paint = shaderPaint(keep, SOLID_SHADER, palette, [imageShader(keep, keep(smooth))]);
-      return paintTexture(width, height, (canvas) => canvas.drawPaint(paint));
-    });
-  });
+  return flats(
+    [width, height, solid, logoTint(layer.logo.layer), logoShapeKey(layer.logo.layer)].join(),
+    () => {
+      const smooth = paintImage(width, height, (canvas) =>
+        drawLogo(canvas, layer.logo, { x: 0, y: 0, width, height }),
+      );
+      if (!solid) return smooth;
+      const colors = paletteOf(layer);
+      const palette = Array.from({ length: MAX_COLORS }, (_, index) => colors[index] ?? colors[0]!).flat();
+      return scoped((keep) => {
+        const paint = shaderPaint(keep, SOLID_SHADER, palette, [imageShader(keep, keep(smooth))]);
+        return paintImage(width, height, (canvas) => canvas.drawPaint(paint));
+      });
+    },
+  );
 }

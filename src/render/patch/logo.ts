@@ -1,5 +1,7 @@
 import {
+  AlphaType,
   BlendMode,
+  ColorType,
   FilterMode,
   MipmapMode,
   Skia,
@@ -13,9 +15,10 @@ import type { LogoLayer } from "@/model/patch";
 import { LUMA } from "@/model/pixels";
 import { images } from "@/platform/images";
 import { decodeImage } from "@/render/decode";
+import { imageOf, rasterCopy, shrink } from "@/render/logo/raster";
 import { recent } from "@/render/recent";
 import { scoped, type Keep } from "@/render/scope";
-import { MAX_PAINT_PX, paintImageOnCpu } from "@/render/surface";
+import { MAX_PAINT_PX } from "@/render/surface";
 
 /** A logo layer with its file's bytes. It holds nothing to dispose of. */
 export interface Logo {
@@ -35,35 +38,28 @@ export async function loadLogo(layer: LogoLayer): Promise<Logo> {
   return { layer, bytes: file.bytes };
 }
 
-function drawSmooth(
-  canvas: SkCanvas,
-  image: SkImage,
-  from: SkRect,
-  to: SkRect,
-  filter: SkColorFilter | null,
-): void {
-  const paint = Skia.Paint();
-  paint.setColorFilter(filter);
-  canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.Linear, paint);
-  paint.dispose();
-}
-
-/** The visible part, premultiplied so that the color of clear pixels never bleeds into an edge. */
-function visiblePart({ layer: { fileUri, visible }, bytes }: Logo): SkImage {
-  return decoded(JSON.stringify([fileUri, visible]), () =>
+/** The visible part, no larger than can be painted. */
+const visiblePart = ({ layer: { fileUri, visible }, bytes }: Logo): SkImage =>
+  decoded(JSON.stringify([fileUri, visible]), () =>
     scoped((keep) => {
-      const shrink = Math.min(1, MAX_PAINT_PX / Math.max(visible.width, visible.height));
-      const [width, height] = [Math.ceil(visible.width * shrink), Math.ceil(visible.height * shrink)];
-      return paintImageOnCpu(width, height, (canvas) =>
-        drawSmooth(canvas, keep(decodeImage(bytes)), visible, { x: 0, y: 0, width, height }, null),
-      );
+      const file = keep(decodeImage(bytes));
+      if (Math.max(visible.width, visible.height) > MAX_PAINT_PX)
+        return shrink(keep(rasterCopy(file)), visible, MAX_PAINT_PX);
+      const { x, y, width, height } = visible;
+      const wanted = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+      const data = file.readPixels(x, y, wanted) as Uint8Array | null;
+      if (!data) throw new Error("The logo's pixels could not be read.");
+      return imageOf({ width, height, data }, AlphaType.Premul);
     }),
   );
-}
 
 /** The single color of a colorized or one-color logo, and null when it keeps its own. */
 export const logoTint = ({ mode, tint }: LogoLayer): string | null =>
   mode === "original" ? null : (tint ?? "#000000");
+
+/** Names all that decides which pixels of a logo are drawn and how they group, whatever its tint. */
+export const logoShapeKey = ({ fileUri, visible, mode, threshold, invert }: LogoLayer): string =>
+  JSON.stringify([fileUri, visible, mode, mode === "oneColor" && [threshold, invert]]);
 
 function modeFilter(keep: Keep, layer: LogoLayer): SkColorFilter | null {
   const tint = logoTint(layer);
@@ -81,6 +77,14 @@ function modeFilter(keep: Keep, layer: LogoLayer): SkColorFilter | null {
 /** Fills `box` with the logo's visible part: in its own colors, colorized, or as one color by brightness. */
 export function drawLogo(canvas: SkCanvas, logo: Logo, box: SkRect): void {
   const image = visiblePart(logo);
-  const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
-  scoped((keep) => drawSmooth(canvas, image, whole, box, modeFilter(keep, logo.layer)));
+  scoped((keep) => {
+    const paint = keep(Skia.Paint());
+    paint.setColorFilter(modeFilter(keep, logo.layer));
+    // Skia turns mipmaps off for a source rectangle, and fine lines would break up, so the canvas does the scaling.
+    canvas.save();
+    canvas.translate(box.x, box.y);
+    canvas.scale(box.width / image.width(), box.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+    canvas.restore();
+  });
 }

@@ -16,39 +16,36 @@ interface Sheet {
   /** The real width of the tile. */
   tileIn: number;
   grain: number;
-  /** How rounded a step in the surface is. */
+  /** How far a step in the surface is rounded over, where it is molded. */
   bevelIn: number;
+  /** How far a step's shadow reaches, and how soft it is. */
+  shadowIn: number;
   thicknessIn: number;
+  /** A logo is reduced to a few colors of thread or rubber. */
+  solidColors: boolean;
+  /** The art is needlework that stands on the sheet. */
+  sewn: boolean;
 }
 
+const FLAT = { bevelIn: 0, shadowIn: 0.02, solidColors: false, sewn: false };
+const SOLID = { ...FLAT, solidColors: true };
+const SEWN = { ...SOLID, shader: CLOTH_SHADER, sewn: true };
+
 export const SHEETS: Record<Material, Sheet> = {
-  embroidered: {
-    shader: CLOTH_SHADER,
-    tile: twill,
-    tileIn: 0.8,
-    grain: 0.75,
-    bevelIn: 0.005,
-    thicknessIn: 0.06,
+  embroidered: { ...SEWN, tile: twill, tileIn: 0.8, grain: 0.75, thicknessIn: 0.06 },
+  woven: { ...SOLID, shader: WOVEN_SHADER, tile: damask, tileIn: 0.64, grain: 0.7, thicknessIn: 0.035 },
+  leather: { ...FLAT, shader: LEATHER_SHADER, tile: leather, tileIn: 1.7, grain: 1, thicknessIn: 0.06 },
+  pvc: {
+    ...SOLID,
+    shader: PVC_SHADER,
+    tile: felt,
+    tileIn: 0.9,
+    grain: 0.07,
+    bevelIn: 0.007,
+    thicknessIn: 0.1,
   },
-  woven: { shader: WOVEN_SHADER, tile: damask, tileIn: 0.64, grain: 0.7, bevelIn: 0.004, thicknessIn: 0.035 },
-  leather: {
-    shader: LEATHER_SHADER,
-    tile: leather,
-    tileIn: 1.7,
-    grain: 1,
-    bevelIn: 0.003,
-    thicknessIn: 0.06,
-  },
-  pvc: { shader: PVC_SHADER, tile: felt, tileIn: 0.9, grain: 0.07, bevelIn: 0.0075, thicknessIn: 0.1 },
-  chenille: { shader: CLOTH_SHADER, tile: felt, tileIn: 1.9, grain: 0.55, bevelIn: 0.008, thicknessIn: 0.09 },
-  printed: {
-    shader: CLOTH_SHADER,
-    tile: plainWeave,
-    tileIn: 0.7,
-    grain: 0.33,
-    bevelIn: 0.004,
-    thicknessIn: 0.03,
-  },
+  chenille: { ...SEWN, tile: felt, tileIn: 1.5, grain: 0.45, shadowIn: 0.03, thicknessIn: 0.09 },
+  printed: { ...FLAT, shader: CLOTH_SHADER, tile: plainWeave, tileIn: 0.7, grain: 0.33, thicknessIn: 0.03 },
 };
 
 const tiles = new Map<BundledAsset, SkImage>();

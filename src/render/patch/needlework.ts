@@ -1,145 +1,167 @@
-import { SMALLEST_CHENILLE_TEXT_IN } from "@/model/patch";
-import {
-  FilterMode,
-  MipmapMode,
-  Skia,
-  type BlendMode,
-  type SkCanvas,
-  type SkImage,
-  type SkRect,
-} from "@shopify/react-native-skia";
+import type { BlendMode, SkCanvas } from "@shopify/react-native-skia";
 
+import type { Point } from "@/model/fields";
+import { SMALLEST_CHENILLE_TEXT_IN, type TextLayer } from "@/model/patch";
+import type { Font } from "@/render/lettering/font";
+import { extentOf, type Contour } from "@/render/lettering/letters";
+import { contoursPath, setLetters } from "@/render/lettering/text";
+import { pause } from "@/render/pause";
 import { recent } from "@/render/recent";
 import { scoped } from "@/render/scope";
 
-import { lookKey, type ArtLayer } from "./art";
-import { brickStitches, wideAreas } from "./brickFill";
-import { dimmed, fillPaint } from "./paints";
-import { seededRandom } from "./random";
-import { cellToInches, regionsImage, regionsOf, type Regions } from "./regions";
-import { satinStitches, type Chord } from "./satin";
-import { disposeSewing, drawSewing, sew, type Sewing, type Thread } from "./threads";
+import { drawLetters, type ArtLayer } from "./art";
+import { wideAreas } from "./brickFill";
+import { tuft } from "./chenille";
+import { embroider, SATIN_PITCH_IN } from "./embroidery";
+import { drawLogo, logoShapeKey, type Logo } from "./logo";
+import { rgbOf } from "./paints";
+import { paletteOf } from "./palette";
+import { regionsOf, type Figure } from "./regions";
+import { drawSewing, type Sewing } from "./threads";
 
-/** A layer sewn in thread or yarn, about its own center, so that moving or turning it plans nothing again. */
-interface Needlework {
-  sewing: Sewing;
-  /** Shows between the threads, and casts the layer's shadow. */
-  underlay: SkImage;
-  boxIn: SkRect;
-  heightIn: number;
+/** A letter or a logo, sewn about its own middle. */
+interface Piece {
+  /** One for each of the layer's colors. */
+  sewings: Sewing[];
+  /** In inches of the finished patch from the layer's center. */
+  center: Point;
+  turn: number;
 }
 
-/** Machines lay satin 0.4 mm apart. */
-export const SATIN_PITCH_IN = 0.016;
-const LONGEST_SATIN_IN = 0.42;
-const WIDEST_LOGO_SATIN_IN = 0.22;
-const WIDEST_LETTER_SATIN_IN = 0.34;
-const FILL_STITCH_IN = 0.15;
-/** Thread pulls in as it is sewn, so each stitch is made this much longer at both ends. */
-const PULL_IN = 0.005;
-const LOOP_PITCH_IN = 0.031;
-const LOOP_WIDTH_IN = 0.05;
+/**
+ * A layer in thread or yarn. Stitches are planned for each letter alone, in no color and at the nearest of a few
+ * sizes, so that typing, recoloring and resizing seldom have anything to plan.
+ */
+export interface Needlework {
+  layer: ArtLayer;
+  pieces: Piece[];
+  /** The layer's size over the size that was planned. */
+  stretch: number;
+}
 
-const sewn = recent<Needlework>(16, ({ sewing, underlay }) => {
-  disposeSewing(sewing);
-  underlay.dispose();
-});
+interface Order {
+  scale: number;
+  pxPerIn: number;
+  chenille: boolean;
+}
 
-function embroider(regions: Regions, isText: boolean): Needlework {
-  const { cellsPerIn, palette, boxIn } = regions;
-  const pitch = Math.max(SATIN_PITCH_IN * cellsPerIn, 1.3);
-  const wide = wideAreas(
-    regions,
-    (isText ? WIDEST_LETTER_SATIN_IN : WIDEST_LOGO_SATIN_IN) * cellsPerIn,
-    isText,
-  );
-  const random = seededRandom(1);
-  const toThread = ({ x, y, dx, dy, ahead, behind, label }: Chord, arch: number): Thread => {
-    const back = behind + PULL_IN * cellsPerIn * (0.6 + 0.8 * random());
-    const on = ahead + PULL_IN * cellsPerIn * (0.6 + 0.8 * random());
-    return {
-      from: cellToInches(regions, x - dx * back, y - dy * back),
-      to: cellToInches(regions, x + dx * on, y + dy * on),
-      color: palette[label - 1]!,
-      arch,
-    };
+const SIZE_STEP = 1.1;
+const WIDEST_LOGO_SATIN_IN = 0.2;
+const WIDEST_LETTER_SATIN_IN = 0.3;
+/** Small lettering is sewn in finer thread, down to this. */
+const FINEST_PITCH_IN = 0.0065;
+const PITCHES_PER_CAPITAL = 26;
+const LETTER_CELLS = 40_000;
+/** Planning is JavaScript, so a picture too small to show single threads has its logo planned on a coarse grid. */
+const LOGO_CELLS = { coarse: 24_000, fine: 130_000 };
+const SINGLE_THREADS_PX_PER_IN = 150;
+
+const letterPlans = recent<Promise<Sewing[]>>(160);
+const logoPlans = recent<Promise<Sewing[]>>(6);
+const wideFonts = recent<Promise<boolean>>(40);
+
+const plannedSize = (sizeIn: number): number =>
+  SIZE_STEP ** Math.round(Math.log(sizeIn) / Math.log(SIZE_STEP));
+
+function letterFigure(contours: Contour[], sizeIn: number, outlineWidth: number): Figure {
+  const { left, top, right, bottom } = extentOf(contours);
+  const outline = outlineWidth > 0 ? { color: "#000000", width: outlineWidth } : null;
+  const color = "#ffffff";
+  return {
+    boxIn: {
+      x: (left - outlineWidth) * sizeIn,
+      y: (top - outlineWidth) * sizeIn,
+      width: (right - left + 2 * outlineWidth) * sizeIn,
+      height: (bottom - top + 2 * outlineWidth) * sizeIn,
+    },
+    palette: (outline ? [outline.color, color] : [color]).map(rgbOf),
+    draw(canvas) {
+      canvas.scale(sizeIn, sizeIn);
+      scoped((keep) => drawLetters(canvas, keep(contoursPath(contours)), { color, outline, size: 1 }));
+    },
   };
-  const fill = brickStitches(regions, wide, pitch, FILL_STITCH_IN * cellsPerIn);
-  const satin = satinStitches(regions, wide, pitch, LONGEST_SATIN_IN * cellsPerIn).sort(
-    (a, b) => a.label - b.label,
-  );
-  const threads = [
-    ...fill.map((chord) => toThread(chord, 0.2)),
-    ...satin.map((chord) => toThread(chord, 0.62)),
-  ];
-  const yarn = { widthIn: (pitch / cellsPerIn) * 1.12, sheen: 1, twist: 0.45, shadow: 0.14 };
-  return { sewing: sew(threads, yarn), underlay: regionsImage(regions, 0.62), boxIn, heightIn: 0.016 };
 }
 
-function tuft(regions: Regions): Needlework {
-  const { cellsPerIn, labels, palette, width, height, boxIn } = regions;
-  const pitch = Math.max(LOOP_PITCH_IN * cellsPerIn, 1.6);
-  const gauge = pitch / cellsPerIn / LOOP_PITCH_IN;
-  const random = seededRandom(2);
-  const labelAt = (x: number, y: number): number => labels[(y | 0) * width + (x | 0)] ?? 0;
-  const loops: (Thread & { rank: number })[] = [];
-  for (let row = pitch; row < height - pitch; row += pitch * 0.8) {
-    for (let column = pitch * random(); column < width - pitch; column += pitch * 0.85) {
-      const x = column + (random() - 0.5) * pitch * 0.7;
-      const y = row + (random() - 0.5) * pitch * 0.7;
-      const label = labelAt(x, y);
-      const [heading, depth] = [random() * 2 * Math.PI, random()];
-      const reach = (LOOP_WIDTH_IN / 2) * gauge * cellsPerIn * (0.85 + 0.3 * random());
-      if (label === 0) continue;
-      // The pile is a cushion: it rolls down at its edge, into the light on one side and out of it on the other.
-      let roll = 0;
-      for (const far of [pitch * 0.7, pitch * 1.5]) {
-        if (labelAt(x - far * 0.55, y - far * 0.83) !== label) roll += 0.03;
-        if (labelAt(x + far * 0.55, y + far * 0.83) !== label) roll -= 0.09;
-      }
-      const [dx, dy] = [Math.cos(heading) * reach, Math.sin(heading) * reach];
-      loops.push({
-        from: cellToInches(regions, x - dx, y - dy),
-        to: cellToInches(regions, x + dx, y + dy),
-        color: dimmed(palette[label - 1]!, 0.88 + 0.16 * depth + roll),
-        arch: 0,
-        rank: depth + roll + label * 0.3,
-      });
-    }
+/** The letters of a word must match, so the font's H decides for all of them. */
+async function isTooWideForSatin(font: Font, sizeIn: number): Promise<boolean> {
+  if (sizeIn < 2 * WIDEST_LETTER_SATIN_IN) return false;
+  return wideFonts(`${font.id}|${sizeIn}`, async () => {
+    const [letter] = setLetters({ content: "H", size: 1, arch: 0, letterSpacing: 0 }, font);
+    const regions = regionsOf(letterFigure(letter!.contours, sizeIn, 0), 60 / sizeIn, LETTER_CELLS);
+    return (await wideAreas(regions, WIDEST_LETTER_SATIN_IN * regions.cellsPerIn)).includes(1);
+  });
+}
+
+async function sewText(text: TextLayer, font: Font, order: Order): Promise<Omit<Needlework, "layer">> {
+  const size = text.size * order.scale;
+  const sizeIn = plannedSize(size);
+  const looped = order.chenille && size >= SMALLEST_CHENILLE_TEXT_IN;
+  const outlineWidth = text.outline?.width ?? 0;
+  const gauge = {
+    pitchIn: Math.max(FINEST_PITCH_IN, Math.min(SATIN_PITCH_IN, sizeIn / PITCHES_PER_CAPITAL)),
+    widestSatinIn: 1.25 * WIDEST_LETTER_SATIN_IN,
+    filled: !looped && (await isTooWideForSatin(font, sizeIn)),
+    mostCells: LETTER_CELLS,
+  };
+  const pieces: Piece[] = [];
+  for (const { character, contours, center, turn } of setLetters(text, font)) {
+    await pause();
+    const sewings = await letterPlans([font.id, sizeIn, outlineWidth, looped, character].join(), () => {
+      const figure = letterFigure(contours, sizeIn, outlineWidth);
+      return looped ? tuft(figure, LETTER_CELLS) : embroider(figure, gauge);
+    });
+    pieces.push({ sewings, center: [center[0] * order.scale, center[1] * order.scale], turn });
   }
-  loops.sort((a, b) => a.rank - b.rank);
-  const yarn = { widthIn: LOOP_WIDTH_IN * gauge, sheen: 0.22, twist: 1, shadow: 0.3, looped: true };
-  return { sewing: sew(loops, yarn), underlay: regionsImage(regions, 0.6), boxIn, heightIn: 0.04 };
+  return { pieces, stretch: size / sizeIn };
 }
 
-/** Sews a layer about the origin, on a canvas in inches of the finished patch that is turned with the layer. */
+async function sewLogo(layer: ArtLayer & { logo: Logo }, order: Order): Promise<Omit<Needlework, "layer">> {
+  const size = layer.box.width * order.scale;
+  const width = plannedSize(size);
+  const height = (width * layer.box.height) / layer.box.width;
+  const boxIn = { x: -width / 2, y: -height / 2, width, height };
+  const figure: Figure = {
+    boxIn,
+    palette: paletteOf(layer),
+    draw: (canvas) => drawLogo(canvas, layer.logo, boxIn),
+  };
+  const mostCells = order.pxPerIn < SINGLE_THREADS_PX_PER_IN ? LOGO_CELLS.coarse : LOGO_CELLS.fine;
+  await pause();
+  const sewings = await logoPlans(
+    [width, mostCells, order.chenille, logoShapeKey(layer.logo.layer)].join(),
+    () =>
+      order.chenille
+        ? tuft(figure, mostCells)
+        : embroider(figure, { pitchIn: SATIN_PITCH_IN, widestSatinIn: WIDEST_LOGO_SATIN_IN, mostCells }),
+  );
+  return { pieces: [{ sewings, center: [0, 0], turn: 0 }], stretch: size / width };
+}
+
+export async function planNeedlework(layer: ArtLayer, order: Order): Promise<Needlework> {
+  return {
+    layer,
+    ...(await ("text" in layer ? sewText(layer.text, layer.font, order) : sewLogo(layer, order))),
+  };
+}
+
+/** Sews a layer in its place, on a canvas in inches of the finished patch. */
 export function drawNeedlework(
   canvas: SkCanvas,
-  layer: ArtLayer,
-  {
-    scale,
-    pxPerIn,
-    chenille,
-    blend,
-  }: { scale: number; pxPerIn: number; chenille: boolean; blend: BlendMode },
+  { layer, pieces, stretch }: Needlework,
+  { scale, pxPerIn, blend }: { scale: number; pxPerIn: number; blend: BlendMode },
 ): void {
-  const looped = chenille && !("text" in layer && layer.text.size * scale < SMALLEST_CHENILLE_TEXT_IN);
-  const { sewing, underlay, boxIn, heightIn } = sewn(`${looped}|${scale}|${lookKey(layer)}`, () =>
-    looped ? tuft(regionsOf(layer, scale, 90)) : embroider(regionsOf(layer, scale, 170), "text" in layer),
-  );
-  const awayFromLight = Math.atan2(0.83, 0.55) - (layer.rotation * Math.PI) / 180;
-  const [dx, dy] = [Math.cos(awayFromLight) * heightIn, Math.sin(awayFromLight) * heightIn];
-  const blur = heightIn * 0.7;
-  scoped((keep) => {
-    const whole = { x: 0, y: 0, width: underlay.width(), height: underlay.height() };
-    const shadow = fillPaint(keep, [0, 0, 0]);
-    shadow.setImageFilter(
-      keep(Skia.ImageFilter.MakeDropShadowOnly(dx, dy, blur, blur, Float32Array.of(0, 0, 0, 0.72))),
-    );
-    for (const paint of [shadow, fillPaint(keep, [0, 0, 0])]) {
-      paint.setBlendMode(blend);
-      canvas.drawImageRectOptions(underlay, whole, boxIn, FilterMode.Linear, MipmapMode.None, paint);
+  // A color at a time, so that no letter's outline lies over its neighbor.
+  paletteOf(layer).forEach((color, index) => {
+    for (const { sewings, center, turn } of pieces) {
+      canvas.save();
+      canvas.translate(layer.center[0] * scale, layer.center[1] * scale);
+      canvas.rotate(layer.rotation, 0, 0);
+      canvas.translate(...center);
+      canvas.rotate((turn * 180) / Math.PI, 0, 0);
+      canvas.scale(stretch, stretch);
+      const allTurn = turn + (layer.rotation * Math.PI) / 180;
+      drawSewing(canvas, sewings[index]!, { color, pxPerIn: pxPerIn * stretch, turn: allTurn, blend });
+      canvas.restore();
     }
   });
-  drawSewing(canvas, sewing, pxPerIn, layer.rotation, blend);
 }

@@ -1,3 +1,5 @@
+import { pause } from "@/render/pause";
+
 import type { Regions } from "./regions";
 
 /** One stitch in grid cells: its middle, its direction as a unit vector, and how far it runs each way. */
@@ -29,12 +31,12 @@ for (let y = -NORMAL_RADIUS; y <= NORMAL_RADIUS; y++)
  * every `pitch` cells, each square to the stroke's two sides. It runs straight through a junction, and ends where
  * it meets a cell that is `covered`, which it marks as it goes. Returns the stitches from the bottom up.
  */
-export function satinStitches(
+export async function satinStitches(
   regions: Regions,
   covered: Uint8Array,
   pitch: number,
   longest: number,
-): Chord[] {
+): Promise<Chord[]> {
   const { labels, width, height } = regions;
   const cellAt = (x: number, y: number): number => (y | 0) * width + (x | 0);
 
@@ -155,6 +157,7 @@ export function satinStitches(
       seeds.push({ chord: chordThrough(midX, midY, dx, dy, label), score: run - across * 0.3 });
   }
   for (let y = 1; y < height - 1; y++) {
+    if (y % 8 === 0) await pause();
     for (let x = 1, cell = y * width + 1; x < width - 1; x++, cell++) {
       const label = labels[cell]!;
       if (label === 0 || covered[cell]) continue;
@@ -170,11 +173,15 @@ export function satinStitches(
     cover(seed);
     columns.push([...grow(seed, -1).reverse(), seed, ...grow(seed, 1)]);
   }
-  for (const { chord } of seeds.sort((a, b) => b.score - a.score))
-    if (!covered[cellAt(chord.x, chord.y)]) start(chord);
+  for (const { chord } of seeds.sort((a, b) => b.score - a.score)) {
+    if (covered[cellAt(chord.x, chord.y)]) continue;
+    start(chord);
+    await pause();
+  }
 
   // Dots, tips and the corners of junctions have no two parallel sides, and are crossed the shortest way.
   for (let y = 0.5; y < height; y += 2) {
+    await pause();
     for (let x = 0.5; x < width; x += 2) {
       const label = labels[cellAt(x, y)]!;
       if (label === 0 || covered[cellAt(x, y)]) continue;

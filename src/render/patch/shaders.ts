@@ -4,6 +4,7 @@ import {
   Skia,
   TileMode,
   type SkImage,
+  type SkMatrix,
   type SkPaint,
   type SkRuntimeEffect,
   type SkShader,
@@ -23,5 +24,5 @@ export function shaderPaint(keep: Keep, source: string, uniforms: number[], chil
   return paint;
 }
 
-export const imageShader = (keep: Keep, image: SkImage, filter = FilterMode.Linear): SkShader =>
-  keep(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, MipmapMode.None));
+export const imageShader = (keep: Keep, image: SkImage, matrix?: SkMatrix): SkShader =>
+  keep(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, matrix));

@@ -1,19 +1,24 @@
-/** The longest stitch that the table can describe. */
+/** The longest stitch that a quad's code can describe. */
 export const MAX_THREAD_IN = 0.8;
+/** Each texture coordinate holds one value in fine steps and one in coarse steps. */
+export const FINE_STEPS = 128;
+export const COARSE_STEPS = 16;
 
-/** Reads a thread's row of the table, and finds the point's place on it in inches: x along and y across. */
+/** Decodes a thread, and finds the point's place on it in inches: x along and y across. */
 const READ_THREAD = `
-uniform float radius, padding, pixel, rotation, sheen, twist, shadow;
-uniform shader table;
+uniform float3 color;
+uniform float radius, padding, pixel, turn, sheen, twist, shadow;
 
 half4 main(float2 p) {
-  float2 cell = float2(floor(p.x * 0.5) * 2.0, floor(p.y));
-  float3 color = table.eval(cell + 0.5).rgb;
-  float3 shape = table.eval(cell + float2(1.5, 0.5)).rgb;
-  float angle = (shape.r - 0.5) * 6.2832 + rotation;
-  float reach = shape.g * shape.g * ${MAX_THREAD_IN / 2};
-  float2 at = (p - cell - float2(1.0, 0.5)) * float2(1.25 * (reach + padding), 2.5 * (radius + padding));
-  float chance = fract(fract(cell.x * 0.1031 + cell.y * 0.3719 + shape.g) * (fract(cell.x * 0.0437) * 61.0 + 37.0));
+  float2 code = floor(p);
+  float2 steps = floor((code + 0.5) / ${COARSE_STEPS}.0);
+  float2 coarse = (code - steps * ${COARSE_STEPS}.0) / ${COARSE_STEPS - 1}.0;
+  steps /= ${FINE_STEPS - 1}.0;
+  float chance = coarse.x;
+  float rise = coarse.y;
+  float angle = (steps.x - 0.5) * 6.2832 + turn;
+  float reach = steps.y * steps.y * ${MAX_THREAD_IN / 2};
+  float2 at = (p - code - 0.5) * 2.5 * (float2(reach, radius) + padding);
   float2 along = float2(cos(angle), sin(angle));
   // Toward the light, in the thread's own axes.
   float2 light = float2(dot(along, float2(-0.55, -0.83)), dot(along, float2(-0.83, 0.55)));
@@ -27,7 +32,7 @@ export const THREAD_SHADER = `${READ_THREAD}
   float detail = smoothstep(0.55, 1.6, radius / pixel);
   float fine = smoothstep(1.3, 3.5, radius / pixel);
   float t = clamp(at.x / reach, -1.0, 1.0);
-  float dip = 1.0 - smoothstep(0.0, 0.012 + 0.03 * shape.b, reach - abs(at.x));
+  float dip = 1.0 - smoothstep(0.0, 0.012 + 0.03 * rise, reach - abs(at.x));
   at.y += (chance - 0.5) * radius * 0.5 * (1.0 - t * t) * fine;
   float ply = at.x / radius * 1.25 + at.y / radius * 2.3 + chance * 40.0;
   float plies = sin(ply) * twist * fine;
@@ -36,7 +41,7 @@ export const THREAD_SHADER = `${READ_THREAD}
   float cover = saturate(0.5 - beyond / pixel);
   float side = clamp(at.y / width, -1.0, 1.0) * detail;
 
-  float slope = shape.b * t * (0.5 + 0.7 * t * t) + sign(t) * dip * dip * 0.45 + (chance - 0.5) * 0.2;
+  float slope = rise * t * (0.5 + 0.7 * t * t) + sign(t) * dip * dip * 0.45 + (chance - 0.5) * 0.2;
   float3 normal = normalize(float3(slope, side * 0.8, 1.0));
   float diffuse = 0.42 + 0.8 * max(dot(normal, float3(light * 0.62, 0.78)), 0.0);
   float hollow = (1.0 - 0.42 * side * side * side * side - 0.1 * (1.0 - detail)) * (1.0 - 0.3 * dip * dip);
@@ -63,9 +68,9 @@ export const LOOP_SHADER = `${READ_THREAD}
   float tube = (spread - 0.54) / 0.46;
   float softness = 0.22 + pixel / radius;
   float cover = (1.0 - smoothstep(1.0 - softness, 1.0 + softness, abs(tube) + 0.17 * fibers)) * smoothstep(-1.15, -0.35, ring.x);
-  float rise = smoothstep(-0.9, 0.5, ring.x);
-  float tone = (1.04 - 0.2 * tube * tube + 0.2 * dot(outward, light) * clamp(tube, -1.0, 1.0) + 0.06 * twist * fibers) * (0.76 + 0.27 * rise);
-  float3 lit = color * tone + sheen * rise * max(tone - 0.75, 0.0);
-  float shade = shadow * rise * (1.0 - smoothstep(radius * 0.4, radius + padding * 0.6, length(at + light * padding * 0.4)));
+  float crown = smoothstep(-0.9, 0.5, ring.x);
+  float tone = (1.04 - 0.2 * tube * tube + 0.2 * dot(outward, light) * clamp(tube, -1.0, 1.0) + 0.06 * twist * fibers) * (0.76 + 0.27 * crown) * (0.7 + 0.38 * rise);
+  float3 lit = color * tone + sheen * crown * max(tone - 0.75, 0.0);
+  float shade = shadow * crown * (1.0 - smoothstep(radius * 0.4, radius + padding * 0.6, length(at + light * padding * 0.4)));
   return half4(saturate(lit) * cover, cover + (1.0 - cover) * shade);
 }`;

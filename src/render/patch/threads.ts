@@ -1,29 +1,28 @@
 import {
   BlendMode,
-  FilterMode,
   Skia,
   VertexMode,
   type SkCanvas,
-  type SkImage,
   type SkPoint,
   type SkVertices,
 } from "@shopify/react-native-skia";
 
 import type { Point } from "@/model/fields";
-import { imageOf } from "@/render/logo/raster";
+import { pause } from "@/render/pause";
+import { recent } from "@/render/recent";
 import { scoped } from "@/render/scope";
 
 import type { Rgb } from "./paints";
-import { imageShader, shaderPaint } from "./shaders";
-import { LOOP_SHADER, MAX_THREAD_IN, THREAD_SHADER } from "./threadShaders";
+import { seededRandom } from "./random";
+import { shaderPaint } from "./shaders";
+import { COARSE_STEPS, FINE_STEPS, LOOP_SHADER, MAX_THREAD_IN, THREAD_SHADER } from "./threadShaders";
 
 /** One stitch between two needle holes, in inches of the finished patch. */
 export interface Thread {
   from: Point;
   to: Point;
-  color: Rgb;
-  /** From 0 for a stitch that lies flat to 1 for one that wraps a cord. */
-  arch: number;
+  /** From 0 for a stitch that lies flat, or a loop lost in the pile, to 1 for one that wraps a cord or tops the pile. */
+  rise: number;
 }
 
 export interface Yarn {
@@ -39,95 +38,96 @@ export interface Yarn {
 }
 
 /**
- * Threads as quads, drawn in one call. Each quad's texture coordinates point at its own two pixels of `table`,
- * which hold its color, angle, length and arch. Vertex colors would take quadratic time on the web.
+ * Threads as quads. The whole part of a quad's texture coordinates holds its thread's angle, length and rise, and
+ * the fraction runs across the quad. Vertex colors would take quadratic time on the web.
  */
+interface Batch {
+  id: string;
+  corners: SkPoint[];
+  codes: SkPoint[];
+  indices: number[];
+}
+
+/** Threads of any one color. It is plain data, and is drawn in whatever color is asked for. */
 export interface Sewing {
   yarn: Yarn;
-  meshes: SkVertices[];
-  table: SkImage;
+  batches: Batch[];
 }
 
-const TABLE_COLUMNS = 128;
-/** Indices are 16 bits wide. */
-const THREADS_PER_MESH = 16_000;
-const CORNERS = [
-  [-1, -1],
-  [1, -1],
-  [1, 1],
-  [-1, 1],
-] as const;
+export interface SewingLook {
+  color: Rgb;
+  pxPerIn: number;
+  /** How far the canvas is turned, in radians, so that the light stays at the upper left. */
+  turn?: number;
+  blend?: BlendMode;
+}
+
+/** Few enough to be laid out between two frames. */
+const THREADS_PER_BATCH = 1500;
+const ALONG = [-1, 1, 1, -1];
+const ACROSS = [-1, -1, 1, 1];
+
+const meshes = recent<SkVertices>(160, (mesh) => mesh.dispose());
+let batchCount = 0;
 
 /** The room around a thread for its soft edge and its shadow. */
-const paddingIn = (yarn: Yarn): number => 0.006 + 0.016 * yarn.shadow;
+const paddingIn = (yarn: Yarn): number => 0.003 + 0.02 * yarn.shadow;
 
-/** Later threads lie on top. The caller passes the result to `disposeSewing`. */
-export function sew(threads: Thread[], yarn: Yarn): Sewing {
-  const rows = Math.floor(threads.length / TABLE_COLUMNS) + 1;
-  const table = new Uint8ClampedArray(rows * TABLE_COLUMNS * 8);
-  const across = yarn.widthIn / 2 + paddingIn(yarn);
-  const meshes: SkVertices[] = [];
-  for (let first = 0; first < threads.length; first += THREADS_PER_MESH) {
-    const positions: SkPoint[] = [];
-    const places: SkPoint[] = [];
-    const indices: number[] = [];
-    threads.slice(first, first + THREADS_PER_MESH).forEach(({ from, to, color, arch }, offset) => {
-      const index = first + offset;
-      const angle = Math.atan2(to[1] - from[1], to[0] - from[0]);
-      const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
-      const along = length / 2 + paddingIn(yarn);
-      const cos = Math.cos(angle);
-      const sin = Math.sin(angle);
-      for (const corner of CORNERS) {
-        positions.push({
-          x: (from[0] + to[0]) / 2 + cos * along * corner[0] - sin * across * corner[1],
-          y: (from[1] + to[1]) / 2 + sin * along * corner[0] + cos * across * corner[1],
-        });
-        places.push({
-          x: (index % TABLE_COLUMNS) * 2 + 1 + 0.8 * corner[0],
-          y: Math.floor(index / TABLE_COLUMNS) + 0.5 + 0.4 * corner[1],
-        });
-      }
-      const vertex = offset * 4;
-      indices.push(vertex, vertex + 1, vertex + 2, vertex, vertex + 2, vertex + 3);
-      const shape = [angle / (2 * Math.PI) + 0.5, Math.sqrt(length / MAX_THREAD_IN), arch];
-      for (let channel = 0; channel < 3; channel++) {
-        table[index * 8 + channel] = color[channel]! * 255;
-        table[index * 8 + 4 + channel] = shape[channel]! * 255;
-      }
-      table[index * 8 + 3] = table[index * 8 + 7] = 255;
-    });
-    meshes.push(Skia.MakeVertices(VertexMode.Triangles, positions, places, undefined, indices));
+const stepOf = (share: number, steps: number): number =>
+  Math.round(Math.max(0, Math.min(1, share)) * (steps - 1));
+
+function batchOf(threads: Thread[], yarn: Yarn): Batch {
+  const batch: Batch = { id: String(batchCount++), corners: [], codes: [], indices: [] };
+  const random = seededRandom(threads.length);
+  const padding = paddingIn(yarn);
+  const across = yarn.widthIn / 2 + padding;
+  for (const { from, to, rise } of threads) {
+    const angle = Math.atan2(to[1] - from[1], to[0] - from[0]);
+    const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+    const along = length / 2 + padding;
+    const cos = Math.cos(angle);
+    const sin = Math.sin(angle);
+    const codeX =
+      stepOf(angle / (2 * Math.PI) + 0.5, FINE_STEPS) * COARSE_STEPS + stepOf(random(), COARSE_STEPS);
+    const codeY =
+      stepOf(Math.sqrt(length / MAX_THREAD_IN), FINE_STEPS) * COARSE_STEPS + stepOf(rise, COARSE_STEPS);
+    const first = batch.corners.length;
+    for (let corner = 0; corner < 4; corner++) {
+      const x = ALONG[corner]!;
+      const y = ACROSS[corner]!;
+      batch.corners.push({
+        x: (from[0] + to[0]) / 2 + cos * along * x - sin * across * y,
+        y: (from[1] + to[1]) / 2 + sin * along * x + cos * across * y,
+      });
+      batch.codes.push({ x: codeX + 0.5 + 0.4 * x, y: codeY + 0.5 + 0.4 * y });
+    }
+    batch.indices.push(first, first + 1, first + 2, first, first + 2, first + 3);
   }
-  return {
-    yarn,
-    meshes,
-    table: imageOf({ width: TABLE_COLUMNS * 2, height: rows, data: new Uint8Array(table.buffer) }),
-  };
+  return batch;
 }
 
-export function disposeSewing({ meshes, table }: Sewing): void {
-  for (const object of [...meshes, table]) object.dispose();
+/** Later threads lie on top. */
+export async function sew(threads: Thread[], yarn: Yarn): Promise<Sewing> {
+  const batches: Batch[] = [];
+  for (let first = 0; first < threads.length; first += THREADS_PER_BATCH) {
+    await pause();
+    batches.push(batchOf(threads.slice(first, first + THREADS_PER_BATCH), yarn));
+  }
+  return { yarn, batches };
 }
 
-/** `rotation` is how far the canvas is turned, in degrees, so that the light stays at the upper left. */
-export function drawSewing(
-  canvas: SkCanvas,
-  sewing: Sewing,
-  pxPerIn: number,
-  rotation = 0,
-  blend = BlendMode.SrcOver,
-): void {
-  const { yarn, meshes, table } = sewing;
-  const size = [yarn.widthIn / 2, paddingIn(yarn), 1 / pxPerIn, (rotation * Math.PI) / 180];
+export function drawSewing(canvas: SkCanvas, { yarn, batches }: Sewing, look: SewingLook): void {
+  const { color, pxPerIn, turn = 0, blend = BlendMode.SrcOver } = look;
+  const { widthIn, sheen, twist, shadow } = yarn;
   scoped((keep) => {
-    const paint = shaderPaint(
-      keep,
-      yarn.looped ? LOOP_SHADER : THREAD_SHADER,
-      [...size, yarn.sheen, yarn.twist, yarn.shadow],
-      [imageShader(keep, table, FilterMode.Nearest)],
-    );
+    const uniforms = [...color, widthIn / 2, paddingIn(yarn), 1 / pxPerIn, turn, sheen, twist, shadow];
+    const paint = shaderPaint(keep, yarn.looped ? LOOP_SHADER : THREAD_SHADER, uniforms, []);
     paint.setBlendMode(blend);
-    for (const mesh of meshes) canvas.drawVertices(mesh, BlendMode.Modulate, paint);
+    for (const { id, corners, codes, indices } of batches) {
+      const mesh = meshes(id, () =>
+        Skia.MakeVertices(VertexMode.Triangles, corners, codes, undefined, indices),
+      );
+      canvas.drawVertices(mesh, BlendMode.Modulate, paint);
+    }
   });
 }
