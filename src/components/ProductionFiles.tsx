@@ -4,6 +4,7 @@ import FileImage from "lucide-react-native/icons/file-image";
 import FileText from "lucide-react-native/icons/file-text";
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import Scissors from "lucide-react-native/icons/scissors";
+import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -38,7 +39,13 @@ function FileRow({ send, ...row }: FileRowProps): ReactNode {
   const { busy, run } = useTask();
   const { accent } = useColors();
   const spinner = <ActivityIndicator color={accent} aria-label="Making the file" />;
-  return <ListRow {...row} trailing={busy ? spinner : undefined} onPress={() => run(send)} />;
+  return (
+    <ListRow
+      {...row}
+      trailing={busy ? spinner : <Icon glyph={Share} color="muted" size={18} />}
+      onPress={() => run(send)}
+    />
+  );
 }
 
 /** The files that get a mockup's patch made. It belongs in padded content: its rows run out to the edges. */

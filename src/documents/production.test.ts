@@ -2,9 +2,13 @@ import { PDFPage } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 
 import { checkPatch } from "@/model/checks";
+import { FONTS } from "@/model/fonts";
+import { LAYOUTS, withLayout } from "@/model/layouts";
 import { newPatch } from "@/model/newMockup";
 import { planSheets, sheetFormSchema } from "@/model/sheetLayout";
 import { images } from "@/platform/images";
+import { loadFont } from "@/render/lettering/font";
+import { textBox } from "@/render/lettering/text";
 import { importLogo } from "@/render/logo/importLogo";
 import { measureArt } from "@/render/logo/measureArt";
 
@@ -119,8 +123,28 @@ describe("the checks", () => {
     expect(await check({ ...(await withLogo(lettered())), borderStyle: "merrow" })).toEqual([]);
   });
 
+  test("no starter layout sets off a check", async () => {
+    const fonts = new Map(await Promise.all(FONTS.map(async ({ id }) => [id, await loadFont(id)])));
+    const measure = (text) => {
+      const { width, y, height } = textBox(
+        { ...text, size: 1, arch: 0, outline: null },
+        fonts.get(text.font),
+      );
+      return { width, top: y, bottom: y + height };
+    };
+    for (const layout of LAYOUTS) expect(await check(withLayout(blank, layout, null, measure))).toEqual([]);
+  });
+
   test.each([
     ["small-t", () => lettered({ size: 0.05 }), true],
+    [
+      "small-t",
+      () => ({ ...lettered({ size: 0.1, content: "A LINE TOO LONG TO ENLARGE" }), material: "embroidered" }),
+      true,
+    ],
+    ["small-t", () => ({ ...lettered({ size: 0.4, content: "W" }), material: "chenille" }), true],
+    ["thin-logo", () => withLogo({ ...blank, material: "embroidered" }, 8), true],
+    ["coarse", () => withLogo(blank, 30, 140), true],
     ["edge-t", () => lettered({ y: 0.1 }), true],
     ["colors", () => lettered({ color: "#ff0000" }), true],
     ["merrow", () => ({ ...blank, ...notched }), true],

@@ -36,6 +36,18 @@ const MAX_PICTURE_PX = 1500;
 const PAGE_ROOM_IN = { width: 7, height: 8.6 };
 const HALF_PAGE_IN = 3.5;
 
+const TICK_BOX: Block = {
+  kind: "drawing",
+  widthPt: 10,
+  heightPt: 14,
+  paths: [{ data: "M0 3h9v9H0z", stroke: "#221d17" }],
+};
+const BACKINGS: Block = {
+  kind: "columns",
+  weights: [1, 10, 1, 12, 1, 12, 1, 18],
+  columns: ["Sew-on", "Heat seal", "Adhesive", "Hook and loop"].flatMap((backing) => [[TICK_BOX], [backing]]),
+};
+
 export interface VendorOrder {
   patch: PatchDesign;
   /** One page for each patch that gets made. */
@@ -161,7 +173,7 @@ async function page(order: VendorOrder, { angle, placement }: VendorOrder["made"
       ["Material", MATERIAL_LABELS[patch.material]],
       ["Border", BORDER_LABELS[patch.borderStyle]],
       ["Stitching", STITCH_LABELS[patch.stitchType]],
-      ["Backing", "[  ] Sew-on     [  ] Heat seal     [  ] Adhesive     [  ] Hook and loop"],
+      ["Backing", BACKINGS],
       ["Colors", colors],
       ["Exact wording", wording.length > 0 ? wording : "None"],
       ["Hat", order.hat],

@@ -79,7 +79,7 @@ export interface Finding {
   fix?: { label: string; patch?: PatchDesign; scale?: number };
 }
 
-const mm = (value: number): string => `${Math.floor(value * 10 + 1e-6) / 10} mm`;
+const mm = (value: number): string => `${Math.floor(value * 10 + 1e-6) / 10}\u00a0mm`;
 
 const withText = (
   patch: PatchDesign,

@@ -2,15 +2,24 @@
 import { cutFile, laserJob } from "@/documents/cutFile";
 import { engravingPng } from "@/documents/engravingPng";
 import type { PatchDesign } from "@/model/patch";
+import { encodeImage } from "@/platform/encode";
 import { images } from "@/platform/images";
+import { decodeImage } from "@/render/decode";
 import type { LogoVerdict } from "@/render/logo/importLogo";
+import { rasterCopy, shrink, wholeOf } from "@/render/logo/raster";
 import { openCutout } from "@/render/logo/removeBackground";
+import { scoped } from "@/render/scope";
 
 export { importLogo } from "@/render/logo/importLogo";
 
 /** Remove background, with nothing touched. */
 export async function removeBackground(bytes: Uint8Array): Promise<LogoVerdict> {
-  const cutout = await openCutout(bytes);
+  const cutout = await openCutout((longestPx) =>
+    scoped((keep) => {
+      const whole = keep(rasterCopy(keep(decodeImage(bytes))));
+      return encodeImage(keep(shrink(whole, wholeOf(whole), longestPx)), "png");
+    }),
+  );
   return cutout.finish(cutout.start).finally(() => cutout.close());
 }
 

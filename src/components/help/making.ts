@@ -32,7 +32,7 @@ export const MAKING = [
       {
         steps: [
           "In the Editor's **Logo** panel, choose the picture. Under the message, tap **Remove background**.",
-          "If there is more in the picture than the logo, drag the corners in **Before**, or use the sliders under **Crop**.",
+          "If there is more in the picture than the logo, drag the corners in **Before**, or tap **Crop** for a larger view with sliders.",
           "Look at **After**. The checkerboard is what will be clear. **Show on dark** helps you see white parts.",
           "Tap any area in **After** to remove it, or to bring it back. **Undo** takes back the last change.",
           "Tap **Use this logo**.",

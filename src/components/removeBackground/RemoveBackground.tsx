@@ -1,3 +1,4 @@
+import Crop from "lucide-react-native/icons/crop";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
@@ -15,6 +16,7 @@ import { MessageHost } from "@/ui/MessageHost";
 import { Overlay } from "@/ui/Overlay";
 import { Progress } from "@/ui/Progress";
 import { Screen } from "@/ui/Screen";
+import { space } from "@/ui/tokens";
 import { useTask } from "@/ui/useTask";
 
 import { useCutout } from "./useCutout";
@@ -34,6 +36,7 @@ export default function RemoveBackground({ file, onDone, onClose }: Props): Reac
   const cutout = opened instanceof Error ? null : opened;
   const [steps, setSteps] = useState<{ settings: CutoutSettings; what?: string }[]>([]);
   const settings = steps.at(-1)?.settings ?? cutout?.start;
+  const [cropping, setCropping] = useState(false);
   const { busy, run } = useTask();
 
   function change(changed: Partial<CutoutSettings>, what?: string): void {
@@ -79,19 +82,28 @@ export default function RemoveBackground({ file, onDone, onClose }: Props): Reac
           }
           footer={
             cutout && (
-              <Button
-                kind="primary"
-                label="Use this logo"
-                busy={busy}
-                onPress={() => run(finish)}
-                testID="cutout-done"
-              />
+              <View style={styles.buttons}>
+                <Button
+                  icon={cropping ? undefined : Crop}
+                  label={cropping ? "Done cropping" : "Crop"}
+                  onPress={() => setCropping(!cropping)}
+                  testID="cutout-crop"
+                />
+                <Button
+                  style={styles.main}
+                  kind="primary"
+                  label="Use this logo"
+                  busy={busy}
+                  onPress={() => run(finish)}
+                  testID="cutout-done"
+                />
+              </View>
             )
           }
           testID="remove-background"
         >
           {cutout && settings ? (
-            <Workbench cutout={cutout} settings={settings} onChange={change} />
+            <Workbench cutout={cutout} settings={settings} cropping={cropping} onChange={change} />
           ) : opened instanceof Error ? (
             <EmptyState icon={ImageOff} title="This picture can't be opened" message={opened.message}>
               <Button label="Go back" onPress={onClose} />
@@ -106,4 +118,8 @@ export default function RemoveBackground({ file, onDone, onClose }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ whole: { flex: 1, alignSelf: "stretch" } });
+const styles = StyleSheet.create({
+  whole: { flex: 1, alignSelf: "stretch" },
+  buttons: { flexDirection: "row", gap: space.sm },
+  main: { flex: 1 },
+});

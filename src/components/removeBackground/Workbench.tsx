@@ -6,7 +6,6 @@ import type { CutoutSettings } from "@/model/cutout";
 import type { Cutout } from "@/render/logo/removeBackground";
 import { IconButton } from "@/ui/IconButton";
 import { Progress } from "@/ui/Progress";
-import { Segmented } from "@/ui/Segmented";
 import { makeStyles, useIsWide } from "@/ui/theme";
 import { toastError } from "@/ui/toast";
 import { COLUMN_WIDTH, space } from "@/ui/tokens";
@@ -17,30 +16,25 @@ import { Pane } from "./Pane";
 import { ResultView } from "./ResultView";
 import { usePreview } from "./useCutout";
 
-const TOOLS = [
-  { value: "cleanUp", label: "Clean up" },
-  { value: "crop", label: "Crop", testID: "cutout-crop" },
-] as const;
-
 interface Props {
   cutout: Cutout;
   settings: CutoutSettings;
+  cropping: boolean;
   onChange(this: void, change: Partial<CutoutSettings>, what?: string): void;
 }
 
 /** Before and after, both always in view, with more room for the one that the tool works on. */
-export function Workbench({ cutout, settings, onChange }: Props): ReactNode {
+export function Workbench({ cutout, settings, cropping, onChange }: Props): ReactNode {
   const styles = useStyles();
   const wide = useIsWide();
-  const [tool, setTool] = useState<(typeof TOOLS)[number]["value"]>("cleanUp");
   const [dark, setDark] = useState(false);
   const { preview, current } = usePreview(cutout, settings, toastError);
   const { width, height } = preview?.crop ?? settings.crop;
-  const weightFor = (favored: typeof tool): number => (tool === favored && !wide ? 2.2 : 1);
+  const weightFor = (favored: boolean): number => (favored && !wide ? 2.2 : 1);
   return (
     <>
       <View style={[styles.panes, wide && styles.sideBySide]}>
-        <Pane title="Before" aspect={cutout.aspect} weight={weightFor("crop")}>
+        <Pane title="Before" aspect={cutout.aspect} weight={weightFor(cropping)}>
           {(size) => (
             <CropFrame
               uri={cutout.beforeUri}
@@ -53,7 +47,7 @@ export function Workbench({ cutout, settings, onChange }: Props): ReactNode {
         <Pane
           title="After"
           aspect={(cutout.aspect * width) / height}
-          weight={weightFor("cleanUp")}
+          weight={weightFor(!cropping)}
           corner={
             <IconButton icon={Contrast} label="Show on dark" selected={dark} onPress={() => setDark(!dark)} />
           }
@@ -74,8 +68,7 @@ export function Workbench({ cutout, settings, onChange }: Props): ReactNode {
         </Pane>
       </View>
       <ScrollView style={styles.controls} contentContainerStyle={styles.column}>
-        <Segmented label="Tool" options={TOOLS} value={tool} onChange={setTool} style={styles.tools} />
-        {tool === "crop" ? (
+        {cropping ? (
           <CropControls settings={settings} onChange={onChange} />
         ) : (
           <CleanUpControls
@@ -104,7 +97,6 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: COLUMN_WIDTH,
     alignSelf: "center",
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingVertical: space.md,
   },
-  tools: { marginBottom: space.sm },
 }));

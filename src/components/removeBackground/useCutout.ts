@@ -4,8 +4,6 @@ import type { CutoutSettings } from "@/model/cutout";
 import type { PickedImage } from "@/platform/picker.types";
 import { type Cutout, type CutoutPreview, openCutout } from "@/render/logo/removeBackground";
 
-/** Leaves room to crop and still have a sharp logo. */
-const SOURCE_PX = 3072;
 /** A file this large is a photo, which is much quicker to hand over as a JPEG. */
 const PHOTO_BYTES = 1_000_000;
 
@@ -13,7 +11,7 @@ async function open(file: PickedImage): Promise<Cutout> {
   const opening = (await file.read())[0];
   const isPhoto = file.sizeBytes > PHOTO_BYTES && (opening === 0xff || opening === 0);
   // The device decodes it off the JavaScript thread, HEIC included, and turns it upright.
-  return openCutout((await file.convert(isPhoto ? "jpg" : "png", SOURCE_PX)).bytes);
+  return openCutout(async (longestPx) => (await file.convert(isPhoto ? "jpg" : "png", longestPx)).bytes);
 }
 
 /** Holds the picked file open for as long as the component is mounted. Null while it opens. */

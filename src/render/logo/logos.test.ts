@@ -83,7 +83,7 @@ describe("the upload rules", () => {
 
 test("removing a background leaves no halo, and a tap keeps an enclosed area", async () => {
   const ring = drawn('<circle cx="40" cy="30" r="18" fill="none" stroke="#123a6b" stroke-width="12"/>');
-  const cutout = await openCutout(await bytesOf(ring.flatten({ background: "white" }).jpeg()));
+  const cutout = await openCutout(() => bytesOf(ring.flatten({ background: "white" }).jpeg()));
   const result = async (change) => rgba((await cutout.finish({ ...cutout.start, ...change })).logo.png);
   const alphas = (data) => [2, 22, 40].map((x) => data[(30 * 80 + x) * 4 + 3]);
   const plain = await result({});
@@ -100,7 +100,7 @@ test("artwork that fills the picture is kept whole, as a transparent PNG, and a 
     40,
     30,
   );
-  const cutout = await openCutout(await bytesOf(scene.png()));
+  const cutout = await openCutout(() => bytesOf(scene.png()));
   const whole = (await cutout.finish(cutout.start)).logo;
   expect((await importLogo(whole.png)).logo.visible).toEqual({ x: 1, y: 1, width: 40, height: 30 });
   const ground = (await cutout.finish({ ...cutout.start, taps: [{ at: [0.5, 0.2], reach: 0 }] })).logo;

@@ -15,6 +15,9 @@ import { applyMatte } from "./matte";
 import { pixelsOf, rasterCopy, samplePixels, shrink, wholeOf } from "./raster";
 
 const PREVIEW_PX = 720;
+const QUICK_PX = 1024;
+/** Leaves room to crop and still have a sharp logo. */
+const FULL_PX = 3072;
 
 export interface CutoutPreview {
   uri: string;
@@ -36,6 +39,8 @@ export interface Cutout {
 
 const dataUri = (image: SkImage): string => `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
 
+const longestOf = ({ width, height }: Box): number => Math.max(width, height);
+
 function inPixels(crop: Box, image: SkImage): Box {
   const { width, height } = wholeOf(image);
   const [x, y] = [Math.floor(crop.x * width), Math.floor(crop.y * height)];
@@ -52,22 +57,40 @@ function withClearPixels(image: SkImage): SkImage {
   );
 }
 
-/** Opens an upright PNG or JPEG. The caller closes it. */
-export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
-  const source = scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
+/** The picture as an upright PNG or JPEG with no side over `longestPx`. */
+export type ReadPicture = (longestPx: number) => Promise<Uint8Array>;
+
+async function decoded(read: ReadPicture, longestPx: number): Promise<SkImage> {
+  const bytes = await read(longestPx);
+  return scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
+}
+
+/** The caller closes it. */
+export async function openCutout(read: ReadPicture): Promise<Cutout> {
+  const quick = await decoded(read, QUICK_PX);
   await pause();
   const { beforeUri, band } = scoped((keep) => {
-    const small = keep(shrink(source, wholeOf(source), PREVIEW_PX));
+    const small = keep(shrink(quick, wholeOf(quick), PREVIEW_PX));
     return { beforeUri: dataUri(small), band: pictureInScreenshot(pixelsOf(small)) };
   });
-
   await pause();
   const crop = band ?? WHOLE_PICTURE;
-  const fillsPicture = findBackdrop(samplePixels(source, inPixels(crop, source), STUDY_PX))?.plain === false;
+  const fillsPicture = findBackdrop(samplePixels(quick, inPixels(crop, quick), STUDY_PX))?.plain === false;
+
+  let full: SkImage | undefined;
+  /** Decoding a photo holds the thread, so the large copy waits until a part needs more pixels than the quick one has. */
+  async function sourceFor(part: Box, neededPx: number): Promise<SkImage> {
+    const isWhole = longestOf(wholeOf(quick)) < QUICK_PX - 1;
+    if (isWhole || longestOf(inPixels(part, quick)) >= neededPx) return quick;
+    full ??= await decoded(read, FULL_PX);
+    await pause();
+    return full;
+  }
 
   let cropped: { crop: Box; small: SkImage; study: CutoutStudy } | undefined;
   async function studied(crop: Box): Promise<NonNullable<typeof cropped>> {
     if (cropped?.crop === crop) return cropped;
+    const source = await sourceFor(crop, STUDY_PX);
     const part = inPixels(crop, source);
     const study = await studyPicture(samplePixels(source, part, STUDY_PX), pause);
     const small = shrink(source, part, PREVIEW_PX);
@@ -77,7 +100,7 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
 
   const inTurn = createQueue();
   return {
-    aspect: source.width() / source.height(),
+    aspect: quick.width() / quick.height(),
     beforeUri,
     start: { crop, tolerance: null, remove: fillsPicture ? "tapped" : "everywhere", taps: [] },
     preview: (settings) =>
@@ -94,7 +117,7 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
     finish: (settings) =>
       inTurn(async () => {
         const plan = await planCutout((await studied(settings.crop)).study, settings, pause);
-        await pause();
+        const source = await sourceFor(settings.crop, MAX_PAINT_PX);
         const picture = shrink(source, inPixels(settings.crop, source), MAX_PAINT_PX);
         await pause();
         const result = withClearPixels(scoped((keep) => applyMatte(keep(picture), plan)));
@@ -104,7 +127,8 @@ export async function openCutout(bytes: Uint8Array): Promise<Cutout> {
     close() {
       void inTurn(async () => {
         cropped?.small.dispose();
-        source.dispose();
+        full?.dispose();
+        quick.dispose();
       });
     },
   };
