@@ -2,6 +2,7 @@ import type { Font as Face } from "opentype.js";
 
 import { findFont, type FontId, type FontInfo } from "@/model/fonts";
 import { assets } from "@/platform/assets";
+import { pause } from "@/render/pause";
 
 import { FONT_FILES } from "./fontFiles";
 
@@ -28,6 +29,7 @@ const faces = new Map<FontId, Promise<Face>>();
 async function readFace(id: FontId): Promise<Face> {
   try {
     const [{ parse }, bytes] = await Promise.all([import("opentype.js"), assets.read(FONT_FILES[id])]);
+    await pause();
     return parse(new Uint8Array(bytes).buffer, { lowMemory: true });
   } catch (error) {
     faces.delete(id);

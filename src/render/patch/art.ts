@@ -1,9 +1,16 @@
 import type { SkCanvas, SkPath, SkRect } from "@shopify/react-native-skia";
 
 import type { Point } from "@/model/fields";
-import { LOGO_LAYER_ID, type LogoLayer, type PatchDesign, type TextLayer } from "@/model/patch";
+import {
+  LOGO_LAYER_ID,
+  MAX_TEXT_LAYERS,
+  type LogoLayer,
+  type PatchDesign,
+  type TextLayer,
+} from "@/model/patch";
 import { loadFont, type Font } from "@/render/lettering/font";
-import { outlineWidthIn, textBox, wordingPath } from "@/render/lettering/text";
+import { outlineWidthIn, textBox, wordingKey, wordingPath } from "@/render/lettering/text";
+import { recent } from "@/render/recent";
 import { scoped } from "@/render/scope";
 
 import { drawLogo, loadLogo, type Logo } from "./logo";
@@ -22,6 +29,8 @@ export type ArtLayer = Placed & ({ text: TextLayer; font: Font } | { logo: Logo 
 
 /** A patch's logo and lettering from the bottom up, ready to draw. It holds nothing to dispose of. */
 export type Art = ArtLayer[];
+
+const paths = recent<SkPath>(2 * MAX_TEXT_LAYERS, (path) => path.dispose());
 
 const poseOf = (layer: TextLayer | LogoLayer, patch: PatchDesign): Pick<Placed, "center" | "rotation"> => ({
   center: [(layer.x - 0.5) * patch.widthIn, (layer.y - 0.5) * patch.heightIn],
@@ -63,7 +72,12 @@ export function drawLetters(
 /** Draws one layer about the origin, unturned. */
 export function drawLayer(canvas: SkCanvas, layer: ArtLayer): void {
   if ("logo" in layer) return drawLogo(canvas, layer.logo, layer.box);
-  scoped((keep) => drawLetters(canvas, keep(wordingPath(layer.text, layer.font)), layer.text));
+  const { text, font } = layer;
+  drawLetters(
+    canvas,
+    paths(wordingKey(text, font), () => wordingPath(text, font)),
+    text,
+  );
 }
 
 /** Runs `draw` with the origin at the layer's center and the axes turned with it. */

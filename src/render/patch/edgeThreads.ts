@@ -76,6 +76,7 @@ export function rowThreads(holes: Point[]): Thread[] {
 /** Stations all around an edge, so spaced that threads `depthIn` long are never more than `pitchIn` apart. */
 async function survey(edge: Point[], depthIn: number, pitchIn: number): Promise<Station[]> {
   const points = divide([...edge, edge[0]!], SURVEY_STEP_IN);
+  await pause();
   const area = edge.reduce(
     (sum, [x, y], index) => sum + edge.at(index - 1)![0] * y - x * edge.at(index - 1)![1],
     0,

@@ -1,6 +1,6 @@
 import {
   BlendMode,
-  FillType,
+  ClipOp,
   FilterMode,
   MipmapMode,
   PointMode,
@@ -46,6 +46,8 @@ export interface SheetMap {
 
 /** A blurred map needs no more pixels than this many to one standard deviation of its blur. */
 const PX_PER_SIGMA = 1.15;
+/** No step in a real surface is sharper than this shows. */
+const RELIEF_PX_PER_IN = 320;
 const CUT_EDGE_IN = 0.017;
 
 // The relief's colors: red is height, green is a burn or the ground under needlework, and blue is inside the edge.
@@ -175,13 +177,9 @@ export function sheetMaps(bake: Bake): Record<"albedo" | "fine" | "soft", SheetM
   const logo = logoLayer ? flatLogo(logoLayer, bake.pxPerIn * scale, solidColors) : null;
   const [widthIn, heightIn] = [bake.width / bake.pxPerIn, bake.height / bake.pxPerIn];
   const edge = keep(ringsPath([edgeIn(patch, scale)]));
-  const everything = { x: -widthIn, y: -heightIn, width: 2 * widthIn, height: 2 * heightIn };
-  const beyond = keep(
-    keep(Skia.PathBuilder.MakeFromPath(edge)).addRect(everything).setFillType(FillType.EvenOdd).build(),
-  );
 
-  function map(draw: typeof drawAlbedo, outside: BlendMode, blurIn = 0): SheetMap {
-    const pxPerIn = Math.min(bake.pxPerIn, PX_PER_SIGMA / blurIn);
+  function map(draw: typeof drawAlbedo, outside: BlendMode, finestPxPerIn: number, blurIn: number): SheetMap {
+    const pxPerIn = Math.min(bake.pxPerIn, finestPxPerIn, PX_PER_SIGMA / blurIn);
     const width = 2 * Math.round((widthIn * pxPerIn) / 2);
     const height = 2 * Math.round((heightIn * pxPerIn) / 2);
     const sigma = blurIn * pxPerIn;
@@ -194,15 +192,15 @@ export function sheetMaps(bake: Bake): Record<"albedo" | "fine" | "soft", SheetM
       }
       toInches(canvas, { width, height, pxPerIn });
       draw(canvas, bake, edge, logo);
-      const cut = fillPaint(keep, [0, 0, 0]);
-      cut.setBlendMode(outside);
-      if (trim) canvas.drawPath(beyond, cut);
+      if (!trim) return;
+      canvas.clipPath(edge, ClipOp.Difference, true);
+      canvas.drawColor(Skia.Color("black"), outside);
     });
     return { image: keep(image), pxPerIn };
   }
   return {
-    albedo: map(drawAlbedo, BlendMode.Clear),
-    fine: map(drawRelief, BlendMode.SrcOver, bevelIn),
-    soft: map(drawRelief, BlendMode.SrcOver, shadowIn),
+    albedo: map(drawAlbedo, BlendMode.Clear, Infinity, 0),
+    fine: map(drawRelief, BlendMode.SrcOver, RELIEF_PX_PER_IN, bevelIn),
+    soft: map(drawRelief, BlendMode.SrcOver, RELIEF_PX_PER_IN, shadowIn),
   };
 }
