@@ -3,7 +3,8 @@ import sharp from "sharp";
 
 import { checkPatch } from "@/model/checks";
 import { FONTS } from "@/model/fonts";
-import { LAYOUTS, withLayout } from "@/model/layouts";
+import { withLayout } from "@/model/layoutEdits";
+import { LAYOUTS } from "@/model/layouts";
 import { newPatch } from "@/model/newMockup";
 import { planSheets, sheetFormSchema } from "@/model/sheetLayout";
 import { images } from "@/platform/images";
