@@ -13,6 +13,7 @@ interface Request {
 const uris = new QuickLRU<string, string>({ maxSize: 250 });
 const waiting = new Set<Request>();
 let working = false;
+let holds = 0;
 
 const PNG_FIRST_BYTE = 0x89;
 
@@ -26,6 +27,7 @@ async function drawWaiting(): Promise<void> {
   for (const request of waiting) {
     // A turn of the event loop between pictures lets touches and scrolling through.
     await new Promise((resolve) => setTimeout(resolve));
+    if (holds > 0) break;
     if (!waiting.has(request)) continue;
     const uri = uris.get(request.key) ?? (await request.draw().then(imageDataUri, () => null));
     if (uri !== null) uris.set(request.key, uri);
@@ -39,4 +41,13 @@ export function requestDrawn(request: Request): () => void {
   waiting.add(request);
   if (!working) void drawWaiting();
   return () => waiting.delete(request);
+}
+
+/** Keeps the queue waiting, so that something more urgent has the thread to itself, and returns how to let it go. */
+export function holdDrawn(): () => void {
+  holds++;
+  return () => {
+    holds--;
+    if (!working) void drawWaiting();
+  };
 }

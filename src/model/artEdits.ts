@@ -9,6 +9,7 @@ import {
   spotForText,
 } from "./artFit";
 import { clamp } from "./clamp";
+import type { Point } from "./fields";
 import { inkOf, logoFinish, type LogoTone } from "./finishes";
 import { DEFAULT_FONT } from "./fonts";
 import {
@@ -23,7 +24,6 @@ import {
 import { wrapDegrees } from "./polygon";
 import { isSample } from "./sampleWording";
 
-export const NEW_WORDING = "YOUR TEXT";
 export const MIN_LOGO_SCALE = 0.02;
 export const MAX_LOGO_SCALE = 2;
 
@@ -38,8 +38,11 @@ export interface LayerMove {
 
 const shortSideIn = (patch: PatchDesign): number => Math.min(patch.widthIn, patch.heightIn);
 
-export const findLayer = (patch: PatchDesign, id: string | null): TextLayer | LogoLayer | null =>
+const findLayer = (patch: PatchDesign, id: string | null): TextLayer | LogoLayer | null =>
   id === LOGO_LAYER_ID ? patch.logo : (patch.texts.find((text) => text.id === id) ?? null);
+
+/** The lines from the top of the patch down, as they are read. */
+export const linesDown = ({ texts }: PatchDesign): TextLayer[] => [...texts].sort((a, b) => a.y - b.y);
 
 export const withText = (patch: PatchDesign, id: string, change: Partial<TextLayer>): PatchDesign => ({
   ...patch,
@@ -88,11 +91,26 @@ export function withLayerMoved(patch: PatchDesign, id: string, move: LayerMove):
   return withTextSize(withText(patch, id, { ...pose, arch }), id, layer.size * sizeFactor);
 }
 
+export function withLayerNudged(patch: PatchDesign, id: string, [byXIn, byYIn]: Point): PatchDesign {
+  const layer = findLayer(patch, id);
+  if (!layer) return patch;
+  // Rounded, so that a nudge there and back ends exactly on the center line.
+  const nudged = (from: number, by: number): number => (by === 0 ? from : Number((from + by).toFixed(6)));
+  return withLayerMoved(patch, id, {
+    x: nudged(layer.x, byXIn / patch.widthIn),
+    y: nudged(layer.y, byYIn / patch.heightIn),
+  });
+}
+
 /** The middles and heights of the rows of a plain stack, as fractions of the patch's height. The logo goes on top. */
-function stackRows({ logo, texts }: PatchDesign): { y: number; height: number }[] {
-  const weights = [...(logo ? [3.4] : []), ...texts.map((_, index) => (index === 0 ? 1.25 : 0.85))];
+function stackRows(patch: PatchDesign): { y: number; height: number }[] {
+  const { logo, texts } = patch;
+  const weights = [
+    ...(logo ? [3.4] : []),
+    ...linesDown(patch).map((text) => (text === texts[0] ? 1.25 : 0.85)),
+  ];
   const total = weights.reduce((sum, weight) => sum + weight, 0);
-  const span = logo ? 0.76 : Math.min(0.76, total * 0.25);
+  const span = logo ? 0.73 : Math.min(0.73, total * 0.25);
   let top = 0.5 - span / 2;
   return weights.map((weight) => {
     const height = (weight / total) * span;
@@ -104,7 +122,7 @@ function stackRows({ logo, texts }: PatchDesign): { y: number; height: number }[
 /** Whether the art is still as it was put down, so that rearranging it undoes none of the user's work. */
 function isStacked(patch: PatchDesign): boolean {
   const rows = stackRows(patch);
-  const layers = [...(patch.logo ? [patch.logo] : []), ...patch.texts];
+  const layers = [...(patch.logo ? [patch.logo] : []), ...linesDown(patch)];
   return (
     patch.texts.every((text) => text.fitSize !== undefined && text.arch === 0) &&
     layers.every(
@@ -113,12 +131,13 @@ function isStacked(patch: PatchDesign): boolean {
   );
 }
 
-/** Sets the logo and then each line in one centered column. */
+/** Sets the logo and then the lines, in the order that they are read, in one centered column. */
 export function stacked(patch: PatchDesign, measure: MeasureText): PatchDesign {
   const rows = stackRows(patch);
   const logoRow = patch.logo ? rows.shift()! : null;
-  const texts = patch.texts.map((text, index) => {
-    const { y, height } = rows[index]!;
+  const order = linesDown(patch);
+  const texts = patch.texts.map((text) => {
+    const { y, height } = rows[order.indexOf(text)]!;
     const fitSize = Math.max(MIN_TEXT_IN, height * patch.heightIn * 0.72);
     return { ...text, x: 0.5, y, rotation: 0, arch: 0, size: MIN_TEXT_IN, fitSize };
   });
@@ -155,7 +174,7 @@ export function plainText(patch: PatchDesign, id: string, content: string): Text
 /** Adds text clear of the other art. The art moves up to make room if it is untouched, or if there is no other way. */
 export function withNewText(patch: PatchDesign, text: TextLayer, measure: MeasureText): PatchDesign {
   if (patch.texts.length >= MAX_TEXT_LAYERS) return patch;
-  const added = { ...patch, texts: [...patch.texts, text] };
+  const added = { ...patch, texts: [...patch.texts, { ...text, y: 1 }] };
   const spot = spotForText(text, added, measure);
   const roomy = spot !== null && spot.size >= shortSideIn(patch) * 0.05;
   if (isStacked(patch) || !roomy) {
@@ -177,8 +196,9 @@ export function withLogoFitted(patch: PatchDesign, measure: MeasureText, rearran
   return withLogo(patch, { x: spot.x, y: spot.y, scale: spot.size });
 }
 
-const isRinged = ({ texts }: PatchDesign): boolean =>
-  texts.some(({ arch }) => arch > 0) && texts.some(({ arch }) => arch < 0);
+/** Whether wording runs round both the top and the bottom, tightly enough to frame what is between. */
+const isRinged = (patch: PatchDesign): boolean =>
+  [1, -1].every((way) => patch.texts.some(({ arch }) => way * arch * shortSideIn(patch) > 1.5));
 
 /** Sample wording gives way to a logo, unless it runs round the edge and leaves the middle free. */
 function withRoomForLogo(patch: PatchDesign): PatchDesign {
@@ -213,4 +233,11 @@ export function withoutLayer(patch: PatchDesign, id: string, measure: MeasureTex
       ? { ...patch, logo: null }
       : { ...patch, texts: patch.texts.filter((text) => text.id !== id) };
   return isStacked(patch) ? stacked(next, measure) : next;
+}
+
+/** Removes the sample lines. One line that is left by itself moves to the middle. */
+export function withoutSamples(patch: PatchDesign, measure: MeasureText): PatchDesign {
+  const texts = patch.texts.filter((text) => !isSample(text));
+  const alone = !patch.logo && texts.length === 1 && texts[0]!.fitSize !== undefined;
+  return alone ? stacked({ ...patch, texts }, measure) : withTextsFitted({ ...patch, texts }, measure);
 }

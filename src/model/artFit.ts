@@ -30,43 +30,65 @@ function posed(points: Point[], layer: TextLayer | LogoLayer, patch: PatchDesign
 
 export const logoAspect = ({ visible }: Pick<LogoLayer, "visible">): number => visible.width / visible.height;
 
-export function logoFootprint(logo: LogoLayer, patch: PatchDesign): Point[] {
-  const x = (logo.scale * patch.widthIn) / 2;
-  const y = x / logoAspect(logo);
-  const corners: Point[] = [
-    [-x, -y],
-    [x, -y],
-    [x, y],
-    [-x, y],
-  ];
-  return posed(corners, logo, patch);
+/** The strip that a layer takes up, about its center and before it is turned. */
+export interface Band {
+  lengthIn: number;
+  topIn: number;
+  bottomIn: number;
+  arch: number;
 }
 
-export function textFootprint(text: TextLayer, patch: PatchDesign, measure: MeasureText): Point[] {
+export function logoBand(logo: LogoLayer, patch: PatchDesign): Band {
+  const lengthIn = logo.scale * patch.widthIn;
+  const bottomIn = lengthIn / logoAspect(logo) / 2;
+  return { lengthIn, topIn: -bottomIn, bottomIn, arch: 0 };
+}
+
+export function textBand(text: TextLayer, measure: MeasureText): Band {
   const { width, top, bottom } = measure(text);
   const rim = text.outline?.width ?? 0;
-  const lengthIn = (width + 2 * rim) * text.size;
-  const steps = text.arch === 0 ? 1 : ARC_STEPS;
-  const line = (offset: number): Point[] =>
+  const { size, arch } = text;
+  return {
+    lengthIn: (width + 2 * rim) * size,
+    topIn: (top - rim) * size,
+    bottomIn: (bottom + rim) * size,
+    arch,
+  };
+}
+
+/** Along the top from left to right, and back along the bottom. */
+export function ringOf({ lengthIn, topIn, bottomIn, arch }: Band): Point[] {
+  const steps = arch === 0 ? 1 : ARC_STEPS;
+  const line = (offsetIn: number): Point[] =>
     Array.from({ length: steps + 1 }, (_, step) => {
       const along = (step / steps - 0.5) * lengthIn;
-      if (text.arch === 0) return [along, offset * text.size];
-      const radius = 1 / text.arch - offset * text.size;
-      return [radius * Math.sin(along * text.arch), 1 / text.arch - radius * Math.cos(along * text.arch)];
+      if (arch === 0) return [along, offsetIn];
+      const radius = 1 / arch - offsetIn;
+      return [radius * Math.sin(along * arch), 1 / arch - radius * Math.cos(along * arch)];
     });
-  return posed([...line(top - rim), ...line(bottom + rim).reverse()], text, patch);
+  return [...line(topIn), ...line(bottomIn).reverse()];
+}
+
+export const logoFootprint = (logo: LogoLayer, patch: PatchDesign): Point[] =>
+  posed(ringOf(logoBand(logo, patch)), logo, patch);
+
+export const textFootprint = (text: TextLayer, patch: PatchDesign, measure: MeasureText): Point[] =>
+  posed(ringOf(textBand(text, measure)), text, patch);
+
+/** How far in from the edge the border and stitching reach. */
+export function trimIn(patch: PatchDesign): number {
+  // PVC has a molded rim and a sewing groove, whatever its border.
+  const borderIn = patch.material === "pvc" ? 0.16 : hasThreadBorder(patch) ? 0.12 : 0;
+  const firstRowIn = Math.max(0.13, borderIn + 0.06);
+  return { none: borderIn, single: firstRowIn, double: firstRowIn + 0.07 }[patch.stitchType];
 }
 
 /** The room left for one layer by the patch's edge and its other layers. */
 export function roomFor(layerId: string, patch: PatchDesign, measure: MeasureText): Room {
-  // PVC has a molded rim and a sewing groove, whatever its border.
-  const borderIn = patch.material === "pvc" ? 0.16 : hasThreadBorder(patch) ? 0.12 : 0;
-  const firstRowIn = Math.max(0.13, borderIn + 0.06);
-  const trimIn = { none: borderIn, single: firstRowIn, double: firstRowIn + 0.07 }[patch.stitchType];
   const texts = patch.texts.filter((text) => text.id !== layerId && text.content.trim() !== "");
   return {
     edge: simplified(edgeIn(patch), 0.015),
-    marginIn: Math.min(0.1 + trimIn, Math.min(patch.widthIn, patch.heightIn) * 0.2),
+    marginIn: Math.min(0.1 + trimIn(patch), Math.min(patch.widthIn, patch.heightIn) * 0.2),
     taken: [
       ...texts.map((text) => textFootprint(text, patch, measure)),
       ...(patch.logo && layerId !== LOGO_LAYER_ID ? [logoFootprint(patch.logo, patch)] : []),
@@ -74,12 +96,12 @@ export function roomFor(layerId: string, patch: PatchDesign, measure: MeasureTex
   };
 }
 
-const fitsIn = (room: Room, footprint: Point[]): boolean =>
+export const fitsIn = (room: Room, footprint: Point[]): boolean =>
   liesInside(footprint, room.edge, room.marginIn) &&
   room.taken.every((other) => liesApart(footprint, other, GAP_IN));
 
 /** The largest size up to `most` that fits, given that `least` does. */
-function largest(least: number, most: number, fits: (size: number) => boolean): number {
+export function largest(least: number, most: number, fits: (size: number) => boolean): number {
   if (fits(most)) return most;
   let [low, high] = [least, most];
   for (let step = 0; step < 9; step++) {

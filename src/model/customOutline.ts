@@ -8,7 +8,10 @@ export const MAX_OUTLINE_POINTS = 40;
 const TOUCHING_IN = 0.002;
 const MIN_AREA_SQUARE_IN = 0.05;
 
+export const TOO_MANY_POINTS = `An outline can have at most ${MAX_OUTLINE_POINTS} points.`;
+
 export interface OutlineProblem {
+  kind: "count" | "crossing" | "narrow" | "large";
   message: string;
   /** The sides at fault. Side n runs from point n to the next. */
   sides: number[];
@@ -35,18 +38,25 @@ function crossingSides(points: Point[]): number[] {
 
 /** Why these corners, in inches, cannot be a patch's outline. Null when they can. */
 export function outlineProblem(points: Point[]): OutlineProblem | null {
-  const problem = (message: string, sides: number[] = []): OutlineProblem => ({ message, sides });
+  const problem = (kind: OutlineProblem["kind"], message: string, sides: number[] = []): OutlineProblem => ({
+    kind,
+    message,
+    sides,
+  });
   if (points.length < MIN_OUTLINE_POINTS)
-    return problem(`An outline needs at least ${MIN_OUTLINE_POINTS} points.`);
-  if (points.length > MAX_OUTLINE_POINTS)
-    return problem(`An outline can have at most ${MAX_OUTLINE_POINTS} points.`);
+    return problem("count", `An outline needs at least ${MIN_OUTLINE_POINTS} points.`);
+  if (points.length > MAX_OUTLINE_POINTS) return problem("count", TOO_MANY_POINTS);
   const crossing = crossingSides(points);
   if (crossing.length > 0)
-    return problem("The outline crosses itself, so it can't be cut. Move or remove a point.", crossing);
+    return problem(
+      "crossing",
+      "The outline crosses itself, so it can't be cut. Move or remove a point.",
+      crossing,
+    );
   const { width, height } = boundsOf(points);
   if (Math.min(width, height) < MIN_PATCH_IN || areaOf(points) < MIN_AREA_SQUARE_IN)
-    return problem("The outline is too narrow to cut. Spread its points out.");
-  if (Math.max(width, height) > MAX_PATCH_IN) return problem("The outline is too large for a hat.");
+    return problem("narrow", "The outline is too narrow to cut. Spread its points out.");
+  if (Math.max(width, height) > MAX_PATCH_IN) return problem("large", "The outline is too large for a hat.");
   return null;
 }
 

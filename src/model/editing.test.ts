@@ -21,7 +21,7 @@ import { edgeIn } from "./outline";
 import { parseHex, SHEETS, showsOn, THREADS } from "./palettes";
 import { MATERIALS, patchDesignSchema } from "./patch";
 import { ownWording } from "./sampleWording";
-import { cornersOf, withCorners, withPreset, withSide } from "./shapeEdits";
+import { cornersOf, withCorners, withPreset, withSize } from "./shapeEdits";
 import { SHAPES } from "./shapes";
 import { areaOf, liesApart, liesInside } from "./sides";
 
@@ -65,7 +65,7 @@ describe("outlines", () => {
   });
 
   test("corners stay round when one side is stretched", () => {
-    const edge = edgeIn(withSide(blank, "widthIn", 6, measure));
+    const edge = edgeIn(withSize(blank, [6, 2], measure));
     const corner = edge.filter(([x, y]) => x > 0 && y > 0);
     for (const [x, y] of corner) expect(Math.hypot(x - 2.7, y - 0.7)).toBeCloseTo(0.3, 3);
   });

@@ -26,7 +26,7 @@ const USUAL_EDGES: Record<Material, { borderStyle: BorderStyle; stitchType: Stit
   leather: { borderStyle: "raw", stitchType: "single" },
   embroidered: { borderStyle: "merrow", stitchType: "none" },
   woven: { borderStyle: "satin", stitchType: "none" },
-  pvc: { borderStyle: "none", stitchType: "none" },
+  pvc: { borderStyle: "raw", stitchType: "none" },
   chenille: { borderStyle: "raw", stitchType: "none" },
   printed: { borderStyle: "merrow", stitchType: "none" },
 };

@@ -27,7 +27,7 @@ export interface Snaps {
   level: boolean;
 }
 
-const SNAP_DEGREES = 3;
+const SNAP_DEGREES = 4;
 
 export function handOf(fingers: Point[]): Hand {
   "worklet";

@@ -17,6 +17,10 @@ export function record<T>(history: History<T>, next: T, run: string | null = nul
   return { past, present: next, future: [], run };
 }
 
+/** Takes back the run in progress if it has this name, leaving no step behind. */
+export const withoutRun = <T>(history: History<T>, run: string): History<T> =>
+  history.run === run ? { ...undo(history), future: [] } : history;
+
 export const endRun = <T>(history: History<T>): History<T> => ({ ...history, run: null });
 
 export function undo<T>(history: History<T>): History<T> {

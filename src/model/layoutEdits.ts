@@ -98,6 +98,7 @@ export function withLayout(
     const extra = { ...plainText(next, `line-${next.texts.length + 1}`, content), color: layout.ink };
     next = withNewText(next, extra, measure);
   }
+  if (extras.length === 0 || next.texts.some(({ arch }) => arch !== 0)) return next;
   // A line that took whatever gap there was may be out of order, which a plain stack puts right.
-  return extras.length > 0 && next.texts.every(({ arch }) => arch === 0) ? stacked(next, measure) : next;
+  return stacked({ ...next, texts: next.texts.map((text, row) => ({ ...text, y: row })) }, measure);
 }

@@ -115,3 +115,17 @@ export function parseHex(text: string): string | null {
   const digits = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i.exec(text.trim())?.[1];
   return digits ? colord(`#${digits}`).toHex() : null;
 }
+
+/** The leatherette sheet that a patch is cut from, if it is a stock one. */
+export const sheetOf = ({ material, fillColor, engraveColor }: PatchDesign): Sheet | undefined =>
+  Object.values(SHEETS).find(
+    (stock) =>
+      material === "leather" &&
+      sameColor(stock.hex, fillColor) &&
+      sameColor(stock.engraveColor, engraveColor),
+  );
+
+/** A color for an outline that shows against both the letters and the ground. */
+export const outlineFor = (letters: string, ground: string): string =>
+  [WHITE, BLACK, GOLD, RED].find((color) => showsOn(color, letters) && showsOn(color, ground)) ??
+  inkOn(letters);

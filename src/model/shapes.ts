@@ -94,7 +94,7 @@ export const SHAPES: ShapePreset[] = [
   },
   {
     id: "honeycomb",
-    name: "Honeycomb",
+    name: "Tall hex",
     sizes: TALL,
     edge: symmetric(pairs(0, 0, 0.5, 0.25, 0.5, 0.75, 0, 1), 0.14),
   },

@@ -1,5 +1,4 @@
 import { plainText } from "./artEdits";
-import { inkOf } from "./finishes";
 import type { PatchDesign } from "./patch";
 import { findShape, presetOutline, type ShapePreset, type Size } from "./shapes";
 
@@ -24,10 +23,10 @@ export function swatchOf(patch: PatchDesign, shape: ShapePreset, size: Size): Pa
 }
 
 /** So small that its grain, threads and border show in a tile. */
-export const closeUpOf = (patch: PatchDesign, sideIn: number): PatchDesign =>
-  swatchOf(patch, findShape("square")!, [sideIn, sideIn]);
+export const closeUpOf = (patch: PatchDesign): PatchDesign =>
+  swatchOf(patch, findShape("square")!, [1.2, 1.2]);
 
 export function letteredCloseUpOf(patch: PatchDesign): PatchDesign {
-  const swatch = closeUpOf(patch, 1.2);
-  return { ...swatch, texts: [{ ...plainText(swatch, "letter", "R"), color: inkOf(patch), size: 0.6 }] };
+  const swatch = swatchOf(patch, findShape("rounded-rectangle")!, [1.8, 1.1]);
+  return { ...swatch, texts: [{ ...plainText(swatch, "letters", "Aa"), size: 0.52 }] };
 }

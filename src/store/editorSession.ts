@@ -3,9 +3,9 @@ import { useSyncExternalStore } from "react";
 
 import { withPatch, withSaveOf } from "@/model/edits";
 import type { Angle } from "@/model/hat";
-import { endRun, type History, record, redo, rewrite, startHistory, undo } from "@/model/history";
+import { endRun, type History, record, redo, rewrite, startHistory, undo, withoutRun } from "@/model/history";
 import type { Mockup } from "@/model/mockup";
-import type { PatchDesign } from "@/model/patch";
+import { LOGO_LAYER_ID, type PatchDesign } from "@/model/patch";
 
 export type Panel = "hat" | "shape" | "patch" | "text" | "logo";
 
@@ -64,6 +64,12 @@ export const closeEditor = (): void => publish(null);
 
 export const setView = (view: Partial<EditorView>): void => update(() => view);
 
+/** Chooses a layer, and the panel that has its controls. */
+export function selectLayer(id: string): void {
+  const panel = id === LOGO_LAYER_ID ? "logo" : "text";
+  if (session?.selectedLayerId !== id || session.panel !== panel) setView({ selectedLayerId: id, panel });
+}
+
 /** Edits that name the same `run` one after another are one undo step, until `finishRun`. */
 export function editMockup(edit: (mockup: Mockup) => Mockup, run?: string): void {
   if (!session) return;
@@ -72,10 +78,25 @@ export function editMockup(edit: (mockup: Mockup) => Mockup, run?: string): void
     update(({ history }) => ({ history: record(history, next, run) }));
 }
 
+/**
+ * Like an edit in a run, but made to the mockup as it was when the run began. The values on the way, such as the 3 of
+ * a typed 35 or the dark that a color is dragged through, then leave no mark on the art.
+ */
+export function reviseMockup(edit: (mockup: Mockup) => Mockup, run: string): void {
+  update(({ history }) => {
+    const before = withoutRun(history, run);
+    const next = edit(before.present);
+    return { history: dequal(next, before.present) ? before : record(before, next, run) };
+  });
+}
+
 export const editPatch = (edit: (patch: PatchDesign) => PatchDesign, run?: string): void =>
   editMockup((mockup) => ({ ...mockup, patch: edit(mockup.patch) }), run);
 
-export const finishRun = (): void => update(({ history }) => ({ history: endRun(history) }));
+export function finishRun(): void {
+  if (session?.history.run) update(({ history }) => ({ history: endRun(history) }));
+}
+
 export const undoEdit = (): void => update(({ history }) => ({ history: undo(history) }));
 export const redoEdit = (): void => update(({ history }) => ({ history: redo(history) }));
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo } from "react";
 
 import { useColors } from "./theme";
 import { type ColorName, ICON_SIZE } from "./tokens";
@@ -14,7 +14,7 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, color = "text", size = ICON_SIZE, filled }: Props): ReactNode {
+export const Icon = memo(function Icon({ glyph: Drawing, color = "text", size = ICON_SIZE, filled }: Props) {
   const ink = useColors()[color];
   return <Drawing color={ink} fill={filled ? ink : "none"} size={size} strokeWidth={1.9} aria-hidden />;
-}
+});

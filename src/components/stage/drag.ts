@@ -2,12 +2,13 @@ import type { Point } from "@/model/fields";
 import { carried, type Grip, type Hand, snapped, type Snaps, takeGrip } from "@/model/grip";
 import type { Placement } from "@/model/mockup";
 import { clampPlacement, placed } from "@/model/placement";
-import { turned, wrapDegrees } from "@/model/polygon";
-import { type Seat, seatOf } from "@/model/seat";
+import { clampInside, turned, wrapDegrees } from "@/model/polygon";
+import { type Seat, seatOf, seen } from "@/model/seat";
 import { unproject } from "@/model/warp";
 import type { Scene } from "@/render/scene/draw";
 
-import type { Handle, Staged } from "./staged";
+import type { Handle } from "./handle";
+import type { Staged } from "./staged";
 
 /** A gesture on the patch or on one of its layers. Hands are in the picture's units. */
 export interface Drag {
@@ -40,21 +41,31 @@ function inPatch(placement: Placement, xIn: number, yIn: number): Point {
   );
 }
 
-/** The smallest layer under a point of the picture, since a large one can always be reached elsewhere. */
+/** The layer at or near a point of the picture. Of several, the smallest, since a large one can be reached elsewhere. */
 export function handleAt({ scene, handles }: Staged, [x, y]: Point): Handle | null {
   "worklet";
   if (!scene.placement) return null;
   const { warp, placement, offset } = seatOf(scene.surface, scene.placement);
   const [surfaceX, surfaceY] = unproject(warp, x - offset[0], y - offset[1], [placement.x, placement.y]);
   const [xIn, yIn] = inPatch(placement, surfaceX, surfaceY);
-  const under = handles.filter(({ center, rotation, box }) => {
-    const [across, down] = turned(xIn - center[0], yIn - center[1], -rotation);
-    return (
-      Math.abs(across - box.x - box.width / 2) <= box.width / 2 + TOUCH_MARGIN_IN &&
-      Math.abs(down - box.y - box.height / 2) <= box.height / 2 + TOUCH_MARGIN_IN
-    );
-  });
-  return under.sort((a, b) => a.box.width * a.box.height - b.box.width * b.box.height)[0] ?? null;
+  let [best, bestGapIn]: [Handle | null, number] = [null, TOUCH_MARGIN_IN];
+  for (const handle of handles) {
+    const [across, down] = turned(xIn - handle.center[0], yIn - handle.center[1], -handle.rotation);
+    const [nearX, nearY] = clampInside(handle.ring, across, down);
+    const gapIn = Math.hypot(nearX - across, nearY - down);
+    if (gapIn < bestGapIn || (best && gapIn === bestGapIn && handle.area < best.area)) {
+      best = handle;
+      bestGapIn = gapIn;
+    }
+  }
+  return best;
+}
+
+/** Where a point of a layer, given about its center, is in the picture. */
+export function seenOnLayer(scene: Scene, pose: Placement, [x, y]: Point): Point {
+  "worklet";
+  const [xIn, yIn] = placed(pose, x, y);
+  return seen(seatOf(scene.surface, scene.placement!), xIn, yIn);
 }
 
 export function restingPose({ center, rotation }: Handle): Placement {

@@ -11,23 +11,41 @@ import type { Point } from "@/model/fields";
 import type { Snaps } from "@/model/grip";
 import type { Placement } from "@/model/mockup";
 import { placed } from "@/model/placement";
-import { type Box, type Seat, seatOf, seen } from "@/model/seat";
+import { type Seat, seatOf, seen } from "@/model/seat";
 import type { Scene } from "@/render/scene/draw";
 import { palettes } from "@/ui/tokens";
 
+import { seenOnLayer } from "./drag";
+import type { Handle } from "./handle";
+
 /** What is drawn over the picture and never exported. */
 export interface Marks {
-  selection: { box: Box; pose: Placement } | null;
+  selection: { handle: Handle; pose: Placement } | null;
   snaps: Snaps | null;
 }
 
-const STEPS = 8;
-const BOX_MARGIN_IN = 0.04;
+/** Colors and widths in points, from the bottom up. A pale line and a dark one together read on any color of patch. */
+type Pen = [color: string, width: number][];
+
+const STEP_IN = 0.3;
 const GUIDE_OVERRUN_IN = 0.35;
-const ACCENT = palettes.dark.accent;
+const SHADE = "#00000066";
+const GUIDE_PEN: Pen = [
+  ["#ffffff", 3.5],
+  [palettes.light.accent, 1.5],
+];
+const RING_PEN: Pen = [
+  [SHADE, 3],
+  ["#ffffff", 1.5],
+];
+const KNOB_PEN: Pen = [
+  [SHADE, 19],
+  ["#ffffff", 17],
+  [palettes.light.accent, 9],
+];
 const { Stroke } = PaintStyle;
 const { Round } = StrokeCap;
-const { Polygon } = PointMode;
+const { Points, Polygon } = PointMode;
 
 /** A run of straight lines on the patch, as the curve that it is on the hat. */
 function curve(seat: Seat, corners: Point[]): SkPoint[] {
@@ -36,70 +54,56 @@ function curve(seat: Seat, corners: Point[]): SkPoint[] {
   for (let corner = 1; corner < corners.length; corner++) {
     const [fromX, fromY] = corners[corner - 1]!;
     const [toX, toY] = corners[corner]!;
-    for (let step = 0; step <= STEPS; step++) {
-      const [x, y] = seen(
-        seat,
-        fromX + ((toX - fromX) * step) / STEPS,
-        fromY + ((toY - fromY) * step) / STEPS,
-      );
+    const steps = Math.max(1, Math.ceil(Math.hypot(toX - fromX, toY - fromY) / STEP_IN));
+    for (let step = corner === 1 ? 0 : 1; step <= steps; step++) {
+      const along = step / steps;
+      const [x, y] = seen(seat, fromX + (toX - fromX) * along, fromY + (toY - fromY) * along);
       points.push({ x, y });
     }
   }
   return points;
 }
 
-function linesOf({ patchSize }: Scene, { selection, snaps }: Marks): Point[][] {
+function trace(canvas: SkCanvas, mode: PointMode, points: SkPoint[], pen: Pen, point: number): void {
   "worklet";
-  const lines: Point[][] = [];
-  const right = patchSize.widthIn / 2 + GUIDE_OVERRUN_IN;
-  const bottom = patchSize.heightIn / 2 + GUIDE_OVERRUN_IN;
-  const level = selection?.pose.y ?? 0;
-  if (snaps?.x)
-    lines.push([
-      [0, -bottom],
-      [0, bottom],
-    ]);
-  if (snaps?.y || snaps?.level)
-    lines.push([
-      [-right, level],
-      [right, level],
-    ]);
-  if (selection) {
-    const { box, pose } = selection;
-    const margin = BOX_MARGIN_IN / pose.scale;
-    const [left, top] = [box.x - margin, box.y - margin];
-    const [end, foot] = [box.x + box.width + margin, box.y + box.height + margin];
-    const corners: Point[] = [
-      [left, top],
-      [end, top],
-      [end, foot],
-      [left, foot],
-      [left, top],
-    ];
-    lines.push(corners.map(([x, y]) => placed(pose, x, y)));
-  }
-  return lines;
-}
-
-/** `point` is the size of one screen point in the picture's units. */
-export function drawMarks(canvas: SkCanvas, scene: Scene, marks: Marks, point: number): void {
-  "worklet";
-  const lines = linesOf(scene, marks);
-  if (!scene.placement || lines.length === 0) return;
-  // The hat's own center lines stay upright however the patch is turned.
-  const seat = seatOf(scene.surface, marks.selection ? scene.placement : { ...scene.placement, rotation: 0 });
-  const curves = lines.map((line) => curve(seat, line));
   const paint = Skia.Paint();
   paint.setStyle(Stroke);
   paint.setStrokeCap(Round);
-  // A pale line under a bright one reads on any color of patch.
-  for (const [color, width] of [
-    ["#ffffff", 2.5],
-    [ACCENT, 1.25],
-  ] as const) {
+  for (const [color, width] of pen) {
     paint.setColor(Skia.Color(color));
     paint.setStrokeWidth(width * point);
-    for (const points of curves) canvas.drawPoints(Polygon, points, paint);
+    canvas.drawPoints(mode, points, paint);
   }
   paint.dispose();
+}
+
+function guidesOf({ patchSize }: Scene, snaps: Snaps, level: number): Point[][] {
+  "worklet";
+  const right = patchSize.widthIn / 2 + GUIDE_OVERRUN_IN;
+  const bottom = patchSize.heightIn / 2 + GUIDE_OVERRUN_IN;
+  const upright: Point[] = [
+    [0, -bottom],
+    [0, bottom],
+  ];
+  const across: Point[] = [
+    [-right, level],
+    [right, level],
+  ];
+  return [...(snaps.x ? [upright] : []), ...(snaps.y || snaps.level ? [across] : [])];
+}
+
+/** `point` is the size of one screen point in the picture's units. */
+export function drawMarks(canvas: SkCanvas, scene: Scene, { selection, snaps }: Marks, point: number): void {
+  "worklet";
+  if (!scene.placement || (!selection && !snaps)) return;
+  // The hat's own center lines stay upright however the patch is turned.
+  const seat = seatOf(scene.surface, selection ? scene.placement : { ...scene.placement, rotation: 0 });
+  for (const guide of snaps ? guidesOf(scene, snaps, selection?.pose.y ?? 0) : [])
+    trace(canvas, Polygon, curve(seat, guide), GUIDE_PEN, point);
+  if (!selection) return;
+  const { handle, pose } = selection;
+  const ring = [...handle.ring, handle.ring[0]!].map(([x, y]) => placed(pose, x, y));
+  trace(canvas, Polygon, curve(seat, ring), RING_PEN, point);
+  const [x, y] = seenOnLayer(scene, pose, handle.knob);
+  trace(canvas, Points, [{ x, y }], KNOB_PEN, point);
 }

@@ -1,21 +1,12 @@
-import type { Point } from "@/model/fields";
 import type { Angle } from "@/model/hat";
 import type { Mockup } from "@/model/mockup";
-import type { Box } from "@/model/seat";
 import { loadArt } from "@/render/patch/art";
 import type { Scene, Sprite } from "@/render/scene/draw";
 import { gathered, type Lease } from "@/render/scene/leases";
 import { type Detail, loadScene } from "@/render/scene/loadScene";
 import { bare, leaseFace, leaseLayer } from "@/render/scene/sprites";
 
-/** A text or logo layer as a gesture sees it, in inches from the patch's center at scale 1. */
-export interface Handle {
-  id: string;
-  center: Point;
-  rotation: number;
-  /** Its extent about `center`, before it is turned. */
-  box: Box;
-}
+import { type Handle, handleOf } from "./handle";
 
 export interface Staged {
   scene: Scene;
@@ -35,12 +26,7 @@ export function loadStaged(
   return gathered(async (hold) => {
     const { patch } = mockup;
     const scene = hold(await loadScene(mockup, angle, detail));
-    const handles = (await loadArt(patch)).map(({ id, center, rotation, box }) => ({
-      id,
-      center,
-      rotation,
-      box: { x: box.x, y: box.y, width: box.width, height: box.height },
-    }));
+    const handles = (await loadArt(patch)).map((layer) => handleOf(layer, patch));
     if (!inPieces || !scene.placement || handles.length === 0) return { scene, handles, pieces: null };
 
     const { scale } = scene.placement;

@@ -3,8 +3,9 @@ import { polygonArea, polygonHull } from "d3-polygon";
 
 import type { Point } from "@/model/fields";
 import type { PatchDesign } from "@/model/patch";
-import { simplified } from "@/model/sides";
-import { drawArt, loadArt } from "@/render/patch/art";
+import { turned } from "@/model/polygon";
+import { boundsOf, simplified } from "@/model/sides";
+import { type ArtLayer, drawArt, loadArt } from "@/render/patch/art";
 import { ringsPath } from "@/render/patch/edges";
 import { fillPaint, strokePaint } from "@/render/patch/paints";
 import { pause } from "@/render/pause";
@@ -46,19 +47,26 @@ function offset(rings: Point[][], byPx: number): Point[][] {
   );
 }
 
+const cornersOf = ({ box, center, rotation }: ArtLayer): Point[] =>
+  [box.x, box.x + box.width]
+    .flatMap((x) => [box.y, box.y + box.height].map((y) => turned(x, y, rotation)))
+    .map(([x, y]) => [center[0] + x, center[1] + y]);
+
 /**
- * One closed line that runs `marginIn` outside the logo, in inches from the patch's center. Holes are filled, and
- * the separate parts of a logo are joined into one piece.
+ * One closed line that runs `marginIn` outside the logo and wording, in inches from the patch's center. Holes are
+ * filled, and separate parts are joined into one piece.
  */
 export async function logoContour(patch: PatchDesign, marginIn: number): Promise<Point[]> {
-  if (!patch.logo) throw new Error("Add a logo first, then cut the patch to its shape.");
-  const [layer] = await loadArt({ ...patch, texts: [], logo: { ...patch.logo, mode: "colorize" } });
-  const { box, center } = layer!;
-  const diagonalIn = Math.hypot(box.width, box.height);
+  const art = await loadArt({ ...patch, logo: patch.logo && { ...patch.logo, mode: "colorize" } });
+  if (art.length === 0) throw new Error("Add a logo or wording first, then cut the patch to its shape.");
+  const { left, top, width, height } = boundsOf(art.flatMap(cornersOf));
+  const center: Point = [left + width / 2, top + height / 2];
+  const diagonalIn = Math.hypot(width, height);
   const pxPerIn = SPAN_PX / (diagonalIn + 2 * marginIn);
   const parts = outerRings((diagonalIn * pxPerIn) / 2, (canvas) => {
     canvas.scale(pxPerIn, pxPerIn);
-    drawArt(canvas, [{ ...layer!, center: [0, 0] }]);
+    canvas.translate(-center[0], -center[1]);
+    drawArt(canvas, art);
   });
   if (parts.length === 0) throw new Error("This logo is too faint to cut around.");
 

@@ -1,26 +1,33 @@
-import Pipette from "lucide-react-native/icons/pipette";
+import Palette from "lucide-react-native/icons/palette";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
-import { type NamedColor, sameColor, THREADS } from "@/model/palettes";
+import { inkOn, type NamedColor, sameColor, THREADS, WHITE } from "@/model/palettes";
 import { finishRun } from "@/store/editorSession";
 import { updateSettings, useSetting } from "@/store/settings";
 import { Icon } from "@/ui/Icon";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
-import { makeStyles } from "@/ui/theme";
+import { makeStyles, SchemeContext, useScheme } from "@/ui/theme";
 import { radius, space, TOUCH_TARGET } from "@/ui/tokens";
 
 import { ColorMixer } from "./ColorMixer";
 import { Inset, Strip } from "./Tools";
+
+/** One row of swatches with its caption, and the gap above. */
+export const SWATCH_ROW_HEIGHT = TOUCH_TARGET + 18 + space.xs;
 
 const MAX_RECENT_COLORS = 6;
 
 interface Props {
   label: string;
   value: string;
+  /** What the color is called, if it is no swatch but has a name all the same. */
+  valueName?: string;
   /** The stock colors; threads unless given. */
   palette?: NamedColor[];
+  /** Said in place of the swatches while the color has no part in the patch. */
+  unused?: string;
   /** What is shown above the swatches, and put away while a color is being mixed. */
   children?: ReactNode;
   /** `run` is given while a color is being mixed. */
@@ -53,49 +60,69 @@ function Mixer({ label, value, onChange, onDone }: Props & { onDone(this: void):
   );
 }
 
-export function ColorChoice(props: Props): ReactNode {
-  const { label, value, palette = THREADS, children, onChange } = props;
+function Swatches(props: Props & { onMix(this: void): void }): ReactNode {
+  const { label, value, valueName, palette = THREADS, children, onChange, onMix } = props;
   const styles = useStyles();
-  const [mixing, setMixing] = useState(false);
+  const scheme = useScheme();
   const recents = useSetting("recentColors")
     .filter((hex) => !palette.some((stock) => sameColor(stock.hex, hex)))
     .map((hex) => ({ name: hex.toUpperCase(), hex }));
   const colors = [...recents, ...palette];
-  const current = colors.find((color) => sameColor(color.hex, value));
+  const chosen = valueName ? -1 : colors.findIndex((color) => sameColor(color.hex, value));
+  const custom = chosen < 0 && !valueName;
+  return (
+    <View role="group" aria-label={label}>
+      <Inset>
+        <Text variant="caption" color="muted">
+          {label}: <Text variant="caption">{valueName ?? colors[chosen]?.name ?? value.toUpperCase()}</Text>
+        </Text>
+      </Inset>
+      <Strip margin={space.md} wraps={!children} chosenEnd={(chosen + 2) * TOUCH_TARGET}>
+        <Tappable
+          label="Custom color"
+          onPress={onMix}
+          style={[styles.ring, custom && styles.selected]}
+          testID="color-custom"
+        >
+          <View style={[styles.swatch, custom && { backgroundColor: value }]}>
+            <SchemeContext value={custom ? (inkOn(value) === WHITE ? "dark" : "light") : scheme}>
+              <Icon glyph={Palette} size={18} />
+            </SchemeContext>
+          </View>
+        </Tappable>
+        {colors.map((color, index) => (
+          <Tappable
+            key={color.name}
+            label={color.name}
+            selected={index === chosen}
+            onPress={() => onChange(color.hex)}
+            style={[styles.ring, index === chosen && styles.selected]}
+          >
+            <View style={[styles.swatch, { backgroundColor: color.hex }]} />
+          </Tappable>
+        ))}
+      </Strip>
+    </View>
+  );
+}
 
-  if (mixing) return <Mixer {...props} onDone={() => setMixing(false)} />;
+/** Stock and recent colors, with a mixer for any other behind them. */
+export function ColorChoice(props: Props): ReactNode {
+  const { unused, children } = props;
+  const [mixing, setMixing] = useState(false);
+  if (mixing && !unused) return <Mixer {...props} onDone={() => setMixing(false)} />;
   return (
     <>
       {children}
-      <View role="group" aria-label={label}>
+      {unused ? (
         <Inset>
           <Text variant="caption" color="muted">
-            {label}: <Text variant="caption">{current?.name ?? value.toUpperCase()}</Text>
+            {unused}
           </Text>
         </Inset>
-        <Strip gap={0} wraps={!children}>
-          <Tappable
-            label="Custom color"
-            onPress={() => setMixing(true)}
-            style={[styles.ring, !current && styles.selected]}
-          >
-            <View style={styles.swatch}>
-              <Icon glyph={Pipette} size={18} />
-            </View>
-          </Tappable>
-          {colors.map((color) => (
-            <Tappable
-              key={color.name}
-              label={color.name}
-              selected={color === current}
-              onPress={() => onChange(color.hex)}
-              style={[styles.ring, color === current && styles.selected]}
-            >
-              <View style={[styles.swatch, { backgroundColor: color.hex }]} />
-            </Tappable>
-          ))}
-        </Strip>
-      </View>
+      ) : (
+        <Swatches {...props} onMix={() => setMixing(true)} />
+      )}
     </>
   );
 }
@@ -104,7 +131,7 @@ const useStyles = makeStyles((colors) => ({
   ring: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    padding: space.xs - 1,
+    padding: 2,
     borderWidth: 2,
     borderColor: "transparent",
     borderRadius: radius.round,

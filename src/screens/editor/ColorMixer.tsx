@@ -10,15 +10,19 @@ import { DragSurface } from "@/ui/DragSurface";
 import { TextField } from "@/ui/TextField";
 import { radius, space, TOUCH_TARGET } from "@/ui/tokens";
 
-import { Inset } from "./Tools";
+import { usePanelRoom } from "./panelRoom";
+import { Inset, TOOL_PADDING } from "./Tools";
 
 const HUES = ["#ff0000", "#ffff00", "#00ff00", "#00ffff", "#0000ff", "#ff00ff", "#ff0000"];
 const KNOB = 20;
+const PAD_HEIGHT = { least: 64, most: 150 };
+/** The hex field and the gaps under it. */
+const HEX_ROW_HEIGHT = 56;
 
 interface PadProps {
-  /** From left to right. */
+  /** From left to right, darkening downward; or from the top down, in a bar. */
   colors: string[];
-  darkens?: boolean;
+  bar?: boolean;
   /** The knob's place, as fractions of the pad. */
   at: [number, number];
   height: number;
@@ -26,14 +30,14 @@ interface PadProps {
   onRelease(this: void): void;
 }
 
-function Pad({ colors, darkens, at, height, onPick, onRelease }: PadProps): ReactNode {
+function Pad({ colors, bar, at, height, onPick, onRelease }: PadProps): ReactNode {
   const id = useId().replace(/\W/g, "");
   const [width, setWidth] = useState(1);
   const pick = (x: number, y: number): void => onPick(clamp(x / width, 0, 1), clamp(y / height, 0, 1));
   return (
     <DragSurface
       aria-hidden
-      style={{ height }}
+      style={[{ height }, bar ? styles.bar : styles.field]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       onDown={pick}
       onMove={pick}
@@ -41,7 +45,7 @@ function Pad({ colors, darkens, at, height, onPick, onRelease }: PadProps): Reac
     >
       <Svg width={width} height={height}>
         <Defs>
-          <LinearGradient id={`${id}across`}>
+          <LinearGradient id={`${id}across`} x2={bar ? 0 : 1} y2={bar ? 1 : 0}>
             {colors.map((color, index) => (
               <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
             ))}
@@ -52,7 +56,7 @@ function Pad({ colors, darkens, at, height, onPick, onRelease }: PadProps): Reac
           </LinearGradient>
         </Defs>
         <Rect width={width} height={height} rx={radius.control} fill={`url(#${id}across)`} />
-        {darkens && <Rect width={width} height={height} rx={radius.control} fill={`url(#${id}down)`} />}
+        {!bar && <Rect width={width} height={height} rx={radius.control} fill={`url(#${id}down)`} />}
       </Svg>
       <View style={[styles.knob, { left: at[0] * width - KNOB / 2, top: at[1] * height - KNOB / 2 }]} />
     </DragSurface>
@@ -72,6 +76,9 @@ export function ColorMixer({ label, value, onChange, onRelease, onDone }: Props)
   // A gray has no hue of its own, so the last mix is kept for as long as it gives the value.
   const [mixed, setMixed] = useState<HsvColor>(() => colord(value).toHsv());
   const hsv = sameColor(colord(mixed).toHex(), value) ? mixed : colord(value).toHsv();
+  const room = usePanelRoom();
+  const spare = room.beside ? Infinity : room.height - 2 * TOOL_PADDING - HEX_ROW_HEIGHT;
+  const height = clamp(spare, PAD_HEIGHT.least, PAD_HEIGHT.most);
   const [typed, setTyped] = useState<string | null>(null);
   const [refused, setRefused] = useState(false);
 
@@ -122,23 +129,23 @@ export function ColorMixer({ label, value, onChange, onRelease, onDone }: Props)
         <Button label="Done" onPress={() => finishTyping() && onDone()} testID="color-done" />
       </Inset>
       <Inset>
-        <Pad
-          colors={HUES}
-          at={[hsv.h / 360, 0.5]}
-          height={TOUCH_TARGET}
-          onPick={(x) => mix({ h: x * 359 })}
-          onRelease={onRelease}
-        />
-      </Inset>
-      <Inset>
-        <Pad
-          colors={["#ffffff", colord({ h: hsv.h, s: 100, v: 100 }).toHex()]}
-          darkens
-          at={[hsv.s / 100, 1 - hsv.v / 100]}
-          height={88}
-          onPick={(x, y) => mix({ s: x * 100, v: (1 - y) * 100 })}
-          onRelease={onRelease}
-        />
+        <View style={styles.pads}>
+          <Pad
+            colors={["#ffffff", colord({ h: hsv.h, s: 100, v: 100 }).toHex()]}
+            at={[hsv.s / 100, 1 - hsv.v / 100]}
+            height={height}
+            onPick={(x, y) => mix({ s: x * 100, v: (1 - y) * 100 })}
+            onRelease={onRelease}
+          />
+          <Pad
+            colors={HUES}
+            bar
+            at={[0.5, hsv.h / 360]}
+            height={height}
+            onPick={(_, y) => mix({ h: y * 359 })}
+            onRelease={onRelease}
+          />
+        </View>
       </Inset>
     </>
   );
@@ -146,6 +153,8 @@ export function ColorMixer({ label, value, onChange, onRelease, onDone }: Props)
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
+  bar: { width: TOUCH_TARGET },
+  pads: { flexDirection: "row", gap: space.md, marginTop: space.xs },
   sample: { width: space.xl, height: space.xl, borderRadius: radius.control },
   knob: {
     position: "absolute",

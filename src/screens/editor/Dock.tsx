@@ -1,9 +1,9 @@
+import Cap from "lucide-react-native/icons/cap";
 import Hexagon from "lucide-react-native/icons/hexagon";
 import Image from "lucide-react-native/icons/image";
-import HardHat from "lucide-react-native/icons/hard-hat";
 import SwatchBook from "lucide-react-native/icons/swatch-book";
 import Type from "lucide-react-native/icons/type";
-import type { ReactNode } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,24 +12,29 @@ import { clamp } from "@/model/clamp";
 import { type EditorSession, finishRun, type Panel, setView } from "@/store/editorSession";
 import type { Glyph } from "@/ui/Icon";
 import { IconTab } from "@/ui/IconTab";
-import { makeStyles, useIsWide } from "@/ui/theme";
+import { makeStyles } from "@/ui/theme";
+import { COLUMN_WIDTH } from "@/ui/tokens";
 
 import { HEADER_HEIGHT } from "./EditorHeader";
 import { HatPanel } from "./HatPanel";
 import { LogoPanel } from "./LogoPanel";
+import { PanelRoomContext, usePanelsBeside } from "./panelRoom";
 import { PatchPanel } from "./PatchPanel";
 import { ShapePanel } from "./ShapePanel";
 import { TextPanel } from "./TextPanel";
+import { TOOL_TABS_HEIGHT } from "./Tools";
 
 const PANELS: { id: Panel; label: string; icon: Glyph }[] = [
-  { id: "hat", label: "Hat", icon: HardHat },
+  { id: "hat", label: "Hat", icon: Cap },
   { id: "shape", label: "Shape", icon: Hexagon },
   { id: "patch", label: "Patch", icon: SwatchBook },
   { id: "text", label: "Text", icon: Type },
   { id: "logo", label: "Logo", icon: Image },
 ];
 
-const DOCK_HEIGHT = { least: 168, most: 316, typing: 124 };
+const DOCK_HEIGHT = { least: 168, most: 328, typing: 124 };
+const DOCK_WIDTH = { least: 360, most: 420 };
+const TABS_HEIGHT = 56;
 
 function PanelOf({ history, panel, angle, selectedLayerId }: EditorSession): ReactNode {
   const mockup = history.present;
@@ -48,51 +53,57 @@ function PanelOf({ history, panel, angle, selectedLayerId }: EditorSession): Rea
   }
 }
 
-/** The panels and their tabs. Under the stage it keeps one height, so the hat never jumps, and leaves it half the screen. */
-export function Dock(session: EditorSession): ReactNode {
+function show(panel: Panel): void {
+  finishRun();
+  setView({ panel });
+}
+
+const PanelTabs = memo(function PanelTabs({ panel, above }: { panel: Panel; above?: boolean }) {
   const styles = useStyles();
-  const wide = useIsWide();
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible) && !wide;
-  const homeBar = typing ? 0 : insets.bottom;
-  const room = Math.floor(window.height / 2) - insets.top - HEADER_HEIGHT;
-  const height = typing ? DOCK_HEIGHT.typing : clamp(room, DOCK_HEIGHT.least, DOCK_HEIGHT.most + homeBar);
-
-  function show(panel: Panel): void {
-    finishRun();
-    setView({ panel });
-  }
-
-  const tabs = (
-    <View role="tablist" style={[styles.tabs, wide ? styles.tabsAbove : styles.tabsBelow]}>
+  return (
+    <View role="tablist" aria-label="Panels" style={[styles.tabs, above ? styles.above : styles.below]}>
       {PANELS.map(({ id, ...tab }) => (
-        <IconTab
-          key={id}
-          {...tab}
-          selected={id === session.panel}
-          onPress={() => show(id)}
-          testID={`panel-${id}`}
-        />
+        <IconTab key={id} {...tab} selected={id === panel} onPress={() => show(id)} testID={`panel-${id}`} />
       ))}
     </View>
   );
+});
+
+/** The panels and their tabs. Under the stage it keeps one height, so the hat never jumps, and leaves it half the screen. */
+export function Dock(session: EditorSession): ReactNode {
+  const styles = useStyles();
+  const beside = usePanelsBeside();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible) && !beside;
+  const homeBar = typing ? 0 : insets.bottom;
+  const half = Math.floor(window.height / 2) - insets.top - HEADER_HEIGHT;
+  const resting = clamp(half, DOCK_HEIGHT.least, DOCK_HEIGHT.most + insets.bottom);
+  const width = beside
+    ? clamp(Math.round(window.width / 3), DOCK_WIDTH.least, DOCK_WIDTH.most)
+    : Math.min(COLUMN_WIDTH, window.width - insets.left - insets.right);
+  const height = resting - insets.bottom - TABS_HEIGHT - TOOL_TABS_HEIGHT;
+  const room = useMemo(() => ({ beside, typing, width, height }), [beside, typing, width, height]);
+
+  const frame = beside ? [styles.beside, { width }] : { height: typing ? DOCK_HEIGHT.typing : resting };
   return (
-    <View style={[styles.dock, wide ? styles.beside : { height }, { paddingBottom: homeBar }]}>
-      {wide && tabs}
+    <View style={[styles.dock, frame, { paddingBottom: homeBar }]} testID="editor-dock">
+      {beside && <PanelTabs panel={session.panel} above />}
       <View style={styles.panel}>
-        <PanelOf {...session} />
+        <PanelRoomContext value={room}>
+          <PanelOf {...session} />
+        </PanelRoomContext>
       </View>
-      {!wide && !typing && tabs}
+      {!beside && !typing && <PanelTabs panel={session.panel} />}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   dock: { backgroundColor: colors.surface },
-  beside: { width: 400, borderLeftWidth: 1, borderLeftColor: colors.rule },
+  beside: { borderLeftWidth: 1, borderLeftColor: colors.rule },
   panel: { flex: 1 },
   tabs: { flexDirection: "row", justifyContent: "center", borderColor: colors.rule },
-  tabsAbove: { borderBottomWidth: 1 },
-  tabsBelow: { borderTopWidth: 1 },
+  above: { borderBottomWidth: 1 },
+  below: { borderTopWidth: 1 },
 }));

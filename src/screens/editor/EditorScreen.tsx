@@ -1,5 +1,5 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useReducer, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,13 +16,14 @@ import {
 } from "@/store/editorSession";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
-import { makeStyles, useIsWide } from "@/ui/theme";
+import { makeStyles } from "@/ui/theme";
 import { toastError } from "@/ui/toast";
 
 import { loadFacts } from "./artFacts";
 import { Dock } from "./Dock";
 import { EditorHeader } from "./EditorHeader";
 import { ChangeHat } from "./HatPanel";
+import { usePanelsBeside } from "./panelRoom";
 import { StageArea } from "./StageArea";
 import { useKeepWork } from "./useKeepWork";
 
@@ -41,12 +42,17 @@ function onShow(session: EditorSession): EditorSession {
 
 function Editor({ session, onBack }: { session: EditorSession; onBack(this: void): void }): ReactNode {
   const styles = useStyles();
-  const wide = useIsWide();
+  const beside = usePanelsBeside();
   const insets = useSafeAreaInsets();
   const mockup = session.history.present;
   const unsaved = hasUnsavedChanges(session);
   const saver = useKeepWork(unsaved);
-  useEffect(() => void loadFacts(mockup.patch).catch(toastError), [mockup.patch]);
+  // The panels say what a font lacks, and how a logo shows, once those have loaded.
+  const [, factsLoaded] = useReducer((count: number) => count + 1, 0);
+  useEffect(
+    () => void loadFacts(mockup.patch).then((loaded) => loaded && factsLoaded(), toastError),
+    [mockup.patch],
+  );
 
   if (mockup.baseType === "catalog" && !findColorway(mockup)) {
     return (
@@ -71,7 +77,7 @@ function Editor({ session, onBack }: { session: EditorSession; onBack(this: void
       ]}
     >
       <EditorHeader mockup={mockup} angle={shown.angle} saved={!unsaved && mockup.version > 0} {...saver} />
-      <View style={[styles.body, wide && styles.beside]}>
+      <View style={[styles.body, beside && styles.beside]}>
         <StageArea {...shown} />
         <Dock {...shown} />
       </View>

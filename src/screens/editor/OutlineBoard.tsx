@@ -4,9 +4,9 @@ import Svg, { Circle, G, Line, Polygon } from "react-native-svg";
 
 import { DrawnImage } from "@/components/pictures";
 import { clamp } from "@/model/clamp";
-import { sideNear } from "@/model/customOutline";
+import { MIN_OUTLINE_POINTS, sideNear } from "@/model/customOutline";
 import type { Point } from "@/model/fields";
-import { roundCorners } from "@/model/outline";
+import { edgeIn, roundCorners } from "@/model/outline";
 import { MAX_PATCH_IN, type PatchDesign } from "@/model/patch";
 import { sidesOf } from "@/model/sides";
 import { encodeImage } from "@/platform/encode";
@@ -72,7 +72,9 @@ export function OutlineBoard(props: Props): ReactNode {
       held.current = { index, from: points[index]!, down: [x, y], moved: false };
       return props.onSelect(index);
     }
-    const after = sideNear(points, at, SIDE_REACH * pxIn) ?? selected;
+    // From the last point a tap goes on drawing. Any other goes into the side that it is nearest to.
+    const reachIn = selected === points.length - 1 ? SIDE_REACH * pxIn : Infinity;
+    const after = (points.length >= MIN_OUTLINE_POINTS ? sideNear(points, at, reachIn) : null) ?? selected;
     const from: Point = [snapped(at[0]), snapped(at[1])];
     held.current = props.onInsert(after, from)
       ? { index: after + 1, from, down: [x, y], moved: false }
@@ -94,7 +96,6 @@ export function OutlineBoard(props: Props): ReactNode {
     viewBox: `${-halfIn} ${-halfIn} ${2 * halfIn} ${2 * halfIn}`,
   };
   const grid = Array.from({ length: (2 * halfIn) / GRID_IN + 1 }, (_, line) => line * GRID_IN - halfIn);
-  const edge = points.length < 3 ? points : roundCorners(points, props.cornerRadiusIn);
   return (
     <View
       style={styles.room}
@@ -115,14 +116,21 @@ export function OutlineBoard(props: Props): ReactNode {
                 <G
                   key={at}
                   stroke={colors.outline}
-                  strokeOpacity={at % 1 === 0 ? 0.55 : 0.2}
+                  strokeOpacity={at === 0 ? 1 : at % 1 === 0 ? 0.5 : 0.2}
                   strokeWidth={pxIn}
                 >
                   <Line x1={at} x2={at} y1={-halfIn} y2={halfIn} />
                   <Line y1={at} y2={at} x1={-halfIn} x2={halfIn} />
                 </G>
               ))}
-              <Polygon points={edge.join(" ")} fill={patch.fillColor} fillOpacity={0.85} />
+              <Polygon points={edgeIn(patch).join(" ")} fill={patch.fillColor} fillOpacity={0.25} />
+              {points.length >= MIN_OUTLINE_POINTS && (
+                <Polygon
+                  points={roundCorners(points, props.cornerRadiusIn).join(" ")}
+                  fill={patch.fillColor}
+                  fillOpacity={0.9}
+                />
+              )}
             </Svg>
           </View>
           <View style={styles.layer}>

@@ -1,24 +1,26 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Plus from "lucide-react-native/icons/plus";
+import Redo2 from "lucide-react-native/icons/redo-2";
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { withTextsFitted } from "@/model/artEdits";
+import { HelpButton } from "@/components/HelpButton";
 import { clamp } from "@/model/clamp";
 import {
   MAX_OUTLINE_POINTS,
   MIN_OUTLINE_POINTS,
   outlineProblem,
   pointAfter,
+  TOO_MANY_POINTS,
   withPointAfter,
 } from "@/model/customOutline";
 import type { Point } from "@/model/fields";
-import { endRun, record, startHistory, undo } from "@/model/history";
+import { endRun, record, redo, startHistory, undo } from "@/model/history";
 import type { PatchDesign } from "@/model/patch";
-import { cornersOf, withCorners } from "@/model/shapeEdits";
+import { cornersOf, withDrawnOutline } from "@/model/shapeEdits";
 import { boundsOf } from "@/model/sides";
 import { formatLength, formatSize } from "@/model/units";
 import { useSetting } from "@/store/settings";
@@ -28,55 +30,67 @@ import { IconButton } from "@/ui/IconButton";
 import { Sheet } from "@/ui/Sheet";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
-import { toastError } from "@/ui/toast";
 import { space } from "@/ui/tokens";
 
 import { editArt, measureText } from "./artFacts";
 import { boardSpanIn, OUTLINE_STEP_IN, OutlineBoard } from "./OutlineBoard";
 import { NudgeRow } from "./PoseControls";
 
-/** Draws a custom outline. It may cross itself on the way, but only a sound one reaches the patch. */
-export function OutlineEditor({
-  patch,
-  onClose,
-}: {
+interface Drawing {
+  points: Point[];
+  cornerRadiusIn: number;
+}
+
+const drawingOf = (patch: PatchDesign): Drawing => ({
+  points: cornersOf(patch),
+  cornerRadiusIn: patch.cornerRadiusIn,
+});
+
+interface Props {
   patch: PatchDesign;
   onClose(this: void): void;
-}): ReactNode {
+}
+
+/** Draws a custom outline. It may cross itself on the way, but only a sound one reaches the patch. */
+export function OutlineEditor({ patch, onClose }: Props): ReactNode {
   const units = useSetting("units");
-  const [history, setHistory] = useState(() => startHistory(cornersOf(patch)));
-  const [cornerRadiusIn, setCornerRadiusIn] = useState(patch.cornerRadiusIn);
+  const [history, setHistory] = useState(() =>
+    startHistory(patch.shapeType === "custom" ? drawingOf(patch) : { points: [], cornerRadiusIn: 0 }),
+  );
   const [chosen, setChosen] = useState(0);
-  const points = history.present;
+  const [refusedFor, setRefusedFor] = useState<Drawing>();
+  const { points, cornerRadiusIn } = history.present;
   const selected = Math.min(chosen, points.length - 1);
   const problem = outlineProblem(points);
   const drawing = points.length < MIN_OUTLINE_POINTS;
+  const full = refusedFor === history.present;
 
-  const change = (edit: (points: Point[]) => Point[], run?: string): void =>
-    setHistory((current) => record(current, edit(current.present), run));
+  const edit = (change: (now: Drawing) => Partial<Drawing>, run?: string): void =>
+    setHistory((current) => record(current, { ...current.present, ...change(current.present) }, run));
   const move = (index: number, point: Point, run?: string): void =>
-    change((all) => all.map((other, at) => (at === index ? point : other)), run);
+    edit((now) => ({ points: now.points.map((other, at) => (at === index ? point : other)) }), run);
   const step = (by: number): void => setChosen((selected + by + points.length) % points.length);
+  const release = (): void => setHistory(endRun);
 
   function insert(after: number, point: Point, run?: string): boolean {
     if (points.length >= MAX_OUTLINE_POINTS) {
-      toastError(`An outline can have at most ${MAX_OUTLINE_POINTS} points.`);
+      setRefusedFor(history.present);
       return false;
     }
-    change((all) => withPointAfter(all, after, point), run);
+    edit((now) => ({ points: withPointAfter(now.points, after, point) }), run);
     setChosen(after + 1);
     return true;
   }
 
-  function nudge(byX: number, byY: number): void {
+  function nudge([byX, byY]: Point, run?: string): void {
     const [x, y] = points[selected]!;
     const halfIn = boardSpanIn(patch) / 2;
     const moved = (from: number, by: number): number => clamp(from + by * OUTLINE_STEP_IN, -halfIn, halfIn);
-    move(selected, [moved(x, byX), moved(y, byY)]);
+    move(selected, [moved(x, byX), moved(y, byY)], run);
   }
 
   function apply(): void {
-    editArt((to) => withTextsFitted(withCorners(to, points, cornerRadiusIn), measureText));
+    editArt((to) => withDrawnOutline(to, points, cornerRadiusIn, measureText));
     onClose();
   }
 
@@ -87,24 +101,24 @@ export function OutlineEditor({
       cancelLabel: "Keep drawing",
       danger: true,
     };
-    if (history.past.length === 0 || (await confirm(question))) onClose();
+    if (history.past.length === 0 || points.length === 0 || (await confirm(question))) onClose();
   }
 
   const { width, height } = boundsOf(points);
-  const guidance = drawing
-    ? `Tap each corner in turn. ${problem?.message}`
-    : (problem?.message ??
-      `${formatSize(width, height, units)}. Drag a point to move it, or tap a side to add one.`);
+  const trouble = full ? TOO_MANY_POINTS : drawing ? undefined : problem?.message;
+  const advice = drawing
+    ? `Tap each corner of the shape in turn. ${problem?.message}`
+    : `${formatSize(width, height, units)}. Tap to add a point, and drag one to move it.`;
   const controls = (
     <>
       <Text
         variant="caption"
-        color={problem && !drawing ? "danger" : "muted"}
+        color={trouble ? "danger" : "muted"}
         aria-live="polite"
         style={styles.guidance}
         testID="outline-guidance"
       >
-        {guidance}
+        {trouble ?? advice}
       </Text>
       <View>
         <View style={styles.row}>
@@ -114,8 +128,8 @@ export function OutlineEditor({
             disabled={selected < 0}
             onPress={() => step(-1)}
           />
-          <Text variant="caption" figures aria-live="polite">
-            Point {selected + 1} of {points.length}
+          <Text variant="caption" figures aria-live="polite" testID="outline-point">
+            {points.length > 0 ? `Point ${selected + 1} of ${points.length}` : "No points"}
           </Text>
           <IconButton
             icon={ChevronRight}
@@ -125,13 +139,13 @@ export function OutlineEditor({
           />
           <Button
             kind="plain"
-            label="Start over"
-            onPress={() => change(() => [])}
+            label={points.length > 0 ? "Start over" : "Start from this shape"}
+            onPress={() => edit(() => (points.length > 0 ? { points: [] } : drawingOf(patch)))}
             style={styles.last}
-            testID="outline-clear"
+            testID={points.length > 0 ? "outline-clear" : "outline-trace"}
           />
         </View>
-        <NudgeRow disabled={selected < 0} onNudge={nudge}>
+        <NudgeRow disabled={selected < 0} onNudge={nudge} onRelease={release}>
           <IconButton
             boxed
             icon={Plus}
@@ -143,7 +157,7 @@ export function OutlineEditor({
             icon={Trash}
             label="Remove this point"
             disabled={selected < 0}
-            onPress={() => change((all) => all.filter((_, index) => index !== selected))}
+            onPress={() => edit(() => ({ points: points.filter((_, index) => index !== selected) }))}
           />
         </NudgeRow>
         <Slider
@@ -153,7 +167,8 @@ export function OutlineEditor({
           min={0}
           max={1}
           step={0.02}
-          onChange={setCornerRadiusIn}
+          onChange={(radiusIn) => edit(() => ({ cornerRadiusIn: radiusIn }), "rounding")}
+          onRelease={release}
         />
       </View>
       <Button
@@ -173,12 +188,22 @@ export function OutlineEditor({
       layout="fill"
       onClose={() => void leave()}
       actions={
-        <IconButton
-          icon={Undo2}
-          label="Undo"
-          disabled={history.past.length === 0}
-          onPress={() => setHistory(undo)}
-        />
+        <>
+          <IconButton
+            icon={Undo2}
+            label="Undo"
+            disabled={history.past.length === 0}
+            onPress={() => setHistory(undo)}
+            testID="outline-undo"
+          />
+          <IconButton
+            icon={Redo2}
+            label="Redo"
+            disabled={history.future.length === 0}
+            onPress={() => setHistory(redo)}
+          />
+          <HelpButton article="outline" />
+        </>
       }
       footer={controls}
     >
@@ -188,7 +213,7 @@ export function OutlineEditor({
         onSelect={setChosen}
         onInsert={(after, point) => insert(after, point, "touch")}
         onMove={(index, point) => move(index, point, "touch")}
-        onRelease={() => setHistory(endRun)}
+        onRelease={release}
       />
     </Sheet>
   );

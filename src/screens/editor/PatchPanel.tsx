@@ -1,140 +1,136 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
-import { withMaterial, withFill, withSheet } from "@/model/finishes";
-import { sameColor, SHEETS } from "@/model/palettes";
+import { withBorder, withFill, withMaterial, withSheet, withStitching } from "@/model/finishes";
+import { type Sheet, sheetOf, SHEETS } from "@/model/palettes";
 import {
   BORDER_LABELS,
   BORDER_STYLES,
+  type BorderStyle,
+  type Material,
   MATERIAL_LABELS,
   MATERIALS,
   type PatchDesign,
   STITCH_LABELS,
   STITCH_TYPES,
+  type StitchType,
   usesBorderColor,
 } from "@/model/patch";
 import { closeUpOf, letteredCloseUpOf } from "@/model/swatches";
-import { editPatch } from "@/store/editorSession";
+import { editPatch, reviseMockup } from "@/store/editorSession";
 
 import { editArt, toneOf } from "./artFacts";
-import { ColorChoice } from "./ColorChoice";
-import { PatchTile, useSettled } from "./Tile";
-import { Strip, Tools } from "./Tools";
+import { ColorChoice, SWATCH_ROW_HEIGHT } from "./ColorChoice";
+import { pictureOf, Tiles } from "./Tiles";
+import { Tools } from "./Tools";
+import { useSettled } from "./useSettled";
 
-const EDGE_SWATCH_IN = 0.8;
+const LETTERED_PX = 324;
+const SHEET_PX = 192;
+const CORNER_PX = 300;
 
-const set = (change: Partial<PatchDesign>, run?: string): void =>
-  editPatch((patch) => ({ ...patch, ...change }), run);
+/** `finish` is a blank close-up of the patch, which changes only when its finish does. */
+type Choosing<Value> = { finish: PatchDesign; value: Value };
+
+const Materials = memo(function Materials({ finish, value }: Choosing<Material>) {
+  const tiles = MATERIALS.map((material) => ({
+    label: MATERIAL_LABELS[material],
+    ...pictureOf(letteredCloseUpOf(withMaterial(finish, material, null)), LETTERED_PX),
+    selected: material === value,
+    onPress: () => editArt((to) => withMaterial(to, material, toneOf(to.logo))),
+    testID: `material-${material}`,
+  }));
+  return <Tiles tiles={tiles} leastWidth={100} tallness={0.68} />;
+});
+
+const Sheets = memo(function Sheets({ finish, value }: Choosing<Sheet | undefined>) {
+  const plain: PatchDesign = { ...finish, material: "leather", borderStyle: "raw", stitchType: "single" };
+  const tiles = Object.entries(SHEETS).map(([id, sheet]) => ({
+    label: sheet.name,
+    ...pictureOf(
+      letteredCloseUpOf({
+        ...plain,
+        fillColor: sheet.hex,
+        engraveColor: sheet.engraveColor,
+        borderColor: sheet.engraveColor,
+        stitchColor: sheet.stitchColor,
+      }),
+      SHEET_PX,
+    ),
+    selected: sheet === value,
+    onPress: () => editArt((to) => withSheet(to, sheet, toneOf(to.logo))),
+    testID: `sheet-${id}`,
+  }));
+  return <Tiles tiles={tiles} leastWidth={88} tallness={0.68} above={SWATCH_ROW_HEIGHT} />;
+});
+
+const Borders = memo(function Borders({ finish, value }: Choosing<BorderStyle>) {
+  const tiles = BORDER_STYLES.map((border) => ({
+    label: BORDER_LABELS[border],
+    ...pictureOf({ ...withBorder(finish, border), stitchType: "none" }, CORNER_PX),
+    selected: border === value,
+    onPress: () => editPatch((to) => withBorder(to, border)),
+    testID: `border-${border}`,
+  }));
+  return <Tiles tiles={tiles} leastWidth={64} tallness={1} above={SWATCH_ROW_HEIGHT} corner />;
+});
+
+const Stitches = memo(function Stitches({ finish, value }: Choosing<StitchType>) {
+  const tiles = STITCH_TYPES.map((stitch) => ({
+    label: STITCH_LABELS[stitch],
+    ...pictureOf(withStitching(finish, stitch), CORNER_PX),
+    selected: stitch === value,
+    onPress: () => editPatch((to) => withStitching(to, stitch)),
+    testID: `stitch-${stitch}`,
+  }));
+  return <Tiles tiles={tiles} leastWidth={64} tallness={0.75} above={SWATCH_ROW_HEIGHT} corner />;
+});
+
+function fill(hex: string, run?: string): void {
+  const filled = (patch: PatchDesign): PatchDesign => withFill(patch, hex, toneOf(patch.logo));
+  if (run) reviseMockup((mockup) => ({ ...mockup, patch: filled(mockup.patch) }), run);
+  else editArt(filled);
+}
+
+const colorBorder = (borderColor: string, run?: string): void =>
+  editPatch((to) => ({ ...to, borderColor }), run);
+const colorStitches = (stitchColor: string, run?: string): void =>
+  editPatch((to) => ({ ...to, stitchColor }), run);
 
 export function PatchPanel({ patch }: { patch: PatchDesign }): ReactNode {
-  const shown = useSettled(patch);
-  const lettered = letteredCloseUpOf(shown);
-  const edge = closeUpOf(shown, EDGE_SWATCH_IN);
-  const leather = patch.material === "leather";
-
-  const materials = (
-    <Strip>
-      {MATERIALS.map((material) => (
-        <PatchTile
-          key={material}
-          label={MATERIAL_LABELS[material]}
-          size="large"
-          patch={withMaterial(lettered, material, null)}
-          selected={material === patch.material}
-          onPress={() => editArt((to) => withMaterial(to, material, toneOf(to.logo)))}
-          testID={`material-${material}`}
-        />
-      ))}
-    </Strip>
-  );
-
-  const sheets = leather && (
-    <Strip>
-      {Object.entries(SHEETS).map(([id, sheet]) => (
-        <PatchTile
-          key={id}
-          label={sheet.name}
-          size="small"
-          patch={withSheet(withMaterial(lettered, "leather", null), sheet, null)}
-          selected={
-            sameColor(sheet.hex, patch.fillColor) && sameColor(sheet.engraveColor, patch.engraveColor)
-          }
-          onPress={() => editArt((to) => withSheet(to, sheet, toneOf(to.logo)))}
-          testID={`sheet-${id}`}
-        />
-      ))}
-    </Strip>
-  );
-
-  const borders = (
-    <Strip>
-      {BORDER_STYLES.map((borderStyle) => (
-        <PatchTile
-          key={borderStyle}
-          label={BORDER_LABELS[borderStyle]}
-          size="small"
-          patch={{ ...edge, borderStyle, stitchType: "none" }}
-          selected={borderStyle === patch.borderStyle}
-          onPress={() => set({ borderStyle })}
-          testID={`border-${borderStyle}`}
-        />
-      ))}
-    </Strip>
-  );
-
-  const stitches = (
-    <Strip>
-      {STITCH_TYPES.map((stitchType) => (
-        <PatchTile
-          key={stitchType}
-          label={STITCH_LABELS[stitchType]}
-          size="small"
-          patch={{ ...edge, stitchType }}
-          selected={stitchType === patch.stitchType}
-          onPress={() => set({ stitchType })}
-          testID={`stitch-${stitchType}`}
-        />
-      ))}
-    </Strip>
-  );
-
-  const fill = (
-    <ColorChoice
-      label="Fill color"
-      value={patch.fillColor}
-      onChange={(hex, run) => editArt((to) => withFill(to, hex, toneOf(to.logo)), { run })}
-    >
-      {sheets}
+  const finish = useSettled(closeUpOf(patch));
+  const sheet = sheetOf(patch);
+  const color = (
+    <ColorChoice label="Fill color" value={patch.fillColor} valueName={sheet?.name} onChange={fill}>
+      {patch.material === "leather" && <Sheets finish={finish} value={sheet} />}
     </ColorChoice>
   );
-  const border = usesBorderColor(patch) ? (
+  const border = (
     <ColorChoice
       label="Border color"
       value={patch.borderColor}
-      onChange={(borderColor, run) => set({ borderColor }, run)}
+      unused={
+        usesBorderColor(patch) ? undefined : "Merrow and satin borders are sewn in a color of your choice."
+      }
+      onChange={colorBorder}
     >
-      {borders}
+      <Borders finish={finish} value={patch.borderStyle} />
     </ColorChoice>
-  ) : (
-    borders
   );
-  const stitching =
-    patch.stitchType === "none" ? (
-      stitches
-    ) : (
-      <ColorChoice
-        label="Stitch color"
-        value={patch.stitchColor}
-        onChange={(stitchColor, run) => set({ stitchColor }, run)}
-      >
-        {stitches}
-      </ColorChoice>
-    );
-
+  const stitching = (
+    <ColorChoice
+      label="Stitch color"
+      value={patch.stitchColor}
+      unused={patch.stitchType === "none" ? "A row of stitches follows the edge, in any color." : undefined}
+      onChange={colorStitches}
+    >
+      <Stitches finish={finish} value={patch.stitchType} />
+    </ColorChoice>
+  );
   return (
     <Tools
       tools={[
-        { name: "Material", controls: materials },
-        { name: "Color", controls: fill },
+        { name: "Material", controls: <Materials finish={finish} value={patch.material} /> },
+        { name: "Color", controls: color },
         { name: "Border", controls: border },
         { name: "Stitching", controls: stitching },
       ]}

@@ -6,13 +6,12 @@ import { type Angle, ANGLE_LABELS } from "@/model/hat";
 import { MAX_SCALE, MIN_SCALE, type Mockup, type Placement } from "@/model/mockup";
 import { clampPlacement, placementOn } from "@/model/placement";
 import { surfaceOf } from "@/render/surfaces";
-import { editMockup } from "@/store/editorSession";
-import { Button } from "@/ui/Button";
+import { editMockup, finishRun } from "@/store/editorSession";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { Toggle } from "@/ui/Toggle";
 
-import { EditSlider, NudgeRow, percentText, RotationSlider } from "./PoseControls";
+import { CenterButtons, EditSlider, NudgeRow, percentText, RotationSlider, withDetent } from "./PoseControls";
 import { Inset } from "./Tools";
 
 const NUDGE_IN = 1 / 16;
@@ -29,39 +28,51 @@ export function PlacementTool({ mockup, angle }: { mockup: Mockup; angle: Angle 
       testID="placement-leave-off"
     />
   );
-  if (!placement) return <Inset>{leaveOff}</Inset>;
 
-  const place = (change: Partial<Placement>, run?: string): void =>
-    editMockup((to) => withPlacement(to, angle, clampPlacement({ ...placement, ...change }, surface)), run);
+  function controls(now: Placement): ReactNode {
+    const place = (change: Partial<Placement>, run?: string): void =>
+      editMockup((to) => withPlacement(to, angle, clampPlacement({ ...now, ...change }, surface)), run);
+    const percent = Math.round(now.scale * 100);
+    return (
+      <>
+        <EditSlider
+          label="Size"
+          value={percent}
+          valueText={percentText(now.scale)}
+          min={MIN_SCALE * 100}
+          max={MAX_SCALE * 100}
+          step={1}
+          onChange={(next) => place({ scale: withDetent(next, percent, 100) / 100 }, "size")}
+        />
+        <RotationSlider value={now.rotation} onChange={(rotation) => place({ rotation }, "rotation")} />
+        <NudgeRow
+          onNudge={([x, y], run) => place({ x: now.x + x * NUDGE_IN, y: now.y + y * NUDGE_IN }, run)}
+          onRelease={finishRun}
+        >
+          <CenterButtons
+            across={now.x === 0}
+            upright={now.y === 0}
+            onCenter={(axis) => place({ [axis]: 0 })}
+          />
+          <IconButton
+            boxed
+            icon={RotateCcw}
+            label="Reset placement"
+            disabled={!placed}
+            onPress={() => editMockup((to) => withoutPlacement(to, angle))}
+            testID="placement-reset"
+          />
+        </NudgeRow>
+      </>
+    );
+  }
+
+  // The switch keeps its place among the children, and so the keyboard's focus, when the controls come and go.
   return (
     <Inset>
-      <EditSlider
-        label="Size"
-        value={Math.round(placement.scale * 100)}
-        valueText={percentText(placement.scale)}
-        min={MIN_SCALE * 100}
-        max={MAX_SCALE * 100}
-        step={1}
-        onChange={(percent) => place({ scale: percent / 100 }, "size")}
-      />
-      <RotationSlider value={placement.rotation} onChange={(rotation) => place({ rotation }, "rotation")} />
-      <NudgeRow onNudge={(x, y) => place({ x: placement.x + x * NUDGE_IN, y: placement.y + y * NUDGE_IN })}>
-        <Button
-          label="Center"
-          disabled={placement.x === 0 && placement.y === 0}
-          onPress={() => place(placement.x === 0 ? { y: 0 } : { x: 0 })}
-        />
-        <IconButton
-          boxed
-          icon={RotateCcw}
-          label="Reset placement"
-          disabled={!placed}
-          onPress={() => editMockup((to) => withoutPlacement(to, angle))}
-          testID="placement-reset"
-        />
-      </NudgeRow>
+      {placement && controls(placement)}
       {leaveOff}
-      {!placed && angle !== "front" && (
+      {placement && !placed && angle !== "front" && (
         <Text variant="caption" color="muted">
           {angle === "angled"
             ? "This view follows the front until you move the patch here."

@@ -1,11 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import Maximize2 from "lucide-react-native/icons/maximize-2";
-import Redo2 from "lucide-react-native/icons/redo-2";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import Undo2 from "lucide-react-native/icons/undo-2";
-import ZoomIn from "lucide-react-native/icons/zoom-in";
-import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AngleSwitch } from "@/components/AngleSwitch";
@@ -13,47 +7,43 @@ import { PatchChecks } from "@/components/PatchChecks";
 import { HatStage } from "@/components/stage/HatStage";
 import { withLayerMoved } from "@/model/artEdits";
 import { withLeftOff, withPlacement } from "@/model/edits";
-import { LOGO_LAYER_ID } from "@/model/patch";
+import type { Placement } from "@/model/mockup";
 import { overhangs, placementOn } from "@/model/placement";
-import { formatSize } from "@/model/units";
 import { anglesOf, surfaceOf } from "@/render/surfaces";
-import {
-  editMockup,
-  type EditorSession,
-  editPatch,
-  redoEdit,
-  setView,
-  undoEdit,
-} from "@/store/editorSession";
-import { useSetting } from "@/store/settings";
+import { editMockup, type EditorSession, editPatch, selectLayer, setView } from "@/store/editorSession";
 import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
-import { IconButton } from "@/ui/IconButton";
+import { createSignal } from "@/ui/signal";
 import { Text } from "@/ui/Text";
 import { SchemeContext, useScheme } from "@/ui/theme";
-import { palettes, radius, space } from "@/ui/tokens";
+import { palettes, radius, space, TOUCH_TARGET } from "@/ui/tokens";
+
+import { LayerSwitch, LiveSize, UndoButtons, ViewButtons } from "./StageControls";
 
 const colors = palettes.light;
-
-function selectLayer(id: string | null): void {
-  // A panel's controls always have a layer to work on, so a tap on nothing leaves the selection alone.
-  if (id !== null) setView({ selectedLayerId: id, panel: id === LOGO_LAYER_ID ? "logo" : "text" });
-}
 
 /** The hat, and the few controls that belong to the picture and not to a panel. */
 export function StageArea({ history, angle, panel, selectedLayerId }: EditorSession): ReactNode {
   const mockup = history.present;
   const { patch } = mockup;
-  const navigation = useNavigation();
-  const units = useSetting("units");
   const scheme = useScheme();
+  const [pinch] = useState(() => createSignal<number | null>(null));
   const [zoom, setZoom] = useState<{ panel: string; onPatch: boolean }>();
   if (zoom && zoom.panel !== panel) setZoom(undefined);
+  const zoomTo = useCallback((onPatch: boolean) => setZoom({ panel, onPatch }), [panel]);
+
   const surface = surfaceOf(mockup, angle);
   const placement = placementOn(mockup, angle, surface);
   const onPatch = placement !== null && (zoom?.onPatch ?? (panel === "text" || panel === "logo"));
   const angles = anglesOf(mockup);
   const onPhoto = mockup.baseType === "photo";
+  // The whole hat keeps clear of the controls. Anything else passes behind them.
+  const plate = (onPatch || onPhoto) && styles.plate;
+
+  function place(moved: Placement): void {
+    editMockup((to) => withPlacement(to, angle, moved));
+    pinch.set(null);
+  }
 
   return (
     <SchemeContext value="light">
@@ -64,57 +54,42 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
           focus={onPatch ? "patch" : "hat"}
           selectedLayerId={selectedLayerId}
           onSelectLayer={selectLayer}
-          onPlace={(moved) => editMockup((to) => withPlacement(to, angle, moved))}
+          onPinch={pinch.set}
+          onPlace={place}
           onMoveLayer={(id, move) => editPatch((to) => withLayerMoved(to, id, move))}
           testID="editor-canvas"
         />
+        {placement && (
+          <View style={[styles.lane, styles.readout]}>
+            <View style={plate}>
+              <LiveSize
+                widthIn={patch.widthIn}
+                heightIn={patch.heightIn}
+                scale={placement.scale}
+                pinch={pinch}
+              />
+            </View>
+          </View>
+        )}
         <View style={[styles.lane, styles.top]}>
-          <View style={styles.plate}>
-            <IconButton
-              icon={Undo2}
-              label="Undo"
-              disabled={history.past.length === 0}
-              onPress={undoEdit}
-              testID="undo"
-            />
-            <IconButton
-              icon={Redo2}
-              label="Redo"
-              disabled={history.future.length === 0}
-              onPress={redoEdit}
-              testID="redo"
-            />
-            <SchemeContext value={scheme}>
-              <PatchChecks mockup={mockup} onFix={(fixed) => editMockup(() => fixed)} />
-            </SchemeContext>
+          <View style={[styles.row, plate]}>
+            <UndoButtons canUndo={history.past.length > 0} canRedo={history.future.length > 0} />
           </View>
-          <View style={styles.plate}>
-            {placement && (
-              <>
-                <Text variant="caption" figures style={styles.size} testID="live-size">
-                  {formatSize(patch.widthIn * placement.scale, patch.heightIn * placement.scale, units)}
-                </Text>
-                <IconButton
-                  icon={onPatch ? ZoomOut : ZoomIn}
-                  label={onPatch ? "Show the whole hat" : "Zoom in on the patch"}
-                  onPress={() => setZoom({ panel, onPatch: !onPatch })}
-                  testID="stage-zoom"
-                />
-              </>
-            )}
-            <IconButton
-              icon={Maximize2}
-              label="Large preview"
-              onPress={() => navigation.navigate("Preview", { mockup, angle })}
-              testID="preview"
-            />
+          <View style={[styles.row, plate]}>
+            <ViewButtons angle={angle} zoomed={placement && onPatch} onZoom={zoomTo} />
           </View>
+        </View>
+        <View style={[styles.checks, plate]}>
+          <SchemeContext value={scheme}>
+            <PatchChecks mockup={mockup} onFix={(fixed) => editMockup(() => fixed)} />
+          </SchemeContext>
         </View>
         <View style={[styles.lane, styles.bottom]}>
           {!placement && (
             <Chip
               label="Left off this view. Put it back"
               onPress={() => editMockup((to) => withLeftOff(to, angle, false))}
+              testID="put-back"
             />
           )}
           {placement && !onPatch && overhangs(patch, placement, surface) && (
@@ -125,12 +100,14 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
               </Text>
             </View>
           )}
-          {angles.length > 1 && !onPatch && (
+          {onPatch && (
+            <LayerSwitch patch={patch} selectedId={selectedLayerId} style={[styles.plate, styles.layers]} />
+          )}
+          {!onPatch && angles.length > 1 && (
             <AngleSwitch
               angles={angles}
               value={angle}
               onChange={(view) => setView({ angle: view })}
-              style={styles.plate}
               testID="angle"
             />
           )}
@@ -144,19 +121,23 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden", backgroundColor: colors.stage },
   lane: { position: "absolute", left: space.xs, right: space.xs, pointerEvents: "box-none" },
   top: { top: space.xs, flexDirection: "row", justifyContent: "space-between" },
-  bottom: { bottom: 0, alignItems: "center" },
-  // The stage's own tone: unseen beside a hat, and a ground for the controls once the picture is behind them.
-  plate: {
-    flexDirection: "row",
+  readout: {
+    top: space.xs,
+    height: TOUCH_TARGET,
     alignItems: "center",
-    borderRadius: radius.control,
-    backgroundColor: `${colors.stage}e0`,
+    justifyContent: "center",
+    pointerEvents: "none",
   },
-  size: { paddingLeft: space.md },
+  checks: { position: "absolute", top: 52, left: space.xs },
+  bottom: { bottom: 0, alignItems: "center" },
+  row: { flexDirection: "row" },
+  plate: { borderRadius: radius.control, backgroundColor: `${colors.surface}e6` },
+  layers: { marginBottom: space.xs },
   warning: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
+    marginBottom: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.control,

@@ -5,8 +5,7 @@ import { DEFAULT_FONT } from "@/model/fonts";
 import type { PatchDesign } from "@/model/patch";
 import { type Font, loadFont } from "@/render/lettering/font";
 import { missingCharacters } from "@/render/lettering/letters";
-import { textBox } from "@/render/lettering/text";
-import { recent } from "@/render/recent";
+import { measureIn } from "@/render/lettering/measure";
 import { editorMockup, editPatch } from "@/store/editorSession";
 import { toastError } from "@/ui/toast";
 
@@ -17,13 +16,8 @@ import { readLogoTone } from "./logoTone";
 const fonts = new Map<string, Font>();
 /** Null stands for a file that cannot be read, which must not stop the user from replacing it. */
 const tones = new Map<string, LogoTone | null>();
-const extents = recent<ReturnType<MeasureText>>(64);
 
-export const measureText: MeasureText = ({ content, font, letterSpacing }) =>
-  extents(`${font}|${letterSpacing}|${content}`, () => {
-    const box = textBox({ content, letterSpacing, size: 1, arch: 0, outline: null }, fonts.get(font)!);
-    return { width: box.width, top: box.y, bottom: box.y + box.height };
-  });
+export const measureText: MeasureText = (text) => measureIn(fonts.get(text.font)!, text);
 
 export const toneOf = (logo: LogoFile | null): LogoTone | null => (logo && tones.get(logo.fileUri)) ?? null;
 
@@ -41,24 +35,46 @@ function pendingFacts({ texts, logo }: PatchDesign, moreFonts: string[]): Promis
   ];
 }
 
-/** Makes `measureText` and `toneOf` ready for this patch. */
-export async function loadFacts(patch: PatchDesign, moreFonts: string[] = []): Promise<void> {
-  await Promise.all(pendingFacts(patch, moreFonts));
+/** Makes `measureText` and `toneOf` ready for this patch, and says whether there was anything to load. */
+export async function loadFacts(patch: PatchDesign, moreFonts: string[] = []): Promise<boolean> {
+  return (await Promise.all(pendingFacts(patch, moreFonts))).length > 0;
 }
 
-/** An edit that uses `measureText` or `toneOf`. It runs at once when they are ready, as typing needs. */
-export function editArt(
+/** Actions that wait for their facts. Later ones queue behind them, so that the last tap is the one that stands. */
+const waiting: { mockupId: string; moreFonts: string[]; action(this: void): void }[] = [];
+
+function runWaiting(): void {
+  for (let next = waiting[0]; next; next = waiting[0]) {
+    const mockup = editorMockup();
+    const current = mockup?.id === next.mockupId;
+    const pending = current ? pendingFacts(mockup.patch, next.moreFonts) : [];
+    if (pending.length > 0) {
+      Promise.all(pending).then(runWaiting, (error: unknown) => {
+        waiting.shift();
+        toastError(error);
+        runWaiting();
+      });
+      return;
+    }
+    waiting.shift();
+    try {
+      if (current) next.action();
+    } catch (error) {
+      toastError(error);
+    }
+  }
+}
+
+/** Runs an action that uses `measureText` or `toneOf`: at once when they are ready, as typing needs. */
+export function withFacts(action: () => void, moreFonts: string[] = []): void {
+  const mockup = editorMockup();
+  if (mockup && waiting.push({ mockupId: mockup.id, moreFonts, action }) === 1) runWaiting();
+}
+
+export const editArt = (
   edit: (patch: PatchDesign) => PatchDesign,
   options: { run?: string; fonts?: string[] } = {},
-): void {
-  const mockup = editorMockup();
-  if (!mockup) return;
-  const pending = pendingFacts(mockup.patch, options.fonts ?? []);
-  if (pending.length === 0) return editPatch(edit, options.run);
-  Promise.all(pending)
-    .then(() => editorMockup()?.id === mockup.id && editArt(edit, options))
-    .catch(toastError);
-}
+): void => withFacts(() => editPatch(edit, options.run), options.fonts);
 
 /** The characters that a layer's font cannot draw; none until the font has loaded. */
 export function missingIn({ content, font }: { content: string; font: string }): string[] {
