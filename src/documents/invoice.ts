@@ -22,6 +22,7 @@ import { space, text, type Block, type TextStyle } from "./pdfBlocks";
 export type BillKind = "Quote" | "Invoice";
 
 const LINE_PICTURE_PT = 44;
+const SHORT_TERMS_LENGTH = 400;
 const CLOSE_UP_PT = { width: 140, height: 96 };
 
 /** A picture that cannot be drawn, of a hat that has left the catalog say, must not hold up a bill. */
@@ -47,10 +48,9 @@ function summary(kind: BillKind, paperwork: Paperwork): Block {
   const customer = [text(order.customerName, "name"), order.phone, order.email];
   const job = [
     hats > 0 && text(hatsText(hats), "strong"),
-    `Ordered ${dayText(calendarDate(order.createdAt), paperwork)}`,
+    kind === "Invoice" && `Ordered ${dayText(calendarDate(order.createdAt), paperwork)}`,
     order.dueDate && `Ready by ${dayText(order.dueDate, paperwork)}`,
   ];
-  if (kind === "Quote") job.splice(1, 1);
   const figure = [text(label, "label", "right"), text(formatCents(cents, money), "amount", "right")];
   return {
     kind: "columns",
@@ -146,7 +146,11 @@ async function designBlock(design: OrderDesign, paperwork: Paperwork): Promise<B
     ...labeled(label, value),
     space(3),
   ]);
-  const column = (index: number): Block[] => facts.filter((_, at) => at % 3 === index).flat();
+  const rows = [facts.slice(0, 3), facts.slice(3)].map((columns): Block => ({
+    kind: "columns",
+    columns,
+    weights: [4, 4, 5],
+  }));
   const name = [
     text(designTitle(mockup), "strong"),
     text(designStanding(design, paperwork), "small"),
@@ -156,7 +160,7 @@ async function designBlock(design: OrderDesign, paperwork: Paperwork): Promise<B
   return {
     kind: "columns",
     weights: [CLOSE_UP_PT.width, 372],
-    columns: [picture, [...name, { kind: "columns", columns: [0, 1, 2].map(column) }]],
+    columns: [picture, [...name, ...rows]],
   };
 }
 
@@ -169,17 +173,24 @@ const SIGNATURE: Block = {
 /** What the customer gets. The order's notes are the shop's own, and so are a payment's. */
 export async function invoice(kind: BillKind, paperwork: Paperwork): Promise<Uint8Array> {
   const { designs, shop } = paperwork;
+  const terms = shop.terms ? labeled("Terms", text(shop.terms, "small")) : [];
+  const termsFitBeside = shop.terms.length <= SHORT_TERMS_LENGTH;
   const blocks: Block[] = [
     summary(kind, paperwork),
     space(14),
     await items(paperwork),
     space(10),
-    { kind: "columns", weights: [5, 5], columns: [[], sums(kind, paperwork)] },
+    {
+      kind: "columns",
+      weights: [10, 1, 10],
+      columns: [termsFitBeside ? terms : [], [], sums(kind, paperwork)],
+    },
   ];
   if (designs.size > 0)
     blocks.push(space(8), text(designs.size > 1 ? "Your designs" : "Your design", "heading"));
   for (const design of designs.values()) blocks.push(await designBlock(design, paperwork), space(6));
-  if (shop.terms) blocks.push(space(6), ...labeled("Terms", text(shop.terms, "small")));
-  if (kind === "Quote") blocks.push(SIGNATURE);
+  // One column keeps a signature on the page that has the terms.
+  const closing = [...(termsFitBeside ? [] : [space(6), ...terms]), ...(kind === "Quote" ? [SIGNATURE] : [])];
+  if (closing.length > 0) blocks.push({ kind: "columns", columns: [closing] });
   return writePaperwork(kind, paperwork, blocks);
 }

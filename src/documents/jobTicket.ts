@@ -18,8 +18,8 @@ import {
 } from "./paperwork";
 import { facts, space, text, type Block } from "./pdfBlocks";
 
-const HAT_PICTURE_PT = 104;
-const CLOSE_UP_PT = { width: 220, height: 140 };
+const HAT_PICTURE_PT = 120;
+const CLOSE_UP_PT = { width: 150, height: 150 };
 const STEPS = ["Blanks in", "Patches made", "Patches on", "Checked", "Packed"];
 
 const TICK_BOX: Block = {
@@ -85,20 +85,16 @@ async function designBlocks(design: OrderDesign, paperwork: Paperwork): Promise<
   const blank = lines.find((line) => line.blank)?.blank;
   const worn = blank ? wornOn(mockup, blank) : asMade(mockup);
   const hatPicture = hatPictures(HAT_PICTURE_PT);
-  const views: Block[][] = [];
+  const views: Block[] = [];
   for (const { angle } of patchesOf(worn)) {
-    views.push([await hatPicture(worn, angle), text(ANGLE_LABELS[angle], "small", "center")]);
+    views.push(await hatPicture(worn, angle), text(ANGLE_LABELS[angle], "small", "center"));
   }
-  const viewRows = [views.slice(0, 2), views.slice(2)].filter((row) => row.length > 0);
   const count = countText(patchesToMake(order.lines, key), paperwork);
   const words = facts([
     ["Make", text(patchesOf(mockup).length > 1 ? `${count} of each size` : count, "strong")],
     ...patchFacts(mockup, shop.units).map(({ label, value }): [string, Block] => [label, value]),
   ]);
-  const pictures: Block[] = [
-    await closeUp(mockup, CLOSE_UP_PT.width, CLOSE_UP_PT.height),
-    ...viewRows.map((columns): Block => ({ kind: "columns", columns })),
-  ];
+  const patch = await closeUp(mockup, CLOSE_UP_PT.width, CLOSE_UP_PT.height);
   const heading = [
     text(design.approvedAt ? "Approved design" : "Design", "heading"),
     text(designTitle(mockup), "strong"),
@@ -106,7 +102,11 @@ async function designBlocks(design: OrderDesign, paperwork: Paperwork): Promise<
     space(6),
     ...warning(design),
   ];
-  const body: Block = { kind: "columns", weights: [CLOSE_UP_PT.width, 292], columns: [pictures, [words]] };
+  const body: Block = {
+    kind: "columns",
+    weights: [CLOSE_UP_PT.width, HAT_PICTURE_PT, 230],
+    columns: [[space(8), patch], views, [words]],
+  };
   const sharesOrder = designs.size > 1 || hatCount(lines) !== hatCount(order.lines);
   const goesOn =
     sharesOrder && hatCount(lines) > 0

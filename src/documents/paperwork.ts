@@ -6,7 +6,6 @@ import type { Mockup } from "@/model/mockup";
 import type { MoneyFormat } from "@/model/money";
 import type { Order } from "@/model/order";
 import type { Settings } from "@/model/settings";
-import { images } from "@/platform/images";
 import { patchesOf } from "@/render/lineup";
 import { pause } from "@/render/pause";
 import { mockupPicture, patchPicture } from "@/render/pictures";
@@ -17,7 +16,8 @@ import { space, text, type Block } from "./pdfBlocks";
 export interface Paperwork {
   order: Order;
   designs: OrderDesigns;
-  shop: Pick<Settings, "shopName" | "shopContact" | "shopLogoUri" | "terms" | "units">;
+  shop: Pick<Settings, "shopName" | "shopContact" | "terms" | "units">;
+  logo: { bytes: Uint8Array; aspect: number } | null;
   money: MoneyFormat;
   /** A calendar date. */
   today: string;
@@ -28,7 +28,7 @@ export interface Paperwork {
 /** About 290 to the inch. */
 const PX_PER_PT = 4;
 const ON_PAPER = { background: "white", format: "jpg" } as const;
-const LOGO_BOX = { widthPt: 150, heightPt: 46 };
+const LOGO_BOX = { widthPt: 120, heightPt: 56 };
 
 export const countText = (count: number, { money }: Paperwork): string => count.toLocaleString(money.locale);
 export const dayText = (date: string, { money }: Paperwork): string => formatDay(date, money.locale);
@@ -56,7 +56,7 @@ export function hatPictures(sidePt: number): (worn: Mockup, angle: Angle) => Pro
       await pause();
       drawn.set(key, await mockupPicture(worn, angle, { ...ON_PAPER, sizePx: sidePt * PX_PER_PT }));
     }
-    return { kind: "image", bytes: drawn.get(key)!, widthPt: sidePt, heightPt: sidePt };
+    return { kind: "image", bytes: drawn.get(key)!, widthPt: sidePt, heightPt: sidePt, align: "center" };
   };
 }
 
@@ -67,12 +67,11 @@ export async function closeUp(mockup: Mockup, widthPt: number, heightPt: number)
   return { kind: "image", bytes, widthPt, heightPt, align: "center" };
 }
 
-async function letterhead(kind: string, paperwork: Paperwork): Promise<Block[]> {
-  const { shop, order, today } = paperwork;
-  // A logo that has gone missing must not hold up a bill.
-  const logo = shop.shopLogoUri && (await images.read(shop.shopLogoUri).catch(() => null));
+function letterhead(kind: string, paperwork: Paperwork): Block[] {
+  const { shop, logo, order, today } = paperwork;
+  const logoPt = logo ? Math.min(LOGO_BOX.widthPt, LOGO_BOX.heightPt * logo.aspect) : 0;
+  const mark: Block[][] = logo ? [[{ kind: "image", bytes: logo.bytes, ...LOGO_BOX }]] : [];
   const from: Block[] = [
-    ...(logo ? [{ kind: "image", bytes: logo, ...LOGO_BOX } as const, space(6)] : []),
     ...(shop.shopName ? [text(shop.shopName, "name")] : []),
     ...(shop.shopContact ? [text(shop.shopContact, "small")] : []),
   ];
@@ -82,8 +81,12 @@ async function letterhead(kind: string, paperwork: Paperwork): Promise<Block[]> 
     text(dayText(today, paperwork), "body", "right"),
   ];
   return [
-    { kind: "columns", columns: [from, what], weights: [2, 1] },
-    space(6),
+    {
+      kind: "columns",
+      columns: [...mark, from, what],
+      weights: [...mark.map(() => logoPt), 370 - logoPt, 130],
+    },
+    space(2),
     { kind: "rule", heavy: true },
     space(8),
   ];
@@ -102,6 +105,6 @@ export async function writePaperwork(
     title: `${name}: ${order.customerName}`,
     footer: [shop.shopName, name].filter(Boolean).join(" · "),
     paper: shop.units === "mm" ? "a4" : "letter",
-    blocks: [...(await letterhead(kind, paperwork)), ...blocks],
+    blocks: [...letterhead(kind, paperwork), ...blocks],
   });
 }

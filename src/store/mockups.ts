@@ -73,6 +73,20 @@ export function deleteMockup(id: string): Promise<void> {
   });
 }
 
+/** Puts an order's approved design back among the mockups, and links the order to it so that it can be revised. */
+export async function recoverMockup(approvedDesignId: string): Promise<void> {
+  await commit(async () => {
+    const approved = await readIntactRecord("approvedDesigns", approvedDesignId);
+    const order = approved && (await readIntactRecord("orders", approved.orderId));
+    if (!approved || !order) throw new Error("This order has been deleted.");
+    const mockup = { ...approved.mockup, id: newId(), updatedAt: nowIso() };
+    const lines = order.lines.map((line) =>
+      line.approvedDesignId === approvedDesignId ? { ...line, mockupId: mockup.id } : line,
+    );
+    return [put("mockups", mockup), put("orders", { ...order, lines })];
+  });
+}
+
 /** The stored mockup and its earlier versions, newest first. */
 export async function savedVersions(mockupId: string): Promise<Mockup[]> {
   const latest = await readIntactRecord("mockups", mockupId);

@@ -70,7 +70,7 @@ export const JOBS = [
       {
         heading: "The same again",
         paragraphs: [
-          "Open the old order and tap **Reorder**, which is under **More** while the order is still open. You get a new pending order with the same lines, prices and approved designs, and no payments or due date. It works even if the mockup has been changed or deleted.",
+          "Open the old order and tap **Reorder**, which is under **More** while the order is still open. You get a new pending order with the same lines, prices and approved designs, and no payments or due date. It works even if the mockup has been changed or deleted, and **Copy to Saved** brings a deleted one back to edit.",
           "Remove the setup line if you waive it on a reorder.",
         ],
       },

@@ -9,6 +9,8 @@ import { designKey, designTitle, patchesToMake, type OrderDesign, type OrderDesi
 import { calendarDate } from "@/model/calendarDate";
 import type { Mockup } from "@/model/mockup";
 import { isOpen } from "@/model/status";
+import { changesText } from "@/model/versions";
+import { recoverMockup } from "@/store/mockups";
 import { readOrderDesigns } from "@/store/orderDesigns";
 import { adoptLatestDesign } from "@/store/orders";
 import { Button } from "@/ui/Button";
@@ -51,7 +53,7 @@ function DesignNotice({ editor, design }: { editor: OrderEditor; design: OrderDe
     : `${title} is not approved yet.`;
   const approval = revised ? "Approve again" : "Approve it";
   async function adopt(): Promise<void> {
-    const changed = await save((id) => adoptLatestDesign(id, mockup.id));
+    const changed = await save((id) => adoptLatestDesign(id, (revised ?? mockup).id));
     if (changed) toast(changed.approvedAt ? "Design approved" : "Using the latest design");
   }
   return (
@@ -59,10 +61,13 @@ function DesignNotice({ editor, design }: { editor: OrderEditor; design: OrderDe
       {isOpen(order.status) && (
         <>
           {revised && (
-            <View style={styles.row}>
-              <Version caption="Approved" mockup={mockup} />
-              <Version caption="Latest" mockup={revised} />
-            </View>
+            <>
+              <View style={styles.row}>
+                <Version caption="Approved" mockup={mockup} />
+                <Version caption="Latest" mockup={revised} />
+              </View>
+              <Text variant="caption">{changesText(mockup, revised)}</Text>
+            </>
           )}
           <Button
             label={order.approvedAt ? approval : "Use the latest design"}
@@ -97,6 +102,14 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
     if (order && design) setMaking({ design, quantity: patchesToMake(order.lines, design.key) });
   }
 
+  async function recover(key: string): Promise<void> {
+    if (!(await editor.save())) return;
+    await recoverMockup(key);
+    toast("The design is in Saved again");
+  }
+
+  const isOrphan = ({ key }: OrderDesign): boolean =>
+    editor.order?.lines.some((line) => line.approvedDesignId === key && line.mockupId === null) ?? false;
   const standing = ({ mockup, approvedAt }: OrderDesign): string =>
     `Version ${mockup.version}, ${approvedAt ? `approved ${day(calendarDate(approvedAt))}` : "not approved yet"}`;
 
@@ -119,6 +132,20 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
               style={styles.files}
               testID="order-production"
             />
+            {isOrphan(design) && (
+              <>
+                <Text variant="caption" color="muted" style={styles.files}>
+                  Its mockup was deleted. To change the design, bring it back.
+                </Text>
+                <Button
+                  kind="plain"
+                  label="Copy to Saved"
+                  onPress={() => run(() => recover(design.key))}
+                  style={styles.link}
+                  testID="order-recover"
+                />
+              </>
+            )}
           </View>
         </View>
       ))}
@@ -145,5 +172,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   version: { gap: space.xs },
   words: { flex: 1 },
+  link: { alignSelf: "flex-start", marginLeft: -space.sm },
   files: { alignSelf: "flex-start", marginTop: space.md },
 });

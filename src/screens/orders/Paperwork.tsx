@@ -13,6 +13,7 @@ import { fileName } from "@/model/fileName";
 import { nowIso } from "@/platform/ids";
 import { readOrderDesigns } from "@/store/orderDesigns";
 import { getSettings } from "@/store/settings";
+import { readShopLogo } from "@/store/shopLogo";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { makeStyles, useColors } from "@/ui/theme";
@@ -55,11 +56,14 @@ export function Paperwork({ editor }: { editor: OrderEditor }): ReactNode {
     onProgress(0);
     const order = await editor.save();
     if (!order) return;
+    const shop = getSettings();
+    const logo = await readShopLogo(shop.shopLogoUri);
     const designs = await readOrderDesigns(order.lines);
     const bytes = await write(title, {
       order,
       designs,
-      shop: getSettings(),
+      shop,
+      logo,
       money,
       today: calendarDate(nowIso()),
       onProgress,

@@ -8,17 +8,17 @@ import { StyleSheet, View } from "react-native";
 import { DECIMAL_FIELD, FormField, WHOLE_FIELD } from "@/components/FormField";
 import { HelpButton } from "@/components/HelpButton";
 import type { ScreenProps } from "@/components/routes";
+import { submitter } from "@/components/submitter";
 import { useLeaveQuestion } from "@/components/useLeaveQuestion";
 import { useMoney } from "@/components/useMoney";
 import { tidyAmount } from "@/model/orderForm";
 import { priceBreaksFormSchema, priceBreakValues, usualNextQuantity } from "@/model/priceBreaks";
-import { saveErrorMessage } from "@/store/commit";
 import { getSettings, updateSettings } from "@/store/settings";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { toast, toastError } from "@/ui/toast";
+import { toast } from "@/ui/toast";
 import { space, typeScale } from "@/ui/tokens";
 import { useTask } from "@/ui/useTask";
 
@@ -31,16 +31,11 @@ export default function PricesScreen({ navigation }: ScreenProps<"Prices">): Rea
   const { fields, append, remove } = useFieldArray({ control, name: "breaks" });
   const { busy, run } = useTask();
 
-  async function save(): Promise<boolean> {
-    let saved = false;
-    await handleSubmit(async ({ breaks }) => {
-      await updateSettings({ priceBreaks: breaks });
-      reset(priceBreakValues(breaks, decimalSeparator));
-      toast("Price breaks saved");
-      saved = true;
-    })().catch((error: unknown) => toastError(saveErrorMessage(error)));
-    return saved;
-  }
+  const save = submitter(handleSubmit, async ({ breaks }) => {
+    await updateSettings({ priceBreaks: breaks });
+    reset(priceBreakValues(breaks, decimalSeparator));
+    toast("Price breaks saved");
+  });
   useLeaveQuestion(formState.isDirty, { isUnsaved: () => formState.isDirty, save });
 
   const add = (): void =>

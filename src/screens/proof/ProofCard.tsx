@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { Mockup } from "@/model/mockup";
 import type { Settings } from "@/model/settings";
 import { contactLine } from "@/model/shopProfile";
-import { patchFacts } from "@/render/designFacts";
+import { type Fact, patchFacts } from "@/render/designFacts";
 import { patchesOf } from "@/render/lineup";
 import { SchemeContext } from "@/ui/theme";
 import { palettes } from "@/ui/tokens";
@@ -16,13 +16,15 @@ import { Watermark } from "./Watermark";
 
 export interface Proof {
   mockup: Mockup;
-  shop: Pick<Settings, "shopName" | "shopContact" | "shopLogoUri" | "units">;
+  shop: Pick<Settings, "shopName" | "shopContact" | "units">;
+  logoAspect?: number;
   /** Written out. */
   date: string;
   watermark: boolean;
 }
 
 const PAPER_WHITE = "#ffffff";
+const LOGO_UNITS = { width: 84, height: 36 };
 const colors = palettes.light;
 /** More than a caption or the close-up ever takes. */
 const CAPTION_UNITS = 70;
@@ -30,13 +32,18 @@ const CLOSE_UP_UNITS = 230;
 
 const tileUnits = (across: number): number => (CARD_UNITS - 12) / Math.max(1.3, across);
 
-function Letterhead({ mockup, shop, date }: Proof): ReactNode {
+function Letterhead({ mockup, shop, logoAspect, date }: Proof): ReactNode {
   const unit = useUnit();
+  const logoWidth = Math.min(LOGO_UNITS.width, LOGO_UNITS.height * (logoAspect ?? 0)) * unit;
   return (
     <View style={{ padding: MARGIN_UNITS * unit, paddingBottom: 12 * unit, gap: 10 * unit }}>
       <View style={{ flexDirection: "row", alignItems: "center", gap: 8 * unit }}>
-        {shop.shopLogoUri && (
-          <Print name={SHOP_LOGO} label="Shop logo" style={{ width: 36 * unit, height: 36 * unit }} />
+        {logoAspect !== undefined && (
+          <Print
+            name={SHOP_LOGO}
+            label="Shop logo"
+            style={{ width: logoWidth, height: logoWidth / logoAspect }}
+          />
         )}
         <Ink size={14} variant="strong" style={{ flex: 1 }}>
           {shop.shopName}
@@ -70,23 +77,38 @@ function Letterhead({ mockup, shop, date }: Proof): ReactNode {
   );
 }
 
-function Hat({ tile, sideUnits }: { tile: Tile; sideUnits: number }): ReactNode {
+/** The captions are a row of their own, so that they can lie over the watermark. */
+function HatRow({ tiles, sideUnits }: { tiles: Tile[]; sideUnits: number }): ReactNode {
   const unit = useUnit();
-  const side = sideUnits * unit;
-  const height = side / Math.max(1, tile.worn.photoFit?.aspect ?? 1);
-  const centered = { textAlign: "center", paddingHorizontal: 4 * unit } as const;
+  const width = sideUnits * unit;
+  const row = { flexDirection: "row", justifyContent: "center" } as const;
   return (
-    <View style={{ width: side }} testID="proof-hat">
-      <Print name={tile.key} label={`${tile.title} ${tile.caption}`} style={{ width: side, height }} />
-      <Ink size={10.5} variant="strong" style={centered}>
-        {tile.title}
-      </Ink>
-      {tile.caption !== "" && (
-        <Ink size={10} color="muted" style={centered}>
-          {tile.caption.replaceAll("/", " / ")}
-        </Ink>
-      )}
-    </View>
+    <>
+      <View style={[row, { alignItems: "center" }]}>
+        {tiles.map(({ key, title, caption, worn }) => (
+          <Print
+            key={key}
+            name={key}
+            label={`${title} ${caption}`}
+            style={{ width, height: width / Math.max(1, worn.photoFit?.aspect ?? 1) }}
+          />
+        ))}
+      </View>
+      <View style={[row, { zIndex: 1, paddingTop: 2 * unit, paddingBottom: 6 * unit }]} collapsable={false}>
+        {tiles.map(({ key, title, caption }) => (
+          <View key={key} style={{ width, paddingHorizontal: 4 * unit }} testID="proof-hat">
+            <Ink size={10.5} variant="strong" style={{ textAlign: "center" }}>
+              {title}
+            </Ink>
+            {caption !== "" && (
+              <Ink size={10} color="muted" style={{ textAlign: "center" }}>
+                {caption.replaceAll("/", " / ")}
+              </Ink>
+            )}
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -96,15 +118,9 @@ function Pictures({ mockup, shop, watermark }: Proof): ReactNode {
   const sideUnits = tileUnits(rows[0]?.length ?? 1);
   const { widthIn, heightIn } = patchesOf(mockup)[0] ?? mockup.patch;
   return (
-    <View
-      style={{ backgroundColor: colors.stage, paddingTop: 6 * unit, paddingBottom: 12 * unit, gap: 6 * unit }}
-    >
+    <View style={{ backgroundColor: colors.stage, paddingTop: 6 * unit, paddingBottom: 12 * unit }}>
       {rows.map((row) => (
-        <View key={row[0]?.key} style={{ flexDirection: "row", justifyContent: "center" }}>
-          {row.map((tile) => (
-            <Hat key={tile.key} tile={tile} sideUnits={sideUnits} />
-          ))}
-        </View>
+        <HatRow key={row[0]?.key} tiles={row} sideUnits={sideUnits} />
       ))}
       <CloseUp widthIn={widthIn} heightIn={heightIn} units={shop.units} />
       {watermark && (
@@ -117,18 +133,22 @@ function Pictures({ mockup, shop, watermark }: Proof): ReactNode {
   );
 }
 
+/** Short facts sit three across, and a long one has a row to itself. */
+const isShort = ({ value }: Fact): boolean => !/[^\n]{21}/.test(value);
+
 function SmallPrint({ mockup, shop }: Proof): ReactNode {
+  const facts = patchFacts(mockup, shop.units);
   const unit = useUnit();
   return (
     <View style={{ padding: MARGIN_UNITS * unit, paddingTop: 14 * unit, gap: 10 * unit }}>
       <View style={{ flexDirection: "row", flexWrap: "wrap", rowGap: 9 * unit }}>
-        {patchFacts(mockup, shop.units).map(({ label, value }) => (
-          <View key={label} style={{ width: "33.3%", paddingRight: 8 * unit }}>
+        {[...facts.filter(isShort), ...facts.filter((fact) => !isShort(fact))].map((fact) => (
+          <View key={fact.label} style={{ width: isShort(fact) ? "33.3%" : "100%", paddingRight: 8 * unit }}>
             <Ink size={9.5} variant="label" color="muted">
-              {label}
+              {fact.label}
             </Ink>
             <Ink size={11} variant="strong">
-              {value}
+              {fact.value}
             </Ink>
           </View>
         ))}

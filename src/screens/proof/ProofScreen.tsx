@@ -56,7 +56,6 @@ function ProofOf({
   const shop = {
     shopName: useSetting("shopName"),
     shopContact: useSetting("shopContact"),
-    shopLogoUri: useSetting("shopLogoUri"),
     units: useSetting("units"),
   };
   const [today] = useState(() => calendarDate(nowIso()));
@@ -64,9 +63,9 @@ function ProofOf({
   const [attempt, setAttempt] = useState(0);
   const [width, setWidth] = useState(0);
   const [capture, setCapture] = useState<CaptureRequest | null>(null);
-  const { uris, done, problem } = useProofPictures(mockup, shop.shopLogoUri, attempt);
+  const { uris, logoAspect, done, problem } = useProofPictures(mockup, useSetting("shopLogoUri"), attempt);
   const { busy, run } = useTask();
-  const proof: Proof = { mockup, shop, date: useMoney().day(today), watermark };
+  const proof: Proof = { mockup, shop, logoAspect, date: useMoney().day(today), watermark };
 
   async function send(): Promise<void> {
     const bytes = await new Promise<Uint8Array>((resolve, reject) =>

@@ -6,8 +6,8 @@ import { CARD_UNITS, Ink, useUnit } from "./paper";
 const ROW_UNITS = 27;
 const TILT_DEGREES = 18;
 const ROW_CHARACTERS = 130;
-/** Rows take turns, so that the mark shows on black hats and on white ones. */
-const INKS = ["rgba(34, 29, 23, 0.15)", "rgba(255, 255, 255, 0.3)"];
+/** Rows take turns. The first is the stage's own tone, so it shows only on hats and patches; the second marks white ones. */
+const INKS = ["rgba(233, 231, 227, 0.3)", "rgba(34, 29, 23, 0.07)"];
 
 /** Runs across the pictures, so that none can be cropped out clean. It fills a parent no taller than `heightUnits`. */
 export function Watermark({ shopName, heightUnits }: { shopName: string; heightUnits: number }): ReactNode {

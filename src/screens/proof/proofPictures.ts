@@ -4,11 +4,11 @@ import { findColorway, hatLabel, modelLabel } from "@/catalog/hats";
 import { imageDataUri } from "@/components/drawnImages";
 import { type Angle, ANGLE_LABELS } from "@/model/hat";
 import type { Mockup } from "@/model/mockup";
-import { images } from "@/platform/images";
 import { isDrawable, lineupOf, patchesOf, showcaseAngle } from "@/render/lineup";
 import { pause } from "@/render/pause";
 import { mockupPicture, patchPicture } from "@/render/pictures";
 import { reasonOf } from "@/store/commit";
+import { readShopLogo } from "@/store/shopLogo";
 
 /** How wide the shared image is. Each picture is drawn for the room that it gets there. */
 export const PROOF_PX = { width: 1600 };
@@ -53,7 +53,7 @@ export const SHOP_LOGO = "shop logo";
 
 type Loader = [key: string, load: () => Promise<string>];
 
-function loaders(mockup: Mockup, logo: string | null): Loader[] {
+function loaders(mockup: Mockup): Loader[] {
   const rows = proofRows(mockup);
   const sizePx = Math.round(PROOF_PX.width / Math.max(1.6, rows[0]?.length ?? 1));
   const closeUp = {
@@ -62,7 +62,6 @@ function loaders(mockup: Mockup, logo: string | null): Loader[] {
     scale: patchesOf(mockup)[0]?.placement.scale,
   };
   return [
-    ...(logo ? [[SHOP_LOGO, () => images.uri(logo)] satisfies Loader] : []),
     ...rows
       .flat()
       .map(({ key, worn, angle }): Loader => [
@@ -76,29 +75,33 @@ function loaders(mockup: Mockup, logo: string | null): Loader[] {
 export interface ProofPictures {
   /** By key, as each is ready. */
   uris: Record<string, string>;
+  /** The width of the shop's logo over its height, if there is one. */
+  logoAspect?: number;
   done: boolean;
   problem?: string;
 }
 
 /** Draws the proof's pictures one after another. A new `attempt` starts over. */
-export function useProofPictures(mockup: Mockup, logo: string | null, attempt: number): ProofPictures {
+export function useProofPictures(mockup: Mockup, logoName: string | null, attempt: number): ProofPictures {
   const [pictures, setPictures] = useState<ProofPictures>({ uris: {}, done: false });
   useEffect(() => {
     let isWanted = true;
     async function drawAll(): Promise<void> {
-      const uris: ProofPictures["uris"] = {};
-      for (const [key, load] of loaders(mockup, logo)) {
+      const logo = await readShopLogo(logoName);
+      const logoAspect = logo?.aspect;
+      const uris: ProofPictures["uris"] = logo ? { [SHOP_LOGO]: imageDataUri(logo.bytes) } : {};
+      for (const [key, load] of loaders(mockup)) {
         await pause();
         if (!isWanted) return;
-        setPictures({ uris: { ...uris }, done: false });
+        setPictures({ uris: { ...uris }, logoAspect, done: false });
         uris[key] = await load();
       }
-      if (isWanted) setPictures({ uris, done: true });
+      if (isWanted) setPictures({ uris, logoAspect, done: true });
     }
     drawAll().catch((error) => isWanted && setPictures({ uris: {}, done: false, problem: reasonOf(error) }));
     return () => {
       isWanted = false;
     };
-  }, [mockup, logo, attempt]);
+  }, [mockup, logoName, attempt]);
   return pictures;
 }
