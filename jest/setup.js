@@ -3,6 +3,7 @@ const { fileURLToPath } = require("node:url");
 
 require("react-native-gesture-handler/jestSetup");
 require("@shopify/react-native-skia/jestSetup");
+require("./strictSkia");
 
 // The preset replaces this module with empty functions, over our stand-in.
 jest.unmock("expo-file-system/legacy");

@@ -54,7 +54,8 @@ const MIPMAPPED = MipmapMode.Linear;
 export function drawWhole(canvas: SkCanvas, image: SkImage, to: SkRect, paint?: SkPaint): void {
   "worklet";
   const from = { x: 0, y: 0, width: image.width(), height: image.height() };
-  canvas.drawImageRectOptions(image, from, to, SMOOTH, MIPMAPPED, paint);
+  // A phone's Skia takes null for no paint, and throws on undefined.
+  canvas.drawImageRectOptions(image, from, to, SMOOTH, MIPMAPPED, paint ?? null);
 }
 
 /** Takes a sprite's pixels to surface inches. */
@@ -83,7 +84,8 @@ export function draw(canvas: SkCanvas, scene: Scene): void {
   const margin = (2 * SHADOW_REACH_IN) / placement.scale;
   const bounds = seenBounds(seat, patchSize.widthIn + margin, patchSize.heightIn + margin);
   const paint = Skia.Paint();
-  canvas.saveLayer(undefined, bounds);
+  // A phone's Skia frees its copy of a plain rectangle before it reads it, so this one is Skia's own.
+  canvas.saveLayer(undefined, Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height));
   canvas.translate(seat.offset[0], seat.offset[1]);
   for (const sprite of scene.sprites) {
     const matrix = Skia.Matrix(spriteMatrix(sprite, seat.placement));
