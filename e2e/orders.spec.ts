@@ -219,6 +219,17 @@ test("two tabs keep each other's orders and edits, and never share a number", as
   });
 });
 
+test("a long list mounts only the rows in view, also while an order covers it", async ({ page }) => {
+  await launch(page);
+  await fillShop(page, { mockups: 0, orders: 300 });
+  await page.getByTestId("tab-orders").click();
+  await page.getByTestId("order-row").first().click();
+  await page.getByTestId("order-notes").fill("Rush");
+  await save(page);
+  await expect(page.getByTestId("order-row").first()).toBeHidden();
+  expect(await page.getByTestId("order-row").count()).toBeLessThan(50);
+});
+
 test("a linked mockup is deleted after a warning, and a forgotten PIN takes only the orders", async ({
   page,
 }) => {

@@ -30,6 +30,12 @@
       #root {
         display: flex;
       }
+      /* The navigator takes covered screens out of the layout. A list there would measure its rows as having no
+         height, and mount every one of them in trying to fill itself. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root:empty::before {
         content: "";
         width: 96px;

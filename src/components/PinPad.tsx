@@ -1,7 +1,7 @@
 import Delete from "lucide-react-native/icons/delete";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH, pinSchema } from "@/model/pin";
 import { Button } from "@/ui/Button";
@@ -167,6 +167,8 @@ const useStyles = makeStyles((colors) => ({
   },
   note: { minHeight: 2 * typeScale.body.lineHeight },
   entry: {
+    alignSelf: "center",
+    width: 200,
     height: TOUCH_TARGET,
     marginBottom: space.sm,
     flexDirection: "row",
@@ -178,7 +180,7 @@ const useStyles = makeStyles((colors) => ({
   },
   focused: { borderBottomColor: colors.accent },
   // The dots are drawn beneath it, and the rule shows the focus. iOS sends no touches to a view any clearer.
-  input: { opacity: 0.011 },
+  input: { opacity: Platform.OS === "ios" ? 0.011 : 0 },
   dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 2, borderColor: colors.outline },
   filled: { borderColor: colors.text, backgroundColor: colors.text },
   row: { flexDirection: "row", gap: space.sm },

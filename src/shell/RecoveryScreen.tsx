@@ -39,9 +39,9 @@ async function repair(): Promise<void> {
       : await choose({
           title: "Which is your shop?",
           message: "The other is kept as the safety copy, and you can switch to it from Backup in Settings.",
-          choices: shops.map((shop, index) => ({
+          choices: shops.map((shop) => ({
             value: shop.shelf,
-            label: `${index + 1}. ${labelOf(shop)}`,
+            label: labelOf(shop),
           })),
         });
   if (shelf === null) return;

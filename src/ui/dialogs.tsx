@@ -103,8 +103,8 @@ function Dialog({
             />
           )}
           <View style={styles.buttons}>
-            {choices.map(({ value, ...button }) => (
-              <Button key={button.label} {...button} onPress={() => answer(field ? text.trim() : value)} />
+            {choices.map(({ value, ...button }, index) => (
+              <Button key={index} {...button} onPress={() => answer(field ? text.trim() : value)} />
             ))}
             <Button kind="plain" label={cancelLabel} onPress={() => answer(null)} testID="dialog-cancel" />
           </View>
