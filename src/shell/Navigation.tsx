@@ -36,6 +36,9 @@ const LicensesScreen = lazy(() => import("@/screens/settings/LicensesScreen"));
 const QuickStartScreen = lazy(() => import("@/screens/help/QuickStartScreen"));
 const HelpScreen = lazy(() => import("@/screens/help/HelpScreen"));
 
+// From iOS 26 a swipe to the right anywhere goes back, which would fight with dragging a patch. The edge still does.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
   <Suspense fallback={<Progress label="Opening" />}>{children}</Suspense>
 );
@@ -65,7 +68,7 @@ function TabScreens(): ReactNode {
 
 export function Navigation(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={whileLoading}>
       <Stack.Screen name="Tabs" component={TabScreens} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       {/* A swipe turns the hat here, so it cannot also go back. */}
