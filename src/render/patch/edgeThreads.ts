@@ -13,9 +13,14 @@ interface Station {
 const STITCH_IN = 0.115;
 /** A turn sharper than this gets a needle hole of its own. */
 const CORNER_RADIANS = 0.6;
-const SURVEY_STEP_IN = 0.004;
+const SURVEY_STEP_IN = 0.008;
 
 const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
+
+const between = (from: Point, to: Point, share: number): Point => [
+  from[0] + (to[0] - from[0]) * share,
+  from[1] + (to[1] - from[1]) * share,
+];
 
 const inside = ({ at, inward }: Station, depth: number): Point => [
   at[0] + inward[0] * depth,
@@ -31,9 +36,7 @@ function divide(line: Point[], step: number): Point[] {
   return Array.from({ length: count }, (_, index) => {
     const along = (index * total) / count;
     while (side < lengths.length - 1 && passed + lengths[side]! <= along) passed += lengths[side++]!;
-    const [from, to] = [line[side]!, line[side + 1]!];
-    const share = (along - passed) / (lengths[side] || 1);
-    return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+    return between(line[side]!, line[side + 1]!, (along - passed) / (lengths[side] || 1));
   });
 }
 
@@ -102,10 +105,20 @@ async function survey(edge: Point[], depthIn: number, pitchIn: number): Promise<
   });
   const total = strides.reduce((sum, stride) => sum + stride, 0);
   const pitch = total / Math.round(total / pitchIn);
+  const spaced: Station[] = [];
   let walked = 0;
-  return stations.filter(
-    (_, index) => Math.floor(walked / pitch + 0.5) < Math.floor((walked += strides[index]!) / pitch + 0.5),
-  );
+  stations.forEach((station, index) => {
+    const [before, stride] = [stations.at(index - 1)!, strides[index]!];
+    while ((spaced.length + 0.5) * pitch < walked + stride) {
+      const share = ((spaced.length + 0.5) * pitch - walked) / stride;
+      spaced.push({
+        at: between(before.at, station.at, share),
+        inward: between(before.inward, station.inward, share),
+      });
+    }
+    walked += stride;
+  });
+  return spaced;
 }
 
 /** Threads square to the edge, side by side. */

@@ -20,7 +20,7 @@ half4 main(float2 p) {
   for (int index = 1; index < ${MAX_COLORS}; index++) {
     if (distance(palette[index], color) < distance(nearest, color)) nearest = palette[index];
   }
-  return half4(nearest, 1.0) * smoothstep(0.3, 0.6, seen.a);
+  return half4(nearest, 1.0) * smoothstep(0.42, 0.52, seen.a);
 }`;
 
 const flats = recent<SkImage>(6, (image) => image.dispose());

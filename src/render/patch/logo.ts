@@ -38,8 +38,8 @@ export async function loadLogo(layer: LogoLayer): Promise<Logo> {
   return { layer, bytes: file.bytes };
 }
 
-/** The visible part, no larger than can be painted. */
-const visiblePart = ({ layer: { fileUri, visible }, bytes }: Logo): SkImage =>
+/** The visible part, no larger than can be painted. It is cached, and is to be used before the next `await`. */
+export const visiblePart = ({ layer: { fileUri, visible }, bytes }: Logo): SkImage =>
   decoded(JSON.stringify([fileUri, visible]), () =>
     scoped((keep) => {
       const file = keep(decodeImage(bytes));

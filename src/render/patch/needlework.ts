@@ -1,5 +1,6 @@
 import type { BlendMode, SkCanvas } from "@shopify/react-native-skia";
 
+import { clamp } from "@/model/clamp";
 import type { Point } from "@/model/fields";
 import { SMALLEST_CHENILLE_TEXT_IN, type TextLayer } from "@/model/patch";
 import type { Font } from "@/render/lettering/font";
@@ -9,20 +10,18 @@ import { pause } from "@/render/pause";
 import { recent } from "@/render/recent";
 import { scoped } from "@/render/scope";
 
-import { drawLetters, type ArtLayer } from "./art";
+import { atLayer, drawLetters, type ArtLayer } from "./art";
 import { wideAreas } from "./brickFill";
-import { tuft } from "./chenille";
-import { embroider, SATIN_PITCH_IN } from "./embroidery";
+import { embroider, SATIN_PITCH_IN, type Gauge, type Stitching } from "./embroidery";
 import { drawLogo, logoShapeKey, type Logo } from "./logo";
 import { rgbOf } from "./paints";
 import { paletteOf } from "./palette";
 import { regionsOf, type Figure } from "./regions";
-import { drawSewing, type Sewing } from "./threads";
+import { drawSewing } from "./threads";
 
 /** A letter or a logo, sewn about its own middle. */
 interface Piece {
-  /** One for each of the layer's colors. */
-  sewings: Sewing[];
+  stitching: Stitching;
   /** In inches of the finished patch from the layer's center. */
   center: Point;
   turn: number;
@@ -51,13 +50,17 @@ const WIDEST_LETTER_SATIN_IN = 0.3;
 /** Small lettering is sewn in finer thread, down to this. */
 const FINEST_PITCH_IN = 0.0065;
 const PITCHES_PER_CAPITAL = 26;
+const LOOPS_PER_CAPITAL = 22;
+const LOOP_PITCHES_IN = [0.021, 0.03] as const;
+/** Details too fine for loops are embroidered over the pile. */
+const CHENILLE_LOGO = { widestSatinIn: 0.08, loopPitchIn: 0.025 };
 const LETTER_CELLS = 40_000;
 /** Planning is JavaScript, so a picture too small to show single threads has its logo planned on a coarse grid. */
 const LOGO_CELLS = { coarse: 24_000, fine: 130_000 };
 const SINGLE_THREADS_PX_PER_IN = 150;
 
-const letterPlans = recent<Promise<Sewing[]>>(160);
-const logoPlans = recent<Promise<Sewing[]>>(6);
+const letterPlans = recent<Promise<Stitching>>(160);
+const logoPlans = recent<Promise<Stitching>>(6);
 const wideFonts = recent<Promise<boolean>>(40);
 
 const plannedSize = (sizeIn: number): number =>
@@ -87,7 +90,7 @@ async function isTooWideForSatin(font: Font, sizeIn: number): Promise<boolean> {
   if (sizeIn < 2 * WIDEST_LETTER_SATIN_IN) return false;
   return wideFonts(`${font.id}|${sizeIn}`, async () => {
     const [letter] = setLetters({ content: "H", size: 1, arch: 0, letterSpacing: 0 }, font);
-    const regions = regionsOf(letterFigure(letter!.contours, sizeIn, 0), 60 / sizeIn, LETTER_CELLS);
+    const regions = await regionsOf(letterFigure(letter!.contours, sizeIn, 0), 60 / sizeIn, LETTER_CELLS);
     return (await wideAreas(regions, WIDEST_LETTER_SATIN_IN * regions.cellsPerIn)).includes(1);
   });
 }
@@ -97,20 +100,20 @@ async function sewText(text: TextLayer, font: Font, order: Order): Promise<Omit<
   const sizeIn = plannedSize(size);
   const looped = order.chenille && size >= SMALLEST_CHENILLE_TEXT_IN;
   const outlineWidth = text.outline?.width ?? 0;
-  const gauge = {
-    pitchIn: Math.max(FINEST_PITCH_IN, Math.min(SATIN_PITCH_IN, sizeIn / PITCHES_PER_CAPITAL)),
-    widestSatinIn: 1.25 * WIDEST_LETTER_SATIN_IN,
-    filled: !looped && (await isTooWideForSatin(font, sizeIn)),
+  const gauge: Gauge = {
+    pitchIn: clamp(sizeIn / PITCHES_PER_CAPITAL, FINEST_PITCH_IN, SATIN_PITCH_IN),
     mostCells: LETTER_CELLS,
+    ...(looped
+      ? { widestSatinIn: 0, loopPitchIn: clamp(sizeIn / LOOPS_PER_CAPITAL, ...LOOP_PITCHES_IN) }
+      : { widestSatinIn: 1.25 * WIDEST_LETTER_SATIN_IN, filled: await isTooWideForSatin(font, sizeIn) }),
   };
   const pieces: Piece[] = [];
   for (const { character, contours, center, turn } of setLetters(text, font)) {
     await pause();
-    const sewings = await letterPlans([font.id, sizeIn, outlineWidth, looped, character].join(), () => {
-      const figure = letterFigure(contours, sizeIn, outlineWidth);
-      return looped ? tuft(figure, LETTER_CELLS) : embroider(figure, gauge);
-    });
-    pieces.push({ sewings, center: [center[0] * order.scale, center[1] * order.scale], turn });
+    const stitching = await letterPlans([font.id, sizeIn, outlineWidth, looped, character].join(), () =>
+      embroider(letterFigure(contours, sizeIn, outlineWidth), gauge),
+    );
+    pieces.push({ stitching, center: [center[0] * order.scale, center[1] * order.scale], turn });
   }
   return { pieces, stretch: size / sizeIn };
 }
@@ -126,15 +129,15 @@ async function sewLogo(layer: ArtLayer & { logo: Logo }, order: Order): Promise<
     draw: (canvas) => drawLogo(canvas, layer.logo, boxIn),
   };
   const mostCells = order.pxPerIn < SINGLE_THREADS_PX_PER_IN ? LOGO_CELLS.coarse : LOGO_CELLS.fine;
+  const gauge: Gauge = {
+    pitchIn: SATIN_PITCH_IN,
+    mostCells,
+    ...(order.chenille ? CHENILLE_LOGO : { widestSatinIn: WIDEST_LOGO_SATIN_IN }),
+  };
   await pause();
-  const sewings = await logoPlans(
-    [width, mostCells, order.chenille, logoShapeKey(layer.logo.layer)].join(),
-    () =>
-      order.chenille
-        ? tuft(figure, mostCells)
-        : embroider(figure, { pitchIn: SATIN_PITCH_IN, widestSatinIn: WIDEST_LOGO_SATIN_IN, mostCells }),
-  );
-  return { pieces: [{ sewings, center: [0, 0], turn: 0 }], stretch: size / width };
+  const key = [width, mostCells, order.chenille, logoShapeKey(layer.logo.layer)].join();
+  const stitching = await logoPlans(key, () => embroider(figure, gauge));
+  return { pieces: [{ stitching, center: [0, 0], turn: 0 }], stretch: size / width };
 }
 
 export async function planNeedlework(layer: ArtLayer, order: Order): Promise<Needlework> {
@@ -150,18 +153,26 @@ export function drawNeedlework(
   { layer, pieces, stretch }: Needlework,
   { scale, pxPerIn, blend }: { scale: number; pxPerIn: number; blend: BlendMode },
 ): void {
-  // A color at a time, so that no letter's outline lies over its neighbor.
-  paletteOf(layer).forEach((color, index) => {
-    for (const { sewings, center, turn } of pieces) {
-      canvas.save();
-      canvas.translate(layer.center[0] * scale, layer.center[1] * scale);
-      canvas.rotate(layer.rotation, 0, 0);
-      canvas.translate(...center);
-      canvas.rotate((turn * 180) / Math.PI, 0, 0);
-      canvas.scale(stretch, stretch);
-      const allTurn = turn + (layer.rotation * Math.PI) / 180;
-      drawSewing(canvas, sewings[index]!, { color, pxPerIn: pxPerIn * stretch, turn: allTurn, blend });
-      canvas.restore();
-    }
+  const sewAll = (part: keyof Stitching): void =>
+    // A color at a time, so that no letter's outline lies over its neighbor.
+    paletteOf(layer).forEach((color, index) => {
+      for (const { stitching, center, turn } of pieces) {
+        canvas.save();
+        canvas.translate(...center);
+        canvas.rotate((turn * 180) / Math.PI, 0, 0);
+        canvas.scale(stretch, stretch);
+        const allTurn = turn + (layer.rotation * Math.PI) / 180;
+        drawSewing(canvas, stitching[part][index]!, {
+          color,
+          pxPerIn: pxPerIn * stretch,
+          turn: allTurn,
+          blend,
+        });
+        canvas.restore();
+      }
+    });
+  atLayer(canvas, { ...layer, center: [layer.center[0] * scale, layer.center[1] * scale] }, () => {
+    sewAll("areas");
+    sewAll("columns");
   });
 }

@@ -1,8 +1,10 @@
-import { paintPixels } from "@/render/logo/raster";
+import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
+
+import { paintPixels, wholeOf } from "@/render/logo/raster";
 import { recent } from "@/render/recent";
 
 import type { ArtLayer } from "./art";
-import { drawLogo, logoTint, type Logo } from "./logo";
+import { logoTint, visiblePart, type Logo } from "./logo";
 import { rgbOf, type Rgb } from "./paints";
 
 /** Thread and rubber come in a few solid colors, so a logo is reduced to this many at most. */
@@ -23,7 +25,11 @@ export const colorDistance = (a: Rgb, b: Rgb): number =>
 
 function commonestColors(logo: Logo): Rgb[] {
   const square = { x: 0, y: 0, width: SAMPLE_PX, height: SAMPLE_PX };
-  const { data: pixels } = paintPixels(SAMPLE_PX, SAMPLE_PX, (canvas) => drawLogo(canvas, logo, square));
+  const image = visiblePart(logo);
+  // Single pixels are picked, since averaging would blend fine lines into colors that the logo does not have.
+  const { data: pixels } = paintPixels(SAMPLE_PX, SAMPLE_PX, (canvas) =>
+    canvas.drawImageRectOptions(image, wholeOf(image), square, FilterMode.Nearest, MipmapMode.None),
+  );
   const bins = new Map<number, { color: Rgb; weight: number }>();
   let total = 0;
   for (let at = 0; at < pixels.length - 4; at += 4) {

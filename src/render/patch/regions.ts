@@ -2,6 +2,7 @@ import type { SkCanvas, SkRect } from "@shopify/react-native-skia";
 
 import type { Point } from "@/model/fields";
 import { paintPixels } from "@/render/logo/raster";
+import { pause } from "@/render/pause";
 
 import type { Rgb } from "./paints";
 import { colorBin, colorDistance } from "./palette";
@@ -28,12 +29,55 @@ export interface Regions {
 /** Clear cells all around, so that nothing that walks the grid can leave it. */
 const MARGIN_CELLS = 5;
 
+/** A cell nearer than this to its color, as a squared distance, is that color and no blend. */
+const TRUE_COLOR = 0.004;
+
+const colorAt = (pixels: Uint8Array, cell: number): Rgb => [
+  pixels[cell * 4]! / 255,
+  pixels[cell * 4 + 1]! / 255,
+  pixels[cell * 4 + 2]! / 255,
+];
+
+function labelsOf(pixels: Uint8Array, palette: Rgb[]): Uint8Array {
+  const labelOfBin = new Uint8Array(4096);
+  const labels = new Uint8Array(pixels.length / 4);
+  for (let at = 0; at < pixels.length; at += 4) {
+    if (pixels[at + 3]! < 112) continue;
+    const bin = colorBin(pixels, at);
+    if (!labelOfBin[bin]) {
+      const distances = palette.map((candidate) => colorDistance(candidate, colorAt(pixels, at >> 2)));
+      labelOfBin[bin] = distances.indexOf(Math.min(...distances)) + 1;
+    }
+    labels[at >> 2] = labelOfBin[bin]!;
+  }
+  return labels;
+}
+
+/** Where two colors meet, their blend may be nearest to a third, which would be sewn as a line between them. */
+function dropBlends(labels: Uint8Array, pixels: Uint8Array, width: number, palette: Rgb[]): void {
+  const offBy = (cell: number, label: number): number =>
+    colorDistance(palette[label - 1]!, colorAt(pixels, cell));
+  function settle(cell: number, step: number): void {
+    const before = labels[cell - step]!;
+    const after = labels[cell + step]!;
+    if (before === 0 || after === 0 || before === after || offBy(cell, labels[cell]!) < TRUE_COLOR) return;
+    labels[cell] = offBy(cell, before) < offBy(cell, after) ? before : after;
+  }
+  for (let cell = 2 * width; cell < labels.length - 2 * width; cell++) {
+    const label = labels[cell];
+    if (label === 0) continue;
+    if (label !== labels[cell - 2] && label !== labels[cell + 2]) settle(cell, 2);
+    else if (label !== labels[cell - 2 * width] && label !== labels[cell + 2 * width])
+      settle(cell, 2 * width);
+  }
+}
+
 /** A figure too large for `mostCells` gets a coarser grid. */
-export function regionsOf(
+export async function regionsOf(
   { boxIn, palette, draw }: Figure,
   finestCellsPerIn: number,
   mostCells: number,
-): Regions {
+): Promise<Regions> {
   const cellsPerIn = Math.min(finestCellsPerIn, Math.sqrt(mostCells / (boxIn.width * boxIn.height)));
   const width = Math.ceil(boxIn.width * cellsPerIn) + 2 * MARGIN_CELLS;
   const height = Math.ceil(boxIn.height * cellsPerIn) + 2 * MARGIN_CELLS;
@@ -44,18 +88,9 @@ export function regionsOf(
     draw(canvas);
   });
 
-  const labelOfBin = new Uint8Array(4096);
-  const labels = new Uint8Array(width * height);
-  for (let at = 0; at < pixels.length; at += 4) {
-    if (pixels[at + 3]! < 112) continue;
-    const bin = colorBin(pixels, at);
-    if (!labelOfBin[bin]) {
-      const color: Rgb = [pixels[at]! / 255, pixels[at + 1]! / 255, pixels[at + 2]! / 255];
-      const distances = palette.map((candidate) => colorDistance(candidate, color));
-      labelOfBin[bin] = distances.indexOf(Math.min(...distances)) + 1;
-    }
-    labels[at >> 2] = labelOfBin[bin]!;
-  }
+  const labels = labelsOf(pixels, palette);
+  await pause();
+  if (palette.length > 2) dropBlends(labels, pixels, width, palette);
   return { width, height, labels, colorCount: palette.length, cellsPerIn, origin };
 }
 

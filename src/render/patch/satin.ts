@@ -13,8 +13,9 @@ export interface Chord {
   label: number;
 }
 
-/** A stroke narrower than this many cells takes no thread, and shows the underlay. */
+/** A stroke narrower than this many cells cannot be crossed, and takes a running stitch along it. */
 const THINNEST = 1.9;
+const RUNNING_PITCHES = 5;
 const SEED_STEP = 3;
 const NORMAL_RADIUS = 3;
 /** An edge steers the stitches only while they meet it within about 40 degrees of square. */
@@ -135,9 +136,9 @@ export async function satinStitches(
     return column;
   }
 
-  function chordThrough(x: number, y: number, dx: number, dy: number, label: number): Chord {
-    const ahead = reach(x, y, dx, dy, label, longest / 2 + 1);
-    const behind = reach(x, y, -dx, -dy, label, longest / 2 + 1);
+  function chordThrough(x: number, y: number, dx: number, dy: number, label: number, limit = longest): Chord {
+    const ahead = reach(x, y, dx, dy, label, limit / 2 + 1);
+    const behind = reach(x, y, -dx, -dy, label, limit / 2 + 1);
     const [shift, half] = [(ahead - behind) / 2, (ahead + behind) / 2];
     return { x: x + dx * shift, y: y + dy * shift, dx, dy, ahead: half, behind: half, label };
   }
@@ -179,19 +180,33 @@ export async function satinStitches(
     await pause();
   }
 
-  // Dots, tips and the corners of junctions have no two parallel sides, and are crossed the shortest way.
-  for (let y = 0.5; y < height; y += 2) {
-    await pause();
-    for (let x = 0.5; x < width; x += 2) {
-      const label = labels[cellAt(x, y)]!;
-      if (label === 0 || covered[cellAt(x, y)]) continue;
-      let shortest = chordThrough(x, y, 1, 0, label);
+  const isHairline = (cell: number, label: number): boolean =>
+    (labels[cell - 1] !== label && (labels[cell + 1] !== label || labels[cell + 2] !== label)) ||
+    (labels[cell - width] !== label &&
+      (labels[cell + width] !== label || labels[cell + 2 * width] !== label));
+
+  // What is left is hairlines, and the dots, tips and corners of junctions, which have no two parallel sides.
+  const running: Chord[] = [];
+  for (let y = 0; y < height; y++) {
+    if (y % 4 === 0) await pause();
+    for (let x = 0, cell = y * width; x < width; x++, cell++) {
+      const label = labels[cell]!;
+      if (label === 0 || covered[cell]) continue;
+      const isLine = isHairline(cell, label);
+      if (!isLine && (x % 2 === 1 || y % 2 === 1)) continue;
+      // A line is followed the longest way, and anything else is crossed the shortest.
+      const limit = isLine ? pitch * RUNNING_PITCHES : longest;
+      let best = chordThrough(x + 0.5, y + 0.5, 1, 0, label, limit);
       for (let heading = Math.PI / 8; heading < 3; heading += Math.PI / 8) {
-        const chord = chordThrough(x, y, Math.cos(heading), Math.sin(heading), label);
-        if (chord.ahead < shortest.ahead) shortest = chord;
+        const chord = chordThrough(x + 0.5, y + 0.5, Math.cos(heading), Math.sin(heading), label, limit);
+        if (isLine ? chord.ahead > best.ahead : chord.ahead < best.ahead) best = chord;
       }
-      start(shortest);
+      if (!isLine) start(best);
+      else if (best.ahead >= 1) {
+        cover(best);
+        running.push(best);
+      }
     }
   }
-  return columns.reverse().flat();
+  return [...running, ...columns.reverse().flat()];
 }

@@ -21,6 +21,7 @@ import { paintImageOnCpu } from "@/render/surface";
 import { atLayer, drawLayer, type Art, type ArtLayer } from "./art";
 import { borderWidthIn, insetRings, ringsPath, stitchInsetIn, stitchLines } from "./edges";
 import { flatLogo } from "./flatLogo";
+import { logoTint } from "./logo";
 import { SHEETS } from "./materials";
 import { dimmed, fillPaint, rgbOf, strokePaint, type Rgb } from "./paints";
 import type { Trim } from "./trim";
@@ -72,6 +73,9 @@ export function toInches(
   canvas.scale(pxPerIn, pxPerIn);
 }
 
+const isLogoEngraved = (patch: PatchDesign): boolean =>
+  patch.logo?.mode === "oneColor" && isEngraved(patch, logoTint(patch.logo)!);
+
 function drawSheetArt(
   canvas: SkCanvas,
   bake: Bake,
@@ -106,7 +110,7 @@ function drawAlbedo(canvas: SkCanvas, bake: Bake, edge: SkPath, logo: SkImage | 
     const color = usesBorderColor(patch) ? rgbOf(patch.borderColor) : fill;
     const isUnderThread = hasThreadBorder(patch);
     const width = 2 * borderWidthIn(patch) - (isUnderThread ? 0.01 : 0);
-    canvas.drawPath(edge, strokePaint(keep, dimmed(color, isUnderThread ? 0.6 : 1), width));
+    canvas.drawPath(edge, strokePaint(keep, dimmed(color, isUnderThread ? 0.75 : 1), width));
   } else if (patch.material === "leather" && patch.borderStyle === "raw") {
     canvas.drawPath(
       edge,
@@ -116,27 +120,30 @@ function drawAlbedo(canvas: SkCanvas, bake: Bake, edge: SkPath, logo: SkImage | 
   drawHoles(
     canvas,
     trim,
-    strokePaint(keep, dimmed(fill, 0.18), patch.material === "leather" ? 0.027 : 0.016, 0.85),
+    strokePaint(keep, dimmed(fill, 0.2), patch.material === "leather" ? 0.022 : 0.013, 0.75),
   );
 }
 
 function drawArtRelief(canvas: SkCanvas, bake: Bake, logo: SkImage | null): void {
   const { patch, keep } = bake;
   if (patch.material === "printed") return;
-  const reliefOf = (color: string | null, isOutline = false): string => {
+  const reliefOf = (isBurnt: boolean, isOutline = false): string => {
     if (patch.material === "pvc") return isOutline ? MOLDED_OUTLINE : MOLDED;
     if (patch.material === "woven") return WOVEN_IN;
     if (patch.material === "embroidered") return UNDER_THREAD;
     if (patch.material === "chenille") return UNDER_LOOPS;
-    return color !== null && isEngraved(patch, color) ? BURNT : INKED;
+    return isBurnt ? BURNT : INKED;
   };
   const art = bake.art.map((layer): ArtLayer => {
     if ("logo" in layer) return layer;
     const { color, outline } = layer.text;
-    const raisedOutline = outline && { ...outline, color: reliefOf(outline.color, true) };
-    return { ...layer, text: { ...layer.text, color: reliefOf(color), outline: raisedOutline } };
+    const raisedOutline = outline && { ...outline, color: reliefOf(isEngraved(patch, outline.color), true) };
+    return {
+      ...layer,
+      text: { ...layer.text, color: reliefOf(isEngraved(patch, color)), outline: raisedOutline },
+    };
   });
-  const logoRelief = Skia.Color(reliefOf(patch.logo?.mode === "oneColor" ? patch.logo.tint : null));
+  const logoRelief = Skia.Color(reliefOf(isLogoEngraved(patch)));
   const paint = keep(Skia.Paint());
   paint.setColorFilter(
     keep(
@@ -174,7 +181,9 @@ export function sheetMaps(bake: Bake): Record<"albedo" | "fine" | "soft", SheetM
   const { patch, scale, trim, keep } = bake;
   const { bevelIn, shadowIn, solidColors } = SHEETS[patch.material];
   const logoLayer = bake.art.find((layer) => "logo" in layer);
-  const logo = logoLayer ? flatLogo(logoLayer, bake.pxPerIn * scale, solidColors) : null;
+  // A laser burns or does not, so a logo's soft shadow is no more engraved than it is sewn.
+  const isSolid = solidColors || isLogoEngraved(patch);
+  const logo = logoLayer ? flatLogo(logoLayer, bake.pxPerIn * scale, isSolid) : null;
   const [widthIn, heightIn] = [bake.width / bake.pxPerIn, bake.height / bake.pxPerIn];
   const edge = keep(ringsPath([edgeIn(patch, scale)]));
 

@@ -33,11 +33,11 @@ const READ_COLOR = (at: string): string => `
 
 export const LEATHER_SHADER = `${READ_SHEET} ${FACING} ${READ_COLOR("p")}
   float burnt = here.g;
-  float cloud = tile.eval(p.yx * 0.083 + 0.3).r + tile.eval(p * 0.031).r - 1.0;
+  float cloud = tile.eval(p.yx * 0.05 + 0.3).r - 0.5;
   float passes = sin(p.y * 620.0) * smoothstep(220.0, 420.0, pxPerIn);
   float soot = (tile.eval(p.yx * 2.7).r - 0.5) * 0.7 + passes * 0.05 + grain * 0.45;
   float rough = mix(grain * 0.62, soot, burnt);
-  float aged = (1.0 - around.b) * 0.5 + scorch * around.g * (1.0 - burnt) * 0.3 + cloud * 0.05;
+  float aged = (1.0 - around.b) * 0.5 + scorch * around.g * (1.0 - burnt) * 0.3 + cloud * 0.08;
   float3 tanned = color * (1.0 - aged * float3(0.8, 1.0, 1.15));
   float light = facing * 1.5 + swell * 1.0;
   float tone = 1.0 + rough * 0.62 + light - shadow * 1.5 - hollow * 1.2;
@@ -69,6 +69,8 @@ export const PVC_SHADER = `${READ_SHEET} ${READ_COLOR("p")}
   float2 fall = float2(
     fine.eval(p - float2(stride, 0.0)).r - fine.eval(p + float2(stride, 0.0)).r,
     fine.eval(p - float2(0.0, stride)).r - fine.eval(p + float2(0.0, stride)).r);
+  // A level's walls are upright, so only its own rim is rounded and not the floor beside it.
+  fall *= 0.12 + 0.88 * smoothstep(-0.04, 0.03, here.r - around.r);
   float3 normal = normalize(float3(fall * 0.03 / stride + p * 0.07 + LIGHT * swell * 0.5 + grain, 1.0));
   float diffuse = 0.4 + 0.77 * max(dot(normal, float3(LIGHT * 0.62, 0.78)), 0.0);
   float mirror = max(dot(normal, float3(LIGHT * 0.45, 0.893)), 0.0);

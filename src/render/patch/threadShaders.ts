@@ -29,27 +29,28 @@ half4 main(float2 p) {
  * makes a band of shine run along a satin column. Detail finer than a pixel fades to its average.
  */
 export const THREAD_SHADER = `${READ_THREAD}
-  float detail = smoothstep(0.55, 1.6, radius / pixel);
-  float fine = smoothstep(1.3, 3.5, radius / pixel);
+  float detail = smoothstep(0.45, 1.6, radius / pixel);
+  float fine = smoothstep(1.2, 3.2, radius / pixel);
+  // A short stitch has no room to arch.
+  float span = smoothstep(0.0, 0.05, reach);
   float t = clamp(at.x / reach, -1.0, 1.0);
-  float dip = 1.0 - smoothstep(0.0, 0.012 + 0.03 * rise, reach - abs(at.x));
+  float dip = 1.0 - smoothstep(0.0, 0.004 + (0.008 + 0.03 * rise) * span, reach - abs(at.x));
   at.y += (chance - 0.5) * radius * 0.5 * (1.0 - t * t) * fine;
-  float ply = at.x / radius * 1.25 + at.y / radius * 2.3 + chance * 40.0;
+  float ply = at.x / radius * 1.1 + at.y / radius * 2.3 + chance * 40.0;
   float plies = sin(ply) * twist * fine;
-  float width = radius * (1.0 - 0.3 * dip * dip + 0.06 * plies);
+  float width = radius * (1.0 - 0.25 * dip * dip + 0.06 * plies);
   float beyond = length(float2(max(abs(at.x) - reach + width, 0.0), at.y)) - width;
   float cover = saturate(0.5 - beyond / pixel);
   float side = clamp(at.y / width, -1.0, 1.0) * detail;
 
-  float slope = rise * t * (0.5 + 0.7 * t * t) + sign(t) * dip * dip * 0.45 + (chance - 0.5) * 0.2;
-  float3 normal = normalize(float3(slope, side * 0.8, 1.0));
-  float diffuse = 0.42 + 0.8 * max(dot(normal, float3(light * 0.62, 0.78)), 0.0);
-  float hollow = (1.0 - 0.42 * side * side * side * side - 0.1 * (1.0 - detail)) * (1.0 - 0.3 * dip * dip);
-  float filaments = sin(ply * 3.0 + side * 5.0) * fine;
+  float slope = (rise * t * (0.5 + 0.7 * t * t) + sign(t) * dip * dip * 0.45) * (0.4 + 0.6 * span) + (chance - 0.5) * 0.2;
+  float3 normal = normalize(float3(slope, side * 0.6, 1.0));
+  float diffuse = 0.5 + 0.72 * max(dot(normal, float3(light * 0.62, 0.78)), 0.0);
+  float hollow = (1.0 - 0.3 * side * side * side * side - 0.05 * (1.0 - detail)) * (1.0 - 0.28 * dip * dip * span);
   float tilt = (light.x * 0.3 - slope * 0.9) * inversesqrt(1.0 + slope * slope) + 0.13 * plies;
-  float glint = sheen * exp(-tilt * tilt * 16.0) * (1.0 - 0.75 * side * side) * (0.75 + 0.5 * chance + 0.25 * filaments);
-  float tone = diffuse * hollow * (0.9 + 0.12 * fract(chance * 7.0) + 0.11 * plies + 0.035 * filaments - 0.08 * sheen);
-  float3 lit = color * (tone + 0.26 * glint) + glint * (0.1 + 0.1 * (1.0 - color.g) * (1.0 - color.r));
+  float glint = sheen * exp(-tilt * tilt * 16.0) * (1.0 - 0.75 * side * side) * (0.75 + 0.5 * chance);
+  float tone = diffuse * hollow * (0.9 + 0.1 * fract(chance * 6.3) + 0.11 * plies - 0.08 * sheen);
+  float3 lit = color * (tone + 0.16 * glint) + glint * (0.05 + 0.13 * (1.0 - color.g) * (1.0 - color.r));
 
   float2 fallen = at + light * padding * 0.3;
   float gap = length(float2(max(abs(fallen.x) - reach + radius, 0.0), fallen.y)) - radius;
@@ -57,20 +58,24 @@ export const THREAD_SHADER = `${READ_THREAD}
   return half4(saturate(lit) * cover, cover + (1.0 - cover) * shade);
 }`;
 
-/** A loop of soft yarn that leans out of the pile: a ring, bright at its crown and lost in shade at its root. */
+/** A loop of soft yarn standing in the pile. From above it is a bent, fuzzy cord whose ends sink into shade. */
 export const LOOP_SHADER = `${READ_THREAD}
-  float fine = smoothstep(4.0, 11.0, radius / pixel);
-  float2 ring = at / float2(reach, radius * (0.72 + 0.28 * chance));
-  float spread = length(ring);
-  float2 outward = ring / max(spread, 0.001);
-  float turn = atan(ring.y, ring.x) + chance * 20.0;
-  float fibers = (sin(turn * 9.0 + spread * 21.0) * 0.5 + sin(turn * 23.0 - spread * 9.0) * sin(turn * 7.0 + spread * 43.0)) * fine;
-  float tube = (spread - 0.54) / 0.46;
-  float softness = 0.22 + pixel / radius;
-  float cover = (1.0 - smoothstep(1.0 - softness, 1.0 + softness, abs(tube) + 0.17 * fibers)) * smoothstep(-1.15, -0.35, ring.x);
-  float crown = smoothstep(-0.9, 0.5, ring.x);
-  float tone = (1.04 - 0.2 * tube * tube + 0.2 * dot(outward, light) * clamp(tube, -1.0, 1.0) + 0.06 * twist * fibers) * (0.76 + 0.27 * crown) * (0.7 + 0.38 * rise);
-  float3 lit = color * tone + sheen * crown * max(tone - 0.75, 0.0);
-  float shade = shadow * crown * (1.0 - smoothstep(radius * 0.4, radius + padding * 0.6, length(at + light * padding * 0.4)));
+  float fine = smoothstep(2.5, 9.0, radius / pixel);
+  float thickness = radius * 0.5;
+  float bend = radius * (0.5 + 0.55 * chance * chance);
+  // The nearest point of an arc about a hub, which opens the wider the tighter it bends.
+  float2 fromHub = at + float2(0.0, bend * 0.55);
+  float sweep = (reach - thickness * 0.6) / bend * 1.5;
+  float arc = clamp(atan(fromHub.x, fromHub.y), -sweep, sweep);
+  float2 off = (fromHub - bend * float2(sin(arc), cos(arc))) / thickness;
+  float t = arc / sweep;
+  float2 fiber = floor(float2(at.x * 330.0 + at.y * 240.0, at.y * 110.0) + chance * 90.0);
+  float fuzz = (fract(sin(dot(fiber, float2(1.29, 7.82))) * 437.5) - 0.5) * fine;
+  float spread = length(off);
+  float softness = 0.34 + 0.5 * pixel / thickness;
+  float cover = (1.0 - smoothstep(1.0 - softness, 1.0 + softness, spread + 0.6 * fuzz)) * (1.0 - 0.25 * t * t);
+  float tone = (1.06 - 0.1 * min(spread * spread, 1.5) - 0.1 * t * t + 0.08 * dot(off, light) + 0.12 * twist * fuzz) * (0.68 + 0.42 * rise);
+  float3 lit = color * tone + sheen * max(tone - 0.72, 0.0);
+  float shade = shadow * (1.0 - smoothstep(radius * 0.3, radius + padding * 0.6, length(at + light * padding * 0.5)));
   return half4(saturate(lit) * cover, cover + (1.0 - cover) * shade);
 }`;

@@ -117,6 +117,7 @@ export async function sew(threads: Thread[], yarn: Yarn): Promise<Sewing> {
 }
 
 export function drawSewing(canvas: SkCanvas, { yarn, batches }: Sewing, look: SewingLook): void {
+  if (batches.length === 0) return;
   const { color, pxPerIn, turn = 0, blend = BlendMode.SrcOver } = look;
   const { widthIn, sheen, twist, shadow } = yarn;
   scoped((keep) => {
