@@ -37,8 +37,8 @@ export const test = base.extend<{ strangers: string[] }, { siteUrl: string }>({
 });
 
 /** Opens a fresh install and leaves it on the Catalog. */
-export async function launch(page: Page) {
-  await page.goto("/");
+export async function launch(page: Page, url = "/") {
+  await page.goto(url);
   await page.getByTestId("tour-skip").click();
   await page.getByTestId("tour-skip").waitFor({ state: "detached" });
 }

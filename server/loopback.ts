@@ -12,7 +12,7 @@ import { readMessages, type ReceivedFeedback } from "./inbox";
 import { readOptions } from "./options";
 
 /** Faults on the way to the server. With "slow" it gets the message, and its answer never arrives. */
-export type Line = "up" | "down" | "slow" | "sign-in page";
+export type Line = "up" | "down" | "slow" | "bad gateway" | "proxy limit" | "sign-in page";
 
 export interface LoopbackServer {
   url: string;
@@ -37,6 +37,8 @@ export async function startOnLoopback(environment: Record<string, string> = {}):
       const response = await app.fetch(request, bindings);
       return request.method === "POST" ? new Promise(() => {}) : response;
     }),
+    "bad gateway": (_, response) => response.writeHead(502).end("<h1>Bad Gateway</h1>"),
+    "proxy limit": (_, response) => response.writeHead(429).end("<h1>Too Many Requests</h1>"),
     "sign-in page": (_, response) => response.end("<h1>Sign in to use this Wi-Fi</h1>"),
   };
   const server = createServer((request, response) => lines[loopback.line](request, response));

@@ -5,6 +5,9 @@ export interface FeedbackSink {
   send(feedback: Feedback, idempotencyKey: string): Promise<FeedbackResult>;
 }
 
+/** A proxy in front of the endpoint refuses with these too, in words of its own. */
+const REFUSALS = [400, 413, 422, 429];
+
 export function httpSink(url: string, timeoutMs = 10_000): FeedbackSink {
   return {
     async send(feedback, idempotencyKey) {
@@ -18,6 +21,7 @@ export function httpSink(url: string, timeoutMs = 10_000): FeedbackSink {
           credentials: "omit",
           signal: request.signal,
         });
+        if (REFUSALS.includes(response.status)) return "refused";
         return response.status >= 500 ? "queued" : feedbackReplySchema.parse(await response.json()).result;
       } catch {
         return "queued";

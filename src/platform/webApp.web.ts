@@ -1,9 +1,9 @@
-import type { WebApp } from "./webApp.types";
+import type { WebApp, WebAppListeners } from "./webApp.types";
 
 /** The download is tens of megabytes, so the first screen's own pictures go before it. */
 const HEAD_START_MS = 3000;
 
-async function register(onUpdate: (switchOver: () => void) => void): Promise<void> {
+async function register({ onOffline, onUpdate }: WebAppListeners): Promise<void> {
   const { Workbox } = await import("workbox-window");
   const workbox = new Workbox("/sw.js");
   let asked = false;
@@ -18,17 +18,36 @@ async function register(onUpdate: (switchOver: () => void) => void): Promise<voi
     if (asked) location.reload();
     else if (isUpdate || isExternal) onUpdate(() => location.reload());
   });
-  await workbox.register();
+  const registration = await workbox.register();
+  if (!registration?.active) {
+    onOffline("downloading");
+    await new Promise((resolve, reject) => {
+      workbox.addEventListener("redundant", () => reject(new Error("The download was interrupted.")));
+      void navigator.serviceWorker.ready.then(resolve);
+    });
+  }
   // An app on a home screen can stay open for weeks.
-  document.addEventListener("visibilitychange", () => {
+  const lookForUpdate = (): void => {
     if (!document.hidden && navigator.onLine) workbox.update().catch(console.warn);
+  };
+  document.addEventListener("visibilitychange", lookForUpdate);
+  addEventListener("online", lookForUpdate);
+}
+
+/** The files that did arrive are kept, so each attempt goes on from where the last one stopped. */
+function keepTrying(listeners: WebAppListeners): void {
+  register(listeners).catch(() => {
+    if (navigator.serviceWorker.controller) return;
+    listeners.onOffline("interrupted");
+    addEventListener("online", () => keepTrying(listeners), { once: true });
   });
 }
 
 export const webApp: WebApp = {
-  install(onUpdate) {
-    if (__DEV__ || !("serviceWorker" in navigator)) return;
-    // Without a service worker the app still runs while it is online, and tries again at the next start.
-    setTimeout(() => register(onUpdate).catch(console.warn), HEAD_START_MS);
+  install(listeners) {
+    if (__DEV__ || !("serviceWorker" in navigator)) return listeners.onOffline("unavailable");
+    listeners.onOffline("downloading");
+    void navigator.serviceWorker.ready.then(() => listeners.onOffline("ready"));
+    setTimeout(() => keepTrying(listeners), HEAD_START_MS);
   },
 };

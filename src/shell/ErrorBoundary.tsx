@@ -35,13 +35,17 @@ function ErrorScreen({ error, onContinue }: { error: unknown; onContinue(this: v
   const keepDraft = (): void => void rescueDraft().then(setRescue);
   useEffect(keepDraft, []);
   const disabled = rescue.state === "working";
+  const downloadNote =
+    error instanceof Error && error.name === "AsyncRequireError"
+      ? "Part of the app didn't download. Once you have a connection, restart the app. "
+      : "";
   const draftNote = rescue.state === "kept" ? " The design you were working on is kept as a draft." : "";
   return (
     <SafeAreaView style={styles.screen} testID="error-screen">
       <EmptyState
         icon={TriangleAlert}
         title="Something went wrong"
-        message={`Everything you saved is safe.${draftNote}`}
+        message={`${downloadNote}Everything you saved is safe.${draftNote}`}
       >
         {rescue.state === "failed" && (
           <Notice tone="danger" message={`The design you were working on has changes. ${rescue.message}`}>

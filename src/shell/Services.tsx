@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
 
+import { keepOfflineCopy } from "@/components/offlineCopy";
 import { reportError, setCrashReports } from "@/platform/crash";
 import { onConnect } from "@/platform/network";
 import { flushOutbox } from "@/store/outbox";
 import { useSetting } from "@/store/settings";
-
-import { useOfflineCopy } from "./UpdateBar";
 
 /** A server that was down tells nobody when it is back. */
 const RETRY_EVERY_MS = 5 * 60 * 1000;
@@ -31,6 +30,6 @@ export function Services(): ReactNode {
   const crashReports = useSetting("crashReports");
   useEffect(() => void setCrashReports(crashReports).catch(console.warn), [crashReports]);
   useOutboxRetries();
-  useOfflineCopy();
+  useEffect(keepOfflineCopy, []);
   return null;
 }

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect } from "react";
-import { Appearance, Platform, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 
+import { applySystemTheme } from "@/platform/systemTheme";
 import { useSetting } from "@/store/settings";
 import { SchemeContext } from "@/ui/theme";
 import { palettes } from "@/ui/tokens";
@@ -16,10 +16,7 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
   const { background, accent, text, surface, rule } = palettes[scheme];
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
 
-  useEffect(() => {
-    if (Platform.OS !== "web") Appearance.setColorScheme(appearance === "system" ? "auto" : appearance);
-  }, [appearance]);
-  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useEffect(() => applySystemTheme(appearance, background), [appearance, background]);
 
   return (
     <SchemeContext value={scheme}>

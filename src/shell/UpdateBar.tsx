@@ -1,21 +1,17 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { webApp } from "@/platform/webApp";
+import { pendingUpdate } from "@/components/offlineCopy";
 import { Button } from "@/ui/Button";
-import { createSignal, useSignal } from "@/ui/signal";
+import { useSignal } from "@/ui/signal";
 import { Text } from "@/ui/Text";
 import { makeStyles } from "@/ui/theme";
 import { space } from "@/ui/tokens";
 
-const update = createSignal<(() => void) | null>(null);
-
-export const useOfflineCopy = (): void => useEffect(() => webApp.install(update.set), []);
-
 /** Sits on the tab bar, which no editor or form shows, so a reload from here drops nothing. */
 export function UpdateBar(): ReactNode {
   const styles = useStyles();
-  const switchOver = useSignal(update);
+  const switchOver = useSignal(pendingUpdate);
   return (
     switchOver && (
       <View role="status" style={styles.bar}>

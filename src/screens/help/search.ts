@@ -43,7 +43,7 @@ function snippetOf(article: Article, terms: string[]): string {
   if (places(best).length === 0) return article.summary;
   const start = best.lastIndexOf(" ", Math.min(...places(best)) - SNIPPET_LEAD) + 1;
   const words = best.slice(start).split(" ");
-  return `${start > 0 ? "…" : ""}${words.slice(0, 20).join(" ")}${words.length > 20 ? "…" : ""}`;
+  return `${start > 0 ? "…" : ""}${words.slice(0, 20).join(" ")}${words.length > 20 ? " …" : ""}`;
 }
 
 /** Articles with every word, or failing that with any, best first. */

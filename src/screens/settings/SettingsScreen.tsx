@@ -7,14 +7,15 @@ import Info from "lucide-react-native/icons/info";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Scale from "lucide-react-native/icons/scale";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Signpost from "lucide-react-native/icons/signpost";
 import Store from "lucide-react-native/icons/store";
 import Tags from "lucide-react-native/icons/tags";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { BackupReminder } from "@/components/BackupReminder";
-import { HelpButton } from "@/components/HelpButton";
+import { HelpButton, HelpSheet } from "@/components/HelpButton";
 import { QuickStartRow } from "@/components/help/QuickStartRow";
 import { tourTarget } from "@/components/tourTargets";
 import { useMoney } from "@/components/useMoney";
@@ -31,6 +32,8 @@ import { makeStyles } from "@/ui/theme";
 import { toastError } from "@/ui/toast";
 import { Toggle } from "@/ui/Toggle";
 import { space } from "@/ui/tokens";
+
+import { OfflineRow } from "./OfflineRow";
 
 const APPEARANCES = [
   { value: "system", label: "System" },
@@ -51,6 +54,7 @@ export default function SettingsScreen(): ReactNode {
   const lastBackupAt = useSetting("lastBackupAt");
   const tourDone = useSetting("tourDone");
   const queued = useRows("outbox")?.length ?? 0;
+  const [explaining, setExplaining] = useState(false);
   const { day } = useMoney();
 
   function replayTour(): void {
@@ -112,13 +116,13 @@ export default function SettingsScreen(): ReactNode {
       <Section title="Help">
         <View ref={tourTarget("settings-help")} collapsable={false}>
           <QuickStartRow />
+        </View>
           <ListRow
             icon={BookOpen}
             title="Help articles"
             onPress={() => navigation.navigate("Help")}
             testID="settings-help"
           />
-        </View>
         <ListRow icon={Signpost} title="Replay tour" onPress={replayTour} testID="settings-tour" />
         <ListRow
           icon={MessageSquare}
@@ -129,7 +133,7 @@ export default function SettingsScreen(): ReactNode {
         />
       </Section>
 
-      <Section title="About">
+      <Section title="Privacy">
         <ListRow
           icon={Bug}
           title="Send crash reports"
@@ -144,6 +148,12 @@ export default function SettingsScreen(): ReactNode {
             />
           }
         />
+        <ListRow icon={ShieldCheck} title="What stays on this device" onPress={() => setExplaining(true)} testID="settings-privacy" />
+        {explaining && <HelpSheet article="privacy" onClose={() => setExplaining(false)} />}
+      </Section>
+
+      <Section title="About">
+        <OfflineRow />
         <ListRow
           icon={Scale}
           title="Licenses"

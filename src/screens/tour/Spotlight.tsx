@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Frame } from "@/components/tourTargets";
+import { clamp } from "@/model/clamp";
+import { Tappable } from "@/ui/Tappable";
 import { makeStyles } from "@/ui/theme";
 import { LIFTED, radius, space } from "@/ui/tokens";
 
@@ -10,10 +12,14 @@ const CARD_WIDTH = 380;
 const POINTER = 16;
 const GAP = space.lg;
 
-const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
+interface Props {
+  target: Frame | null;
+  onTargetPress(this: void): void;
+  children: ReactNode;
+}
 
 /** Dims all but `target`, and holds a card on its roomier side, or in the middle when there is no target. */
-export function Spotlight({ target, children }: { target: Frame | null; children: ReactNode }): ReactNode {
+export function Spotlight({ target, onTargetPress, children }: Props): ReactNode {
   const styles = useStyles();
   const window = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -42,9 +48,11 @@ export function Spotlight({ target, children }: { target: Frame | null; children
           },
         ]}
       >
-        {target && <View style={styles.ring} testID="tour-ring" />}
+        {target && <Tappable aria-hidden tabIndex={-1} label="Next" onPress={onTargetPress} style={styles.ring} testID="tour-ring" />}
       </View>
       <View
+        // Takes the first focus, which would otherwise ring Skip.
+        tabIndex={-1}
         style={[
           styles.card,
           { left, top, width, maxHeight: lowest - highest, opacity: cardHeight > 0 ? 1 : 0 },
@@ -55,7 +63,7 @@ export function Spotlight({ target, children }: { target: Frame | null; children
           <View
             style={[
               styles.pointer,
-              below ? { top: -POINTER / 2 } : { bottom: -POINTER / 2 },
+              below ? styles.pointerUp : styles.pointerDown,
               { left: clamp(middleX - left - POINTER / 2, space.md, width - POINTER - space.md) },
             ]}
           />
@@ -73,14 +81,21 @@ const useStyles = makeStyles((colors) => ({
   card: {
     position: "absolute",
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     boxShadow: LIFTED,
+    outlineWidth: 0,
+    outlineStyle: "solid",
   },
   pointer: {
     position: "absolute",
     width: POINTER,
     height: POINTER,
     backgroundColor: colors.surface,
+    borderColor: colors.outline,
     transform: [{ rotate: "45deg" }],
   },
+  pointerUp: { top: -POINTER / 2 - 1, borderTopWidth: 1, borderLeftWidth: 1 },
+  pointerDown: { bottom: -POINTER / 2 - 1, borderBottomWidth: 1, borderRightWidth: 1 },
 }));

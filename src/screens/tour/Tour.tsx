@@ -50,7 +50,7 @@ function Steps(): ReactNode {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
     >
-      <Spotlight target={target}>
+      <Spotlight target={target} onTargetPress={() => goTo(index + 1)}>
         <ScrollView contentContainerStyle={styles.words}>
           <Text variant="label" color="accent" figures>
             {index + 1} of {STEPS.length}
