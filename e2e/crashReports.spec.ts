@@ -57,7 +57,7 @@ test("errors on an order screen are reported with none of the order's text", asy
 
   await page.evaluate((words) => console.error(words), everything);
   await throwUncaught(page, "TypeError", everything);
-  await page.evaluate((order) => void Promise.reject({ ...order, message: "Planted" }), ORDER);
+  await page.evaluate((order) => void Promise.reject(Object.assign(new Error("Planted"), order)), ORDER);
   await expect.poll(() => sentry.requests.length).toBe(2);
   // The order's screen now fails as it draws its total.
   await page.evaluate((words) => {

@@ -92,6 +92,9 @@ test("acceptance 12: after a reload with no network, a mockup and an order save 
 });
 
 test("the app can be installed, and a new version waits until it is asked for", async ({ page, site }) => {
+  // The hats are most of the download, and no part of this test.
+  //X await rm(path.join(site.folder, "assets/assets"), { recursive: true });
+  await writeServiceWorker(site.folder);
   await install(page, site);
   await page.getByRole("button", { name: "Dark" }).click();
   const browser = await page.context().newCDPSession(page);

@@ -1,14 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { STEPS } from "../src/screens/tour/steps";
 import { palettes } from "../src/ui/tokens";
-import { expect, launch, test } from "./app";
+import { expect, launch, seriousViolations, test } from "./app";
 import { shown } from "./shop";
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
-}
 
 const rgb = (hex: string) => `rgb(${[...Buffer.from(hex.slice(1), "hex")].join(", ")})`;
 
@@ -16,12 +9,12 @@ test("the tour points at real controls on a small phone, asks about crash report
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto("/");
   const reports = page.getByRole("switch", { name: "Send crash reports" });
-  const pointedAt = ["tab-design", "hat-search", "hat-card", "hat-photo-take", "tab-saved", "tab-orders", "settings-backup", "quick-start"];
-  for (const [index, testId] of pointedAt.entries()) {
+  const pointedAt = ["tab-design", "hat-search", "hat-card", "Take a hat photo", "tab-saved", "tab-orders", "settings-backup", "quick-start"];
+  for (const [index, handle] of pointedAt.entries()) {
     await expect(page.getByTestId("tour-title")).toHaveText(STEPS[index].title);
     await expect(async () => {
       const ring = await page.getByTestId("tour-ring").boundingBox();
-      const control = await shown(page, testId).first().boundingBox();
+      const control = await shown(page, handle).or(page.getByLabel(handle, { exact: true })).first().boundingBox();
       for (const [start, size] of [["x", "width"], ["y", "height"]]) {
         expect(Math.abs(control[start] + control[size] / 2 - ring[start] - ring[size] / 2)).toBeLessThan(ring[size] / 2);
       }
@@ -32,7 +25,7 @@ test("the tour points at real controls on a small phone, asks about crash report
   }
   const question = page.getByRole("dialog").locator(reports);
   await expect(question).not.toBeChecked();
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
   await question.click();
   await page.getByTestId("tour-next").click();
   await expect(page.getByTestId("hat-search")).toBeVisible();
@@ -57,7 +50,7 @@ test("Appearance changes open screens, sheets and the browser's bars at once, an
   await page.getByRole("button", { name: "Dark" }).click();
   await expectScheme("dark");
   await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
   await page.reload();
   await expectScheme("dark");
 
@@ -79,12 +72,12 @@ test("Help finds an article from a question, and offers a way on when nothing ma
   await page.getByTestId("help-search").fill("how do I turn on dark mode?");
   await page.getByTestId("help-row").first().click();
   await expect(page.getByTestId("help-article")).toContainText("System follows your device");
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
   await page.keyboard.press("Escape");
 
   await page.getByTestId("help-search").fill("xylophone");
   await page.getByRole("button", { name: "Send feedback" }).click();
   await page.getByTestId("feedback-send").click();
   await expect(page.getByText("Write a message first")).toBeVisible();
-  await expectAccessible(page);
+  expect(await seriousViolations(page)).toEqual([]);
 });

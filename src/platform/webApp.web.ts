@@ -6,17 +6,11 @@ const HEAD_START_MS = 3000;
 async function register({ onOffline, onUpdate }: WebAppListeners): Promise<void> {
   const { Workbox } = await import("workbox-window");
   const workbox = new Workbox("/sw.js");
-  let asked = false;
-  workbox.addEventListener("waiting", () =>
-    onUpdate(() => {
-      asked = true;
-      workbox.messageSkipWaiting();
-    }),
-  );
-  // Only the tab that asked is reloaded: another may have work open.
+  const offerUpdate = (): void => onUpdate(() => location.replace("/updating.html"));
+  workbox.addEventListener("waiting", offerUpdate);
+  // Another tab has switched over. This one may have work open, so it is asked and not reloaded.
   workbox.addEventListener("controlling", ({ isUpdate, isExternal }) => {
-    if (asked) location.reload();
-    else if (isUpdate || isExternal) onUpdate(() => location.reload());
+    if (isUpdate || isExternal) offerUpdate();
   });
   const registration = await workbox.register();
   if (!registration?.active) {
