@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect as baseExpect, type Locator, type Page } from "@playwright/test";
 import sharp from "sharp";
 
@@ -53,6 +54,11 @@ export async function openHat(page: Page, query = "112") {
 /** Waits until the stage on show has drawn the design as it now stands, at full sharpness. */
 export async function stageSettled(page: Page, testId = "editor-canvas") {
   await expect(page.getByTestId(testId).filter({ visible: true })).toHaveAttribute("aria-busy", "false");
+}
+
+export async function seriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 }
 
 export async function chooseFile(button: Locator, name: string, buffer: Buffer, mimeType = "image/png") {

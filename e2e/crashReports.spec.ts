@@ -81,7 +81,10 @@ test("errors on an order screen are reported with none of the order's text", asy
   );
 });
 
-test("only what fails while the switch is on is sent, and it waits for a connection", async ({ page, sentry }) => {
+test("only what fails while the switch is on is sent, and it waits for a connection", async ({
+  page,
+  sentry,
+}) => {
   await launch(page);
   await throwUncaught(page, "TypeError");
   expect(await page.evaluate(() => "__SENTRY__" in globalThis)).toBe(false);

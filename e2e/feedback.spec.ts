@@ -2,7 +2,11 @@ import { startOnLoopback } from "../server/loopback";
 import { expect, launch, test } from "./app";
 import { configure, excuse } from "./services";
 
-test("feedback is queued, and goes out once on reconnecting or at the next start", async ({ page, context, strangers }) => {
+test("feedback is queued, and goes out once on reconnecting or at the next start", async ({
+  page,
+  context,
+  strangers,
+}) => {
   const server = await startOnLoopback();
   const received = async () => (await server.messages()).map(({ message, email }) => ({ message, email }));
   const status = page.getByTestId("feedback-status");

@@ -5,18 +5,37 @@ import { shown } from "./shop";
 
 const rgb = (hex: string) => `rgb(${[...Buffer.from(hex.slice(1), "hex")].join(", ")})`;
 
-test("the tour points at real controls on a small phone, asks about crash reports, and replays", async ({ page }) => {
+test("the tour points at real controls on a small phone, asks about crash reports, and replays", async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto("/");
   const reports = page.getByRole("switch", { name: "Send crash reports" });
-  const pointedAt = ["tab-design", "hat-search", "hat-card", "Take a hat photo", "tab-saved", "tab-orders", "settings-backup", "quick-start"];
+  const pointedAt = [
+    "tab-design",
+    "hat-search",
+    "hat-card",
+    "Take a hat photo",
+    "tab-saved",
+    "tab-orders",
+    "settings-backup",
+    "quick-start",
+  ];
   for (const [index, handle] of pointedAt.entries()) {
     await expect(page.getByTestId("tour-title")).toHaveText(STEPS[index].title);
     await expect(async () => {
       const ring = await page.getByTestId("tour-ring").boundingBox();
-      const control = await shown(page, handle).or(page.getByLabel(handle, { exact: true })).first().boundingBox();
-      for (const [start, size] of [["x", "width"], ["y", "height"]]) {
-        expect(Math.abs(control[start] + control[size] / 2 - ring[start] - ring[size] / 2)).toBeLessThan(ring[size] / 2);
+      const control = await shown(page, handle)
+        .or(page.getByLabel(handle, { exact: true }))
+        .first()
+        .boundingBox();
+      for (const [start, size] of [
+        ["x", "width"],
+        ["y", "height"],
+      ]) {
+        expect(Math.abs(control[start] + control[size] / 2 - ring[start] - ring[size] / 2)).toBeLessThan(
+          ring[size] / 2,
+        );
       }
     }).toPass();
     await expect(page.getByTestId("tour-skip")).toBeInViewport({ ratio: 1 });
@@ -36,7 +55,9 @@ test("the tour points at real controls on a small phone, asks about crash report
   await expect(page.getByTestId("tour-title")).toHaveText(STEPS[0].title);
 });
 
-test("Appearance changes open screens, sheets and the browser's bars at once, and is kept", async ({ page }) => {
+test("Appearance changes open screens, sheets and the browser's bars at once, and is kept", async ({
+  page,
+}) => {
   async function expectScheme(scheme: "light" | "dark") {
     const { text, background, surface } = palettes[scheme];
     // The Catalog is behind Settings, and changes without being opened again.
@@ -62,7 +83,10 @@ test("Appearance changes open screens, sheets and the browser's bars at once, an
   await expectScheme("dark");
   await page.getByTestId("help-settings").click();
   await page.emulateMedia({ colorScheme: "light" });
-  await expect(page.getByRole("dialog").getByRole("heading").first()).toHaveCSS("color", rgb(palettes.light.text));
+  await expect(page.getByRole("dialog").getByRole("heading").first()).toHaveCSS(
+    "color",
+    rgb(palettes.light.text),
+  );
 });
 
 test("Help finds an article from a question, and offers a way on when nothing matches", async ({ page }) => {

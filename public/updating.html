@@ -11,7 +11,14 @@
     <link rel="icon" href="data:," />
     <title>Hat Mockup</title>
   </head>
-  <body style="margin-top: 45vh; text-align: center; font-family: system-ui; background: light-dark(#f3efe6, #181512)">
+  <body
+    style="
+      margin-top: 45vh;
+      text-align: center;
+      font-family: system-ui;
+      background: light-dark(#f3efe6, #181512);
+    "
+  >
     Updating…
     <script type="module">
       const reopen = () => location.replace("/");

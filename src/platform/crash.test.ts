@@ -29,12 +29,17 @@ test("the SDK keeps no trail, reports a Hermes stack without its message, and is
   void setCrashReports(true);
   reportError(error);
   await setCrashReports(true);
-  expect(Sentry.init.mock.calls).toEqual([[expect.objectContaining({ dsn: DSN, maxBreadcrumbs: 0, sendDefaultPii: false })]]);
+  expect(Sentry.init.mock.calls).toEqual([
+    [expect.objectContaining({ dsn: DSN, maxBreadcrumbs: 0, sendDefaultPii: false })],
+  ]);
   expect(Sentry.captureException.mock.calls).toEqual([[error]]);
 
   const send = () =>
     Sentry.init.mock.lastCall[0].beforeSend(
-      { exception: { values: [{ type: "TypeError", value: error.message }] }, extra: { name: "Quillfeather" } },
+      {
+        exception: { values: [{ type: "TypeError", value: error.message }] },
+        extra: { name: "Quillfeather" },
+      },
       { originalException: error },
     );
   expect(JSON.stringify(send())).not.toContain("Quillfeather");

@@ -23,7 +23,9 @@ let server: LoopbackServer;
 beforeEach(freshPhone);
 afterEach(() => server?.close());
 
-const flush = async (timeoutMs = 60_000) => [...(await flushOutbox(httpSink(server.url, timeoutMs))).values()];
+const flush = async (timeoutMs = 60_000) => [
+  ...(await flushOutbox(httpSink(server.url, timeoutMs))).values(),
+];
 const received = async () => (await server.messages()).map(({ message }) => message);
 const queued = async () => (await readRows("outbox")).length;
 

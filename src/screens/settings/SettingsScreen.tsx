@@ -117,12 +117,12 @@ export default function SettingsScreen(): ReactNode {
         <View ref={tourTarget("settings-help")} collapsable={false}>
           <QuickStartRow />
         </View>
-          <ListRow
-            icon={BookOpen}
-            title="Help articles"
-            onPress={() => navigation.navigate("Help")}
-            testID="settings-help"
-          />
+        <ListRow
+          icon={BookOpen}
+          title="Help articles"
+          onPress={() => navigation.navigate("Help")}
+          testID="settings-help"
+        />
         <ListRow icon={Signpost} title="Replay tour" onPress={replayTour} testID="settings-tour" />
         <ListRow
           icon={MessageSquare}
@@ -148,7 +148,12 @@ export default function SettingsScreen(): ReactNode {
             />
           }
         />
-        <ListRow icon={ShieldCheck} title="What stays on this device" onPress={() => setExplaining(true)} testID="settings-privacy" />
+        <ListRow
+          icon={ShieldCheck}
+          title="What stays on this device"
+          onPress={() => setExplaining(true)}
+          testID="settings-privacy"
+        />
         {explaining && <HelpSheet article="privacy" onClose={() => setExplaining(false)} />}
       </Section>
 

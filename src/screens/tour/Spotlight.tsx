@@ -48,7 +48,16 @@ export function Spotlight({ target, onTargetPress, children }: Props): ReactNode
           },
         ]}
       >
-        {target && <Tappable aria-hidden tabIndex={-1} label="Next" onPress={onTargetPress} style={styles.ring} testID="tour-ring" />}
+        {target && (
+          <Tappable
+            aria-hidden
+            tabIndex={-1}
+            label="Next"
+            onPress={onTargetPress}
+            style={styles.ring}
+            testID="tour-ring"
+          />
+        )}
       </View>
       <View
         // Takes the first focus, which would otherwise ring Skip.

@@ -61,7 +61,8 @@ export const STEPS: [Step, ...Step[]] = [
   },
   {
     title: "Help is built in",
-    message: "Watch a whole job in the Quick Start video, search the articles, or tap the question mark on a screen.",
+    message:
+      "Watch a whole job in the Quick Start video, search the articles, or tap the question mark on a screen.",
     tab: "Settings",
     targets: ["settings-help", "tab-settings"],
   },
