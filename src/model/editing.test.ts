@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { withArch } from "./arches";
 import {
   plainText,
   withFittedText,
@@ -16,18 +17,22 @@ import { withFill, withMaterial, withSheet } from "./finishes";
 import { endRun, record, redo, startHistory, undo } from "./history";
 import { withLayout } from "./layoutEdits";
 import { LAYOUTS } from "./layouts";
-import { newPatch } from "./newMockup";
+import { newPatch, starterMockup } from "./newMockup";
 import { edgeIn } from "./outline";
 import { parseHex, SHEETS, showsOn, THREADS } from "./palettes";
 import { MATERIALS, patchDesignSchema } from "./patch";
 import { ownWording } from "./sampleWording";
-import { cornersOf, withCorners, withPreset, withSize } from "./shapeEdits";
+import { cornersOf, withContour, withCorners, withDrawnOutline, withPreset, withSize } from "./shapeEdits";
 import { SHAPES } from "./shapes";
 import { areaOf, liesApart, liesInside } from "./sides";
 
 const seeded = { seed: 112, numRuns: 50 };
 const measure = ({ content }) => ({ width: content.length * 0.9, top: -0.5, bottom: 0.5 });
 const blank = newPatch({ id: "patch", now: "2026-01-01T00:00:00.000Z" });
+const starter = starterMockup(
+  { id: "mockup", now: blank.createdAt },
+  { hatModelId: "hat", colorwayId: "black" },
+);
 const badge = { shades: ["#202020", "#e0e0e0"], threshold: 0.5, invert: false, lightShare: 0.4 };
 const white = { shades: ["#ffffff", "#ffffff"], threshold: 0.5, invert: true, lightShare: 1 };
 const black = { shades: ["#000000", "#000000"], threshold: 0.5, invert: false, lightShare: 0 };
@@ -105,6 +110,38 @@ describe("outlines", () => {
     expect(outlineProblem([...ring([1, 1, 1, 1]), [1, 0]])).not.toBeNull();
   });
 
+  test("a traced contour may end where it began, and one that cannot be cut says what to change", () => {
+    const traced = ring(Array(12).fill(1));
+    expect(withContour(blank, [...traced, traced[0]], 0.2).outline).toHaveLength(12);
+    expect(() => withContour(blank, ring(Array(12).fill(3.2)), 0.2)).toThrow(/Make the art smaller/);
+    expect(() => withContour(blank, ring(Array(12).fill(0.2)), 0.2)).toThrow(/widen the margin/);
+  });
+
+  test("any points at all are either refused or make a patch that can be stored and rounded", () => {
+    const sixteenths = fc.integer({ min: -48, max: 48 }).map((count) => count / 16);
+    const points = fc.array(fc.tuple(sixteenths, sixteenths), { minLength: 3, maxLength: 6 });
+    fc.assert(
+      fc.property(points, fc.constantFrom(0, 0.2, 1), (corners, radiusIn) => {
+        fc.pre(outlineProblem(corners) === null);
+        const patch = withDrawnOutline(starter.patch, corners, radiusIn, measure);
+        expect(patchDesignSchema.safeParse(patch).error).toBeUndefined();
+        expect(edgeIn(patch).flat().every(Number.isFinite)).toBe(true);
+        expect(outlineProblem(cornersOf(patch))?.kind).not.toBe("crossing");
+      }),
+      seeded,
+    );
+  });
+
+  test("a smaller drawn outline brings the art inside it", () => {
+    const diamond = [
+      [0, -1],
+      [1.25, 0],
+      [0, 1],
+      [-1.25, 0],
+    ];
+    expectTidy(withDrawnOutline(worded(worded(blank)), diamond, 0, measure));
+  });
+
   test("thinning a jagged contour never makes it cross", () => {
     fc.assert(
       fc.property(fc.array(radius, { minLength: 41, maxLength: 90 }), (radii) => {
@@ -156,6 +193,42 @@ describe("art", () => {
     const larger = withPreset(patch, SHAPES[0], [4.5, 3], measure);
     expect(larger.logo.scale).toBeCloseTo(patch.logo.scale);
     expect(larger.texts[0].size).toBeCloseTo(patch.texts[0].size * 1.5, 1);
+  });
+
+  test("sample lines give way to a logo, and a line that was typed over does not", () => {
+    const addLogo = (to) => withNewLogo(to, file(), badge, measure);
+    expect(addLogo(starter.patch).texts).toEqual([]);
+    const typed = withFittedText(starter.patch, starter.patch.texts[0].id, { content: "BAR SEVEN" }, measure);
+    expect(addLogo(typed).texts.map((text) => text.content)).toEqual(["BAR SEVEN"]);
+    expectTidy(addLogo(typed));
+  });
+
+  test.each([1, -1])("a line arched %i follows the edge of a circle, and stays inside any shape", (way) => {
+    const arched = (shape) =>
+      withArch(worded(withPreset(blank, shape, shape.sizes[0], measure)), "t0", way, measure);
+    const { texts, heightIn } = arched(SHAPES.find(({ id }) => id === "circle"));
+    expect((0.5 - texts[0].y) * heightIn).toBeCloseTo(1 / texts[0].arch, 1);
+    for (const shape of SHAPES) expectTidy(arched(shape));
+  });
+
+  test("wherever a gesture leaves a layer, its center is on the patch and the patch can be stored", () => {
+    const far = fc.double({ min: -1000, max: 1000, noNaN: true });
+    const move = fc.record({
+      x: far,
+      y: far,
+      rotation: far,
+      sizeFactor: fc.double({ min: 0.15, max: 6, noNaN: true }),
+    });
+    const start = withNewLogo(withArch(worded(blank), "t0", 1, measure), file(), badge, measure);
+    fc.assert(
+      fc.property(fc.array(fc.tuple(fc.constantFrom("t0", "logo"), move)), (moves) => {
+        const patch = moves.reduce((to, [id, moved]) => withLayerMoved(to, id, moved), start);
+        expect(patchDesignSchema.safeParse(patch).error).toBeUndefined();
+        for (const { x, y } of [patch.logo, ...patch.texts])
+          expect(Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5))).toBeLessThanOrEqual(0.5);
+      }),
+      seeded,
+    );
   });
 
   test("wording is cut at 40 characters and not inside one", () => {

@@ -13,6 +13,8 @@ import { findShape, presetOutline, type ShapePreset, type Size } from "./shapes"
 /** The least that the art as a whole is shrunk to, for a preset and for a drawn outline. */
 const LEAST_AS_ONE = 0.72;
 const LEAST_IN_DRAWN = 0.25;
+/** A traced line ends where it began, and a corner that adds less than this is such a repeat. */
+const SLIVER_SQUARE_IN = 0.0004;
 
 // The user drew no points here, so the advice is about what they can change.
 const CONTOUR_PROBLEMS: Partial<Record<OutlineProblem["kind"], string>> = {
@@ -166,7 +168,7 @@ export function withDrawnOutline(
 
 /** Cuts the patch along a traced contour, whose corners are rounded as far as the margin allows. */
 export function withContour(patch: PatchDesign, contour: Point[], marginIn: number): PatchDesign {
-  const corners = withFewerPoints(simplified(contour, 0.01), MAX_OUTLINE_POINTS);
+  const corners = withFewerPoints(simplified(contour, 0.01), MAX_OUTLINE_POINTS, SLIVER_SQUARE_IN);
   const problem = outlineProblem(corners);
   if (problem) throw new Error(CONTOUR_PROBLEMS[problem.kind] ?? CONTOUR_TOO_INTRICATE);
   return withCorners(patch, corners, marginIn);

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+import { Platform, type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
 import { Text } from "./Text";
 import { makeStyles, useColors, useScheme } from "./theme";
@@ -21,6 +21,13 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextFieldRef>;
 }
 
+/** React Native Web selects only on a timer, for Safari's sake, which on a busy page takes in what was typed meanwhile. */
+function selectAll(input: HTMLInputElement): void {
+  const { value } = input;
+  input.select();
+  setTimeout(() => input.value === value && document.activeElement === input && input.select());
+}
+
 export function TextField(props: TextFieldProps): ReactNode {
   const {
     label,
@@ -33,6 +40,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     style,
     onFocus,
     onBlur,
+    selectTextOnFocus,
     ...rest
   } = props;
   const styles = useStyles();
@@ -56,7 +64,10 @@ export function TextField(props: TextFieldProps): ReactNode {
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[styles.input, rest.multiline && styles.multiline, style]}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== "web"}
           onFocus={(event) => {
+            if (selectTextOnFocus && Platform.OS === "web")
+              selectAll(event.target as unknown as HTMLInputElement);
             setFocused(true);
             onFocus?.(event);
           }}
