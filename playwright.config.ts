@@ -10,6 +10,9 @@ export default defineConfig({
   workers: 1,
   timeout: 300_000,
   reporter: "list",
+  // A missing picture fails every run, and is written only by `npm run golden`.
+  updateSnapshots: "none",
+  snapshotPathTemplate: "e2e/golden/{arg}{ext}",
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -38,13 +38,16 @@ export async function loadLogo(layer: LogoLayer): Promise<Logo> {
   return { layer, bytes: file.bytes };
 }
 
-/** The visible part, no larger than can be painted. It is cached, and is to be used before the next `await`. */
+/**
+ * The visible part, no larger than can be painted, and premultiplied so that the color of clear pixels never
+ * bleeds into an edge. It is cached, and is to be used before the next `await`.
+ */
 export const visiblePart = ({ layer: { fileUri, visible }, bytes }: Logo): SkImage =>
   decoded(JSON.stringify([fileUri, visible]), () =>
     scoped((keep) => {
       const file = keep(decodeImage(bytes));
       if (Math.max(visible.width, visible.height) > MAX_PAINT_PX)
-        return shrink(keep(rasterCopy(file)), visible, MAX_PAINT_PX);
+        return rasterCopy(keep(shrink(keep(rasterCopy(file)), visible, MAX_PAINT_PX)));
       const { x, y, width, height } = visible;
       const wanted = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
       const data = file.readPixels(x, y, wanted) as Uint8Array | null;

@@ -1,5 +1,6 @@
 import type { SkCanvas, SkRect } from "@shopify/react-native-skia";
 
+import { clamp } from "@/model/clamp";
 import type { Point } from "@/model/fields";
 import { paintPixels } from "@/render/logo/raster";
 import { pause } from "@/render/pause";
@@ -29,8 +30,8 @@ export interface Regions {
 /** Clear cells all around, so that nothing that walks the grid can leave it. */
 const MARGIN_CELLS = 5;
 
-/** A cell nearer than this to its color, as a squared distance, is that color and no blend. */
-const TRUE_COLOR = 0.004;
+/** A cell this near to a mix of the colors on its two sides, as a squared distance, is only their blend. */
+const BLEND_TOLERANCE = 0.01;
 
 const colorAt = (pixels: Uint8Array, cell: number): Rgb => [
   pixels[cell * 4]! / 255,
@@ -55,13 +56,18 @@ function labelsOf(pixels: Uint8Array, palette: Rgb[]): Uint8Array {
 
 /** Where two colors meet, their blend may be nearest to a third, which would be sewn as a line between them. */
 function dropBlends(labels: Uint8Array, pixels: Uint8Array, width: number, palette: Rgb[]): void {
-  const offBy = (cell: number, label: number): number =>
-    colorDistance(palette[label - 1]!, colorAt(pixels, cell));
   function settle(cell: number, step: number): void {
-    const before = labels[cell - step]!;
-    const after = labels[cell + step]!;
-    if (before === 0 || after === 0 || before === after || offBy(cell, labels[cell]!) < TRUE_COLOR) return;
-    labels[cell] = offBy(cell, before) < offBy(cell, after) ? before : after;
+    const [before, after] = [labels[cell - step]!, labels[cell + step]!];
+    if (before === 0 || after === 0 || before === after) return;
+    const [from, to, color] = [palette[before - 1]!, palette[after - 1]!, colorAt(pixels, cell)];
+    const [fromCell, toCell, apart] = [
+      colorDistance(from, color),
+      colorDistance(to, color),
+      colorDistance(from, to),
+    ];
+    const share = clamp((fromCell - toCell + apart) / (2 * apart), 0, 1);
+    const mix = from.map((channel, index) => channel + (to[index]! - channel) * share) as Rgb;
+    if (colorDistance(mix, color) < BLEND_TOLERANCE) labels[cell] = share < 0.5 ? before : after;
   }
   for (let cell = 2 * width; cell < labels.length - 2 * width; cell++) {
     const label = labels[cell];
