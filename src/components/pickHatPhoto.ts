@@ -14,7 +14,9 @@ type PhotoSource = "camera" | "gallery";
 async function photoEdit(source: PhotoSource): Promise<((mockup: Mockup) => Mockup) | null> {
   const file = await pickImage(source);
   if (!file) return null;
-  const { bytes, width, height } = await file.convert("jpg", FULL_DETAIL.sizePx);
+  const { bytes, width, height } = await file
+    .convert("jpg", FULL_DETAIL.sizePx)
+    .finally(() => file.discard());
   const name = await images.put(bytes, "jpg").catch((error: unknown) => {
     throw new Error(saveErrorMessage(error), { cause: error });
   });

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 
@@ -51,6 +51,9 @@ export const picker: Picker = {
       sizeBytes: file.size,
       read: () => file.bytes(),
       convert: (format, maxSidePx) => convert(uri, format, maxSidePx),
+      discard() {
+        if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+      },
     };
   },
 };

@@ -14,6 +14,8 @@ export interface PickedImage {
    * none of its metadata.
    */
   convert(format: "png" | "jpg", maxSidePx: number): Promise<UprightImage>;
+  /** Deletes the copy that the picker made, which still has its location data. The user's own file stays. */
+  discard(): void;
 }
 
 export type ImageSource = "camera" | "gallery" | "files";

@@ -36,6 +36,8 @@ export const picker: Picker = {
       sizeBytes: file.size,
       read: async () => new Uint8Array(await file.arrayBuffer()),
       convert: (format, maxSidePx) => convert(file, format, maxSidePx),
+      // A browser makes no copy.
+      discard() {},
     };
   },
 };

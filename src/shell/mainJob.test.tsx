@@ -11,6 +11,7 @@ import * as baker from "@/render/patch/bakePatch";
 import { FULL_DETAIL, QUICK_DETAIL } from "@/render/scene/loadScene";
 import { editorMockup, editorSession } from "@/store/editorSession";
 
+import { plainFunctions } from "../../jest/worklets";
 import { App } from "./App";
 
 const PATIENT = { timeout: 90_000, interval: 250 };
@@ -22,17 +23,6 @@ const settled = () =>
 jest.spyOn(thumbnails, "requestDrawn").mockReturnValue(() => {});
 Object.assign(FULL_DETAIL, { sizePx: 96, pxPerIn: 16 });
 Object.assign(QUICK_DETAIL, { sizePx: 96, pxPerIn: 16 });
-
-/** The functions that a worklet can reach and that are not worklets themselves. */
-function plainFunctions(worklet, seen = new Set()) {
-  if (seen.has(worklet)) return [];
-  seen.add(worklet);
-  return Object.entries(worklet.__closure ?? {}).flatMap(([name, value]) => {
-    if (value === undefined) return [`${name} is undefined`];
-    if (typeof value !== "function") return [];
-    return value.__workletHash ? plainFunctions(value, seen) : [value.name || name];
-  });
-}
 
 test("a hat is picked, decorated, dragged, saved, reopened and exported", async () => {
   await render(<App />);

@@ -1,0 +1,1 @@
+exports.setStringAsync = jest.fn(async () => true);
