@@ -152,7 +152,7 @@ test("the AI handoff downloads three images and copies the edited prompt", async
   page.on("download", (file) => files.push(file));
   await page.getByTestId("handoff-share").click();
   await expect
-    .poll(() => files.map((file) => file.suggestedFilename()).sort())
+    .poll(() => files.map((file) => file.suggestedFilename()).sort((a, b) => a.localeCompare(b)))
     .toEqual(["image-1-mockup.png", "image-2-patch.png", "image-3-logo.png"]);
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(prompt);
   const logo = await readFile(await files.find((file) => file.suggestedFilename().includes("logo")).path());

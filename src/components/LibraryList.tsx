@@ -96,8 +96,8 @@ export function LibraryList({ entries, empty, searchLabel, columns = 1, ...actio
         testID="library-search"
       />
       <FlashList
-        // A new search starts at the top.
-        key={`${columns} ${searched}`}
+        // A new search starts at the top, and so does a change, which moves its record there.
+        key={`${columns} ${searched} ${entries[0]!.id}`}
         data={found}
         numColumns={columns}
         keyExtractor={({ id }) => id}

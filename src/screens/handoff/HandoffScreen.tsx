@@ -113,7 +113,7 @@ export default function HandoffScreen({ navigation, route }: ScreenProps<"Handof
             >
               <DrawnImage
                 cacheKey={`${route.key} ${subject}`}
-                draw={() => draw(TILE_PX)}
+                draw={() => draw(TILE_PX, true)}
                 label={`Image ${index + 1}, the ${subject}`}
                 style={styles.fill}
                 testID={`handoff-${subject}`}

@@ -34,7 +34,7 @@ test("describes the hat and the patch as they are, and not the customer", () => 
   const prompt = promptFor(mockup, "angled", "in");
   expect(line(prompt, "Hat")).toMatch(/Richardson 112 .*Heather Grey\/Black.*three-quarter/);
   expect(line(prompt, "Patch")).toContain(
-    "rounded rectangle embroidered patch, 1.5 × 1 in, in navy (#1a2b4d)",
+    "embroidered, rounded rectangle shape, 1.5 × 1 in, in navy (#1a2b4d)",
   );
   expect(line(prompt, "Border")).toMatch(/merrow.*gold/);
   expect(line(prompt, "Stitching")).toContain("two rows of red");

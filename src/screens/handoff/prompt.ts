@@ -74,7 +74,7 @@ function patchWords(patch: PatchDesign, { scale }: Placement, units: Units): str
     patch.material === "leather" ? [...LEATHERS, ...THREADS] : THREADS,
   );
   const size = formatSize(patch.widthIn * scale, patch.heightIn * scale, units);
-  return `${shape} ${name} patch, ${size}, in ${color}, with ${look}.`;
+  return `${name}, ${shape} shape, ${size}, in ${color}, with ${look}.`;
 }
 
 function borderWords(patch: PatchDesign): string {

@@ -10,7 +10,7 @@ import { surfaceOf } from "@/render/surfaces";
 export interface Reference {
   subject: "mockup" | "patch" | "logo";
   label: string;
-  draw(this: void, sizePx: number): Promise<Uint8Array>;
+  draw(this: void, sizePx: number, hurried?: boolean): Promise<Uint8Array>;
 }
 
 /** Image apps scale larger pictures down, and some refuse them. */
@@ -26,7 +26,7 @@ export function referencesOf(mockup: Mockup, angle: Angle): Reference[] {
     {
       subject: "mockup",
       label: "Mockup",
-      draw: (sizePx) => mockupPicture(mockup, angle, { ...studio, sizePx }),
+      draw: (sizePx, hurried) => mockupPicture(mockup, angle, { ...studio, sizePx, hurried }),
     },
     { subject: "patch", label: "Patch", draw: (sizePx) => patchPicture(patch, { ...studio, sizePx, scale }) },
   ];

@@ -7,7 +7,7 @@ import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { type ReactNode, useCallback, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { hatLabel } from "@/catalog/hats";
@@ -33,6 +33,7 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<"Previe
   const { patch } = mockup;
   const units = useSetting("units");
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const focused = useIsFocused();
   const stage = useRef<PreviewControls>(null);
   const [angle, setAngle] = useState(route.params.angle);
@@ -114,7 +115,7 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<"Previe
             </View>
           </View>
           {chrome && (
-            <View style={[styles.plate, styles.foot]}>
+            <View style={[styles.plate, styles.foot, window.width > window.height && styles.aside]}>
               <View style={styles.words}>
                 <Text variant="strong" role="heading" numberOfLines={2} centered>
                   {mockup.photoFit ? mockup.title || "Hat photo" : hatLabel(mockup)}
@@ -152,5 +153,7 @@ const styles = StyleSheet.create({
   plate: { borderRadius: radius.control, backgroundColor: `${stage}eb` },
   faint: { opacity: 0.35 },
   foot: { alignSelf: "center", alignItems: "center", maxWidth: "100%" },
+  // On a wide screen the hat takes all of the height.
+  aside: { alignSelf: "flex-start" },
   words: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -46,6 +46,8 @@ interface Props {
 
 /** Zoomed in, the patch is baked again with its threads and grain drawn at this many times an export's detail. */
 const CLOSE_UP = 2.2;
+/** Of the height, above and below. It tells only on a screen that is wider than the picture. */
+const MARGIN_SHARE = 0.08;
 const WHEEL_PX_PER_DOUBLING = 300;
 
 /** The hat at the size of its parent, to be looked at and not edited. */
@@ -78,7 +80,10 @@ export function PreviewStage({ mockup, angle, zoomed, onZoom, onSwipe, onTap, re
 
   const surface = surfaceOf(mockup, angle);
   useEffect(() => {
-    if (view) scheduleOnUI(fitTo, { home: wholeCamera(surface, view), view, frame: surface.frame });
+    if (!view) return;
+    const margin = view.height * MARGIN_SHARE;
+    const whole = wholeCamera(surface, { ...view, height: view.height - 2 * margin });
+    scheduleOnUI(fitTo, { home: { ...whole, y: whole.y + margin }, view, frame: surface.frame });
   }, [fitTo, surface, view]);
   const { camera } = rig;
   useAnimatedReaction(
