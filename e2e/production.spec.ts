@@ -1,6 +1,13 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
 import { chooseFile, download, expect, launch, openHat, ringLogo, stageSettled, test } from "./app";
+
+async function seriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.filter(({ impact }) => impact === "serious" || impact === "critical").map(({ id }) => id);
+}
 
 test("a logo texted as a JPEG becomes a cut file", async ({ page }) => {
   await launch(page);
@@ -25,6 +32,7 @@ test("a logo texted as a JPEG becomes a cut file", async ({ page }) => {
   await expect.poll(alphaInMiddle).toBe(255);
   await page.getByTestId("cutout-undo").click();
   await expect.poll(alphaInMiddle).toBe(0);
+  expect(await seriousViolations(page)).toEqual([]);
   await page.getByTestId("cutout-done").click();
   await expect(page.getByTestId("logo-preview")).toBeVisible();
 
@@ -37,4 +45,31 @@ test("a logo texted as a JPEG becomes a cut file", async ({ page }) => {
   expect(/fill="#000000".* d="(.*)"/.exec(svg)![1].match(/M/g)).toHaveLength(2);
   const pdf = await download(page.getByTestId("export-vendor-sheet"));
   expect(pdf.bytes.toString("latin1", 0, 5)).toBe("%PDF-");
+});
+
+test("a check appears quietly, its fix clears it, and Undo takes the fix back", async ({ page }) => {
+  await launch(page);
+  await openHat(page);
+  await page.getByTestId("panel-text").click();
+  await page.getByTestId("text-content").fill("NORTHERN IDAHO TIMBER AND SUPPLY");
+  await page.getByTestId("text-remove-samples").click();
+  await stageSettled(page);
+  const badge = page.getByTestId("patch-checks");
+  await expect(badge).toHaveCount(0);
+
+  await page.getByTestId("panel-patch").click();
+  await page.getByTestId("material-embroidered").click();
+  await badge.click();
+  await expect(page.getByText("Text is too small")).toBeVisible();
+  expect(await seriousViolations(page)).toEqual([]);
+  await page.getByRole("button", { name: "Change to woven" }).click();
+  await expect(page.getByText("Nothing stands in the way")).toBeVisible();
+  await page.getByTestId("sheet-close").click();
+  await expect(badge).toHaveCount(0);
+  await page.getByTestId("undo").click();
+  await expect(badge).toBeVisible();
+
+  await page.getByTestId("export").click();
+  await expect(page.getByTestId("export-vendor-sheet")).toBeVisible();
+  await expect(page.getByTestId("export-cut-file")).toHaveCount(0);
 });

@@ -1,5 +1,6 @@
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { lazy, type ReactNode, Suspense, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { LOGO_PROBLEMS, type LogoProblem, MAX_FILE_BYTES } from "@/model/logoFile";
 import type { LogoLayer } from "@/model/patch";
@@ -13,6 +14,7 @@ import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { useTask } from "@/ui/useTask";
 
+import { HelpButton } from "./HelpButton";
 import { pickImage } from "./pickImage";
 
 const RemoveBackground = lazy(() => import("./removeBackground/RemoveBackground"));
@@ -57,16 +59,21 @@ export function useLogoImport(onLogo: (logo: PickedLogo) => void): LogoImport {
     },
     notice: refused && (
       <Notice tone="danger" message={LOGO_PROBLEMS[refused.problem].message} testID="logo-error">
-        {refused.problem === "hasBackground" ? (
-          <Button
-            icon={WandSparkles}
-            label="Remove background"
-            onPress={() => setRemoving(true)}
-            testID="logo-remove-background"
-          />
-        ) : (
-          <Text variant="caption">{LOGO_PROBLEMS[refused.problem].advice}</Text>
-        )}
+        <View style={styles.wayOn}>
+          <View style={styles.fill}>
+            {refused.problem === "hasBackground" ? (
+              <Button
+                icon={WandSparkles}
+                label="Remove background"
+                onPress={() => setRemoving(true)}
+                testID="logo-remove-background"
+              />
+            ) : (
+              <Text variant="caption">{LOGO_PROBLEMS[refused.problem].advice}</Text>
+            )}
+          </View>
+          <HelpButton article="logo-files" />
+        </View>
         {removing && (
           <Suspense>
             <RemoveBackground file={refused.file} onDone={accept} onClose={() => setRemoving(false)} />
@@ -76,3 +83,8 @@ export function useLogoImport(onLogo: (logo: PickedLogo) => void): LogoImport {
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  wayOn: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+});
