@@ -276,6 +276,20 @@ test("the hat keeps half of a small phone, the keyboard can do the job, and axe 
   expect((await page.getByTestId("editor-canvas").boundingBox()).height).toBeGreaterThanOrEqual(320);
   await audit();
 
+  // A phone's browser shows that its keyboard is up by a visual viewport that is lower than the page.
+  await page.getByTestId("text-content").focus();
+  await page.evaluate(() => {
+    Object.defineProperty(visualViewport, "height", { value: 640 - 260, configurable: true });
+    visualViewport.dispatchEvent(new Event("resize"));
+  });
+  await expect(page.getByTestId("panel-text")).toBeHidden();
+  await expect(page.getByTestId("text-content")).toBeFocused();
+  await expect(page.getByTestId("text-content")).toBeInViewport({ ratio: 1 });
+  const dock = await page.getByTestId("editor-dock").boundingBox();
+  expect(dock.y + dock.height).toBe(640 - 260);
+  expect((await page.getByTestId("editor-canvas").boundingBox()).height).toBeGreaterThan((640 - 260) / 2);
+  await page.evaluate(() => delete visualViewport.height);
+
   // Beside the stage a panel shows all of its tools at once.
   await page.setViewportSize({ width: 900, height: 500 });
   await page.emulateMedia({ colorScheme: "dark" });

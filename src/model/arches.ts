@@ -37,8 +37,15 @@ export function withArch(patch: PatchDesign, id: string, way: ArchWay, measure: 
   const inset = room.marginIn + 0.03 + size * ((way > 0 ? -top : bottom) + (text.outline?.width ?? 0));
   const arch = way / Math.max(1 / MAX_ARCH, edgeRadius - inset);
 
-  const atEdge = { arch, x: 0.5, y: 0.5 - (way * (reach - inset)) / patch.heightIn, rotation: 0 };
-  const least = { ...text, ...atEdge, size: Math.max(MIN_TEXT_IN, Math.min(size, text.size) * 0.6) };
-  const free = fitsIn({ ...room, marginIn: 0 }, textFootprint(least, patch, measure));
-  return withFittedText(patch, id, free ? { ...atEdge, fitSize: text.fitSize && size } : { arch }, measure);
+  const least = Math.max(MIN_TEXT_IN, Math.min(size, text.size) * 0.6);
+  // A pointed top has room only some way down.
+  const atEdge = [1, 0.8, 0.6]
+    .map((share) => ({
+      arch,
+      x: 0.5,
+      y: 0.5 - (way * (reach - inset) * share) / patch.heightIn,
+      rotation: 0,
+    }))
+    .find((pose) => fitsIn(room, textFootprint({ ...text, ...pose, size: least }, patch, measure)));
+  return withFittedText(patch, id, atEdge ? { ...atEdge, fitSize: text.fitSize && size } : { arch }, measure);
 }

@@ -31,6 +31,8 @@ export function handleOf(layer: ArtLayer, patch: PatchDesign): Handle {
     // Text too long for its circle is set on a wider one.
     arch: Math.sign(band.arch) * Math.min(Math.abs(band.arch), (2 * Math.PI) / band.lengthIn),
   });
+  // The right end, on the outer side of an arch.
+  const knob = ring[ring.length / 2 - (band.arch > 0 ? 1 : 0)]!;
   const { id, center, rotation } = layer;
-  return { id, center, rotation, ring, area: areaOf(ring), knob: ring[ring.length / 2]! };
+  return { id, center, rotation, ring, area: areaOf(ring), knob };
 }

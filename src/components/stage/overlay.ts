@@ -29,13 +29,13 @@ type Pen = [color: string, width: number][];
 
 const STEP_IN = 0.3;
 const GUIDE_OVERRUN_IN = 0.35;
-const SHADE = "#00000066";
+const SHADE = "#00000099";
 const GUIDE_PEN: Pen = [
   ["#ffffff", 3.5],
   [palettes.light.accent, 1.5],
 ];
 const RING_PEN: Pen = [
-  [SHADE, 3],
+  [SHADE, 3.5],
   ["#ffffff", 1.5],
 ];
 const KNOB_PEN: Pen = [

@@ -5,7 +5,6 @@ import SwatchBook from "lucide-react-native/icons/swatch-book";
 import Type from "lucide-react-native/icons/type";
 import { memo, type ReactNode, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { clamp } from "@/model/clamp";
@@ -14,6 +13,7 @@ import type { Glyph } from "@/ui/Icon";
 import { IconTab } from "@/ui/IconTab";
 import { makeStyles } from "@/ui/theme";
 import { COLUMN_WIDTH } from "@/ui/tokens";
+import { useKeyboard } from "@/ui/useKeyboard";
 
 import { HEADER_HEIGHT } from "./EditorHeader";
 import { HatPanel } from "./HatPanel";
@@ -75,7 +75,7 @@ export function Dock(session: EditorSession): ReactNode {
   const beside = usePanelsBeside();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible) && !beside;
+  const typing = useKeyboard().open && !beside;
   const homeBar = typing ? 0 : insets.bottom;
   const half = Math.floor(window.height / 2) - insets.top - HEADER_HEIGHT;
   const resting = clamp(half, DOCK_HEIGHT.least, DOCK_HEIGHT.most + insets.bottom);

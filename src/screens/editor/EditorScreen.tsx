@@ -18,6 +18,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { makeStyles } from "@/ui/theme";
 import { toastError } from "@/ui/toast";
+import { useKeyboard } from "@/ui/useKeyboard";
 
 import { loadFacts } from "./artFacts";
 import { Dock } from "./Dock";
@@ -43,6 +44,7 @@ function onShow(session: EditorSession): EditorSession {
 function Editor({ session, onBack }: { session: EditorSession; onBack(this: void): void }): ReactNode {
   const styles = useStyles();
   const beside = usePanelsBeside();
+  const { unavoided } = useKeyboard();
   const insets = useSafeAreaInsets();
   const mockup = session.history.present;
   const unsaved = hasUnsavedChanges(session);
@@ -73,7 +75,12 @@ function Editor({ session, onBack }: { session: EditorSession; onBack(this: void
       behavior="padding"
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          marginBottom: unavoided,
+        },
       ]}
     >
       <EditorHeader mockup={mockup} angle={shown.angle} saved={!unsaved && mockup.version > 0} {...saver} />

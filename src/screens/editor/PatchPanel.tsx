@@ -15,18 +15,17 @@ import {
   type StitchType,
   usesBorderColor,
 } from "@/model/patch";
-import { closeUpOf, letteredCloseUpOf } from "@/model/swatches";
+import { closeUpOf, letteredCloseUpOf, letteredCornerOf } from "@/model/swatches";
 import { editPatch, reviseMockup } from "@/store/editorSession";
 
 import { editArt, toneOf } from "./artFacts";
 import { ColorChoice, SWATCH_ROW_HEIGHT } from "./ColorChoice";
-import { pictureOf, Tiles } from "./Tiles";
+import { groundFor, pictureOf, Tiles } from "./Tiles";
 import { Tools } from "./Tools";
 import { useSettled } from "./useSettled";
 
-const LETTERED_PX = 324;
 const SHEET_PX = 192;
-const CORNER_PX = 300;
+const CORNER_PX = 360;
 
 /** `finish` is a blank close-up of the patch, which changes only when its finish does. */
 type Choosing<Value> = { finish: PatchDesign; value: Value };
@@ -34,12 +33,12 @@ type Choosing<Value> = { finish: PatchDesign; value: Value };
 const Materials = memo(function Materials({ finish, value }: Choosing<Material>) {
   const tiles = MATERIALS.map((material) => ({
     label: MATERIAL_LABELS[material],
-    ...pictureOf(letteredCloseUpOf(withMaterial(finish, material, null)), LETTERED_PX),
+    ...pictureOf(letteredCornerOf(withMaterial(finish, material, null)), CORNER_PX),
     selected: material === value,
     onPress: () => editArt((to) => withMaterial(to, material, toneOf(to.logo))),
     testID: `material-${material}`,
   }));
-  return <Tiles tiles={tiles} leastWidth={100} tallness={0.68} />;
+  return <Tiles tiles={tiles} leastWidth={100} tallness={0.68} cornerZoom={1.3} ground={groundFor(finish)} />;
 });
 
 const Sheets = memo(function Sheets({ finish, value }: Choosing<Sheet | undefined>) {
@@ -71,7 +70,16 @@ const Borders = memo(function Borders({ finish, value }: Choosing<BorderStyle>) 
     onPress: () => editPatch((to) => withBorder(to, border)),
     testID: `border-${border}`,
   }));
-  return <Tiles tiles={tiles} leastWidth={64} tallness={1} above={SWATCH_ROW_HEIGHT} corner />;
+  return (
+    <Tiles
+      tiles={tiles}
+      leastWidth={64}
+      tallness={1}
+      above={SWATCH_ROW_HEIGHT}
+      cornerZoom={1.6}
+      ground={groundFor(finish)}
+    />
+  );
 });
 
 const Stitches = memo(function Stitches({ finish, value }: Choosing<StitchType>) {
@@ -82,7 +90,16 @@ const Stitches = memo(function Stitches({ finish, value }: Choosing<StitchType>)
     onPress: () => editPatch((to) => withStitching(to, stitch)),
     testID: `stitch-${stitch}`,
   }));
-  return <Tiles tiles={tiles} leastWidth={64} tallness={0.75} above={SWATCH_ROW_HEIGHT} corner />;
+  return (
+    <Tiles
+      tiles={tiles}
+      leastWidth={64}
+      tallness={0.75}
+      above={SWATCH_ROW_HEIGHT}
+      cornerZoom={1.6}
+      ground={groundFor(finish)}
+    />
+  );
 });
 
 function fill(hex: string, run?: string): void {

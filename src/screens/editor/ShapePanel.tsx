@@ -12,7 +12,7 @@ import { closeUpOf, swatchOf } from "@/model/swatches";
 import { editArt, loadFacts, measureText, toneOf } from "./artFacts";
 import { CustomShapeTool } from "./CustomShapeTool";
 import { SizeTool } from "./SizeTool";
-import { drawPatchTile, pictureOf, Tiles } from "./Tiles";
+import { drawPatchTile, groundFor, pictureOf, Tiles } from "./Tiles";
 import { Tools } from "./Tools";
 import { useSettled } from "./useSettled";
 
@@ -65,7 +65,7 @@ const Presets = memo(function Presets({
     onPress: () => editArt((to) => tryShape(to, shape)),
     testID: `shape-${shape.id}`,
   }));
-  return <Tiles tiles={tiles} leastWidth={62} tallness={0.85} />;
+  return <Tiles tiles={tiles} leastWidth={62} tallness={0.85} ground={groundFor(finish)} />;
 });
 
 export function ShapePanel({ mockup }: { mockup: Mockup }): ReactNode {

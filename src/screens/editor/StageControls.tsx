@@ -8,7 +8,6 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { memo, type ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { linesDown } from "@/model/artEdits";
 import type { Angle } from "@/model/hat";
@@ -21,6 +20,7 @@ import { IconButton } from "@/ui/IconButton";
 import { type Signal, useSignal } from "@/ui/signal";
 import { Text } from "@/ui/Text";
 import { space } from "@/ui/tokens";
+import { useKeyboard } from "@/ui/useKeyboard";
 
 const followUndoKeys = (): (() => void) => undoKeys.listen(undoEdit, redoEdit);
 
@@ -87,7 +87,7 @@ interface SwitchProps {
 
 /** The control for what a tap on a layer does. */
 export function LayerSwitch({ patch, selectedId, style }: SwitchProps): ReactNode {
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const typing = useKeyboard().open;
   const layers = [
     ...(patch.logo ? [{ id: LOGO_LAYER_ID, name: "Logo" }] : []),
     ...linesDown(patch).map(({ id }, index) => ({ id, name: `Line ${index + 1}` })),

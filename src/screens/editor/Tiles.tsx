@@ -4,12 +4,13 @@ import { View } from "react-native";
 import type { DrawImage } from "@/components/drawnImages";
 import { DrawnImage } from "@/components/pictures";
 import { clamp } from "@/model/clamp";
+import { isLighter } from "@/model/palettes";
 import type { PatchDesign } from "@/model/patch";
 import { patchPicture } from "@/render/pictures";
 import { Tappable } from "@/ui/Tappable";
 import { Text } from "@/ui/Text";
 import { makeStyles } from "@/ui/theme";
-import { radius, space, TOUCH_TARGET } from "@/ui/tokens";
+import { palettes, radius, space, TOUCH_TARGET } from "@/ui/tokens";
 
 import { usePanelRoom } from "./panelRoom";
 import { Strip, TOOL_PADDING, useScrollTool } from "./Tools";
@@ -35,14 +36,15 @@ interface Props {
   tallness: number;
   /** The height of the controls under the tiles, which then keep to one row. */
   above?: number;
-  /** Shows the top left of each picture, larger. */
-  corner?: boolean;
+  /** Shows the top left of each square picture, which is this many times as wide as its tile. */
+  cornerZoom?: number;
   ground?: string;
 }
 
 const GAP = space.sm;
 const MARGIN = space.lg - GAP / 2;
-const MOST_WIDTH = 150;
+const MOST_WIDTH = 180;
+const TABLET_FROM = 600;
 /** A caption and the gap under it. */
 const CAPTION_HEIGHT = 24;
 /** Of a long list, this much of the next row or tile shows, to say that there is more. */
@@ -56,20 +58,23 @@ export const pictureOf = (patch: PatchDesign, sizePx: number): TilePicture => ({
   draw: () => drawPatchTile(patch, sizePx),
 });
 
+/** The stage's tone, or a darker one behind a patch that would be lost on it. */
+export const groundFor = ({ fillColor }: PatchDesign): string =>
+  isLighter(fillColor, palettes.light.rule) ? palettes.dark.muted : palettes.light.stage;
+
 /** Tiles sized to the room that the panel has: all in view if they can be, and else opened at the chosen one. */
-export function Tiles({ tiles, leastWidth, tallness, above, corner, ground }: Props): ReactNode {
+export function Tiles({ tiles, leastWidth, tallness, above, cornerZoom, ground }: Props): ReactNode {
   const styles = useStyles();
   const room = usePanelRoom();
   const scrollTo = useScrollTool();
   const opened = useRef(false);
 
-  const inner = room.width - 2 * MARGIN;
-  const most = Math.max(1, Math.floor(inner / (leastWidth + GAP)));
+  const least = leastWidth * (room.width >= TABLET_FROM ? 1.5 : 1);
+  const most = Math.max(1, Math.floor((room.width - 2 * MARGIN) / (least + GAP)));
   const sideways = above !== undefined && !room.beside && tiles.length > most;
   const rows = sideways ? 1 : Math.ceil(tiles.length / most);
-  const even = Math.max(Math.ceil(tiles.length / rows), Math.ceil(inner / MOST_WIDTH));
-  const columns = sideways ? most + PEEK : even;
-  const pitch = inner / columns;
+  const columns = sideways ? most + PEEK : Math.ceil(tiles.length / rows);
+  const pitch = Math.min(MOST_WIDTH, (room.width - 2 * MARGIN) / columns);
 
   const spare = room.height - 2 * TOOL_PADDING - (above ?? 0) + space.xs;
   const fitting = room.beside ? Infinity : spare / (rows > 2 ? 2 + PEEK : rows) - CAPTION_HEIGHT;
@@ -82,12 +87,13 @@ export function Tiles({ tiles, leastWidth, tallness, above, corner, ground }: Pr
     opened.current = true;
   }
 
-  const side = pitch * 1.6;
+  const frame = {
+    maxWidth: sideways ? undefined : columns * pitch + 2 * MARGIN,
+    marginBottom: clamp(fitting - height, 0, above ? GAP : 0) - 2,
+  };
+  const cropped = cornerZoom && { width: pitch * cornerZoom, height: pitch * cornerZoom };
   return (
-    <View
-      onLayout={open}
-      style={{ marginTop: -2, marginBottom: clamp(fitting - height, 0, above ? GAP : 0) - 2 }}
-    >
+    <View onLayout={open} style={[styles.tiles, frame]}>
       <Strip margin={MARGIN} wraps={!sideways} chosenEnd={(chosen + 1) * pitch}>
         {tiles.map(({ cacheKey, draw, ...tile }) => (
           <Tappable
@@ -97,12 +103,7 @@ export function Tiles({ tiles, leastWidth, tallness, above, corner, ground }: Pr
             {...tile}
           >
             <View style={[styles.well, { height }, ground !== undefined && { backgroundColor: ground }]}>
-              <DrawnImage
-                cacheKey={cacheKey}
-                draw={draw}
-                keepLast
-                style={corner ? { width: side, height: side, margin: space.xs } : styles.picture}
-              />
+              <DrawnImage cacheKey={cacheKey} draw={draw} keepLast style={cropped || styles.picture} />
             </View>
             {tile.selected && <View style={[styles.ring, { height: height + 4 }]} />}
             <Text
@@ -123,6 +124,7 @@ export function Tiles({ tiles, leastWidth, tallness, above, corner, ground }: Pr
 }
 
 const useStyles = makeStyles((colors) => ({
+  tiles: { width: "100%", alignSelf: "center", marginTop: -2 },
   tile: { paddingHorizontal: GAP / 2, paddingVertical: 2 },
   well: {
     padding: space.xs,

@@ -22,7 +22,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { TextField, type TextFieldRef } from "@/ui/TextField";
 import { makeStyles } from "@/ui/theme";
-import { space } from "@/ui/tokens";
+import { space, TOUCH_TARGET } from "@/ui/tokens";
 
 import { editArt, measureText, missingIn } from "./artFacts";
 import { usePanelRoom } from "./panelRoom";
@@ -31,6 +31,8 @@ import { Inset, useScrollTool } from "./Tools";
 const NEW_WORDING = "YOUR TEXT";
 /** The count of characters shows from here on. */
 const COUNT_FROM = 25;
+/** A panel this high shows three lines and the buttons. */
+const ROOMY_FROM = 200;
 
 /** The fields on show, by their layer's id, so that Next can go from one to another. */
 type Fields = Map<string, TextFieldRef>;
@@ -81,7 +83,7 @@ const Line = memo(function Line({
   const scrollTo = useScrollTool();
   const [top, setTop] = useState(0);
   useEffect(() => {
-    if (selected && (typing || top > height - 64)) scrollTo(top);
+    if (selected && (typing || top > height - TOUCH_TARGET)) scrollTo(top);
   }, [selected, typing, top, height, scrollTo]);
 
   const length = Array.from(content ?? "").length;
@@ -146,6 +148,9 @@ export function Wording({ patch, text }: { patch: PatchDesign; text: TextLayer |
   const [firstId] = useState(newId);
   const [addedId, setAddedId] = useState<string>();
   const lines = linesDown(patch);
+  const { beside, height } = usePanelRoom();
+  // In a low panel the buttons would be out of sight under the lines, with nothing to say that they are there.
+  const low = !beside && height < ROOMY_FROM;
 
   function addLine(): void {
     const id = sampleId(newId(), NEW_WORDING);
@@ -153,9 +158,33 @@ export function Wording({ patch, text }: { patch: PatchDesign; text: TextLayer |
     write(id, NEW_WORDING);
   }
 
+  const actions = text && (
+    <Inset>
+      <View style={styles.actions}>
+        <Button
+          kind="plain"
+          icon={Plus}
+          label="Add a line"
+          disabled={lines.length >= MAX_TEXT_LAYERS}
+          onPress={addLine}
+          testID="text-add"
+        />
+        {lines.some(isSample) && ownWording(patch).length > 0 && (
+          <Button
+            kind="plain"
+            icon={Eraser}
+            label="Remove sample lines"
+            onPress={() => editArt((to) => withoutSamples(to, measureText))}
+            testID="text-remove-samples"
+          />
+        )}
+      </View>
+    </Inset>
+  );
   const shown = lines.length > 0 ? lines : [{ id: firstId, content: undefined }];
   return (
     <>
+      {low && actions}
       {shown.map((line, index) => (
         <Line
           key={line.id}
@@ -169,29 +198,7 @@ export function Wording({ patch, text }: { patch: PatchDesign; text: TextLayer |
           fields={fields}
         />
       ))}
-      {text && (
-        <Inset>
-          <View style={styles.actions}>
-            <Button
-              kind="plain"
-              icon={Plus}
-              label="Add a line"
-              disabled={lines.length >= MAX_TEXT_LAYERS}
-              onPress={addLine}
-              testID="text-add"
-            />
-            {lines.some(isSample) && ownWording(patch).length > 0 && (
-              <Button
-                kind="plain"
-                icon={Eraser}
-                label="Remove sample lines"
-                onPress={() => editArt((to) => withoutSamples(to, measureText))}
-                testID="text-remove-samples"
-              />
-            )}
-          </View>
-        </Inset>
-      )}
+      {!low && actions}
     </>
   );
 }

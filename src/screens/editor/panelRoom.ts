@@ -22,10 +22,10 @@ export const PanelRoomContext = createContext<PanelRoom>({
 
 export const usePanelRoom = (): PanelRoom => useContext(PanelRoomContext);
 
-/** A window this wide and lower than it is wide, such as a phone on its side, has no height to share. */
-const LANDSCAPE_FROM = 640;
+/** A phone on its side has no height to share. */
+const ON_ITS_SIDE = { leastWidth: 640, mostHeight: 480 };
 
 export function usePanelsBeside(): boolean {
   const { width, height } = useWindowDimensions();
-  return useIsWide() || (width >= LANDSCAPE_FROM && width > height);
+  return useIsWide() || (width >= ON_ITS_SIDE.leastWidth && height <= ON_ITS_SIDE.mostHeight);
 }
