@@ -7,7 +7,7 @@ export interface Lease<Value> {
 export interface Leases<Value> {
   /** The value for this subject and variant, made if need be. */
   take(subject: string, variant: string, make: () => Promise<Value>): Promise<Lease<Value>>;
-  /** The largest finished variant of this subject, if there is any. */
+  /** The largest finished variant of this subject, and of equals the last used, if there is any. */
   takeAny(subject: string): Lease<Value> | undefined;
 }
 
@@ -69,6 +69,7 @@ export function createLeases<Value>(
     },
     takeAny(subject) {
       const [largest] = [...entries]
+        .reverse()
         .filter(([, entry]) => entry.made && entry.subject === subject)
         .sort(([, a], [, b]) => b.made!.pixels - a.made!.pixels);
       if (!largest) return undefined;

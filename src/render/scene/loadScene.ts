@@ -14,7 +14,7 @@ import type { Scene, Sprite } from "./draw";
 import { createLeases, gathered, type Hold, type Lease, owned } from "./leases";
 import { meshOf } from "./mesh";
 import { photoLight } from "./photoLight";
-import { leaseAnyFace, leaseFace, leaseShadow } from "./sprites";
+import { leaseAnyFace, leaseAnyShadow, leaseFace, leaseShadow } from "./sprites";
 
 export interface Detail {
   /** The longer side of the hat's or photo's image. */
@@ -85,7 +85,7 @@ async function spritesOf(
     lean: leanOf(mockup, surface, placement),
     thicknessIn: face.thicknessIn,
   };
-  return [hold(await leaseShadow(patch, stance)), face];
+  return [hold((detail.hurried && leaseAnyShadow(patch)) || (await leaseShadow(patch, stance))), face];
 }
 
 /** Loads and bakes all that `draw` needs. A hat that lacks the angle is shown from the front. */

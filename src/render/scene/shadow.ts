@@ -5,7 +5,7 @@ import type { PatchDesign } from "@/model/patch";
 import { turned } from "@/model/polygon";
 import type { PatchLayer } from "@/render/layers";
 import { ringsPath } from "@/render/patch/edges";
-import { dimmed, fillPaint, rgbOf } from "@/render/patch/paints";
+import { dimmed, fillPaint, type Rgb, rgbOf } from "@/render/patch/paints";
 import { scoped } from "@/render/scope";
 import { paintImageOnCpu } from "@/render/surface";
 
@@ -22,6 +22,11 @@ export interface Stance {
 const SIDE_STEPS = 4;
 const WIDEST_PX = 420;
 
+export function sideColorOf(patch: PatchDesign): Rgb {
+  const bound = patch.borderStyle === "merrow" || patch.borderStyle === "satin";
+  return dimmed(rgbOf(bound ? patch.borderColor : patch.fillColor), patch.material === "leather" ? 0.3 : 0.5);
+}
+
 /** What lies under a patch's face: its shadow on the cloth, and its own side. The caller disposes of the image. */
 export function bakeShadow(patch: PatchDesign, { scale, rotation, lean, thicknessIn }: Stance): PatchLayer {
   const [widthIn, heightIn] = [
@@ -30,11 +35,6 @@ export function bakeShadow(patch: PatchDesign, { scale, rotation, lean, thicknes
   ];
   const pxPerIn = WIDEST_PX / Math.max(widthIn, heightIn);
   const [width, height] = [Math.ceil(widthIn * pxPerIn), Math.ceil(heightIn * pxPerIn)];
-  const bound = patch.borderStyle === "merrow" || patch.borderStyle === "satin";
-  const sideColor = dimmed(
-    rgbOf(bound ? patch.borderColor : patch.fillColor),
-    patch.material === "leather" ? 0.3 : 0.5,
-  );
   const side = { x: -lean * thicknessIn, y: 0.12 * thicknessIn };
 
   const image = scoped((keep) =>
@@ -56,7 +56,7 @@ export function bakeShadow(patch: PatchDesign, { scale, rotation, lean, thicknes
       };
       cast(0.6 * thicknessIn, 0.015 + 0.55 * thicknessIn, 0.36);
       cast(0.18 * thicknessIn, 0.011, 0.5);
-      const sidePaint = fillPaint(keep, sideColor);
+      const sidePaint = fillPaint(keep, sideColorOf(patch));
       for (let step = 1; step <= SIDE_STEPS; step++)
         stamp((side.x * step) / SIDE_STEPS, (side.y * step) / SIDE_STEPS, sidePaint);
     }),

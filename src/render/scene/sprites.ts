@@ -1,10 +1,11 @@
+import { edgeIn } from "@/model/outline";
 import { LOGO_LAYER_ID, type PatchDesign } from "@/model/patch";
 import type { PatchLayer } from "@/render/layers";
 import { bakePatch } from "@/render/patch/bakePatch";
 
 import type { Sprite } from "./draw";
 import { createLeases, type Lease } from "./leases";
-import { bakeShadow, type Stance } from "./shadow";
+import { bakeShadow, sideColorOf, type Stance } from "./shadow";
 
 export type Baked = Sprite & { thicknessIn: number };
 
@@ -55,7 +56,13 @@ export function leaseLayer(
   );
 }
 
+const shadowOf = (patch: PatchDesign): string => `shadow ${JSON.stringify(edgeIn(patch, 1))}`;
+
 export const leaseShadow = (patch: PatchDesign, stance: Stance): Promise<Lease<Baked>> =>
-  baked.take(`shadow ${lookOf(bare(patch))}`, JSON.stringify(stance), async () =>
+  baked.take(shadowOf(patch), JSON.stringify([stance, sideColorOf(patch)]), async () =>
     spriteOf(bakeShadow(patch, stance), stance.scale),
   );
+
+/** The shadow of this outline, however it stood and whatever it was made of. */
+export const leaseAnyShadow = (patch: PatchDesign): Lease<Baked> | undefined =>
+  baked.takeAny(shadowOf(patch));
