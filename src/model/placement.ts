@@ -49,3 +49,11 @@ export const madeAngles = (mockup: Mockup): Angle[] =>
       !mockup.leftOff.includes(angle) &&
       (angle === "front" || (angle !== "angled" && mockup.placements[angle] !== undefined)),
   );
+
+/** The views whose own placement, or whose being left off, differs between two states of a mockup. */
+export const placedAnew = (before: Mockup, after: Mockup): Angle[] =>
+  ANGLES.filter(
+    (angle) =>
+      before.placements[angle] !== after.placements[angle] ||
+      before.leftOff.includes(angle) !== after.leftOff.includes(angle),
+  );

@@ -27,12 +27,6 @@ export const closeUpOf = (patch: PatchDesign): PatchDesign =>
   swatchOf(patch, findShape("square")!, [1.2, 1.2]);
 
 export function letteredCloseUpOf(patch: PatchDesign): PatchDesign {
-  const swatch = swatchOf(patch, findShape("rounded-rectangle")!, [1.8, 1.1]);
-  return { ...swatch, texts: [{ ...plainText(swatch, "letters", "Aa"), size: 0.52 }] };
-}
-
-/** For a tile that shows only the top left: the edge, and letters large enough to show how they are made. */
-export function letteredCornerOf(patch: PatchDesign): PatchDesign {
-  const swatch = swatchOf(patch, findShape("square")!, [1.8, 1.8]);
-  return { ...swatch, texts: [{ ...plainText(swatch, "letters", "AB"), size: 0.5, x: 0.45, y: 0.28 }] };
+  const swatch = swatchOf(patch, findShape("rounded-rectangle")!, [1.55, 1.02]);
+  return { ...swatch, texts: [{ ...plainText(swatch, "letters", "Aa"), size: 0.46 }] };
 }

@@ -72,3 +72,13 @@ test("a revised run counts only its last value, and leaves no step if that chang
   ["c", ""].forEach(append);
   expect(editorSession().history).toMatchObject({ past: [start], present: { title: "b" }, future: [] });
 });
+
+test("undoing a placement turns the hat to the view that it was made on", () => {
+  openEditor(start);
+  editMockup((it) => withLeftOff(it, "back", true));
+  editMockup((it) => ({ ...it, title: "Caps" }));
+  undoEdit();
+  expect(editorSession().angle).toBe("front");
+  undoEdit();
+  expect(editorSession().angle).toBe("back");
+});

@@ -6,10 +6,11 @@ import type { Angle } from "@/model/hat";
 import { endRun, type History, record, redo, rewrite, startHistory, undo, withoutRun } from "@/model/history";
 import type { Mockup } from "@/model/mockup";
 import { LOGO_LAYER_ID, type PatchDesign } from "@/model/patch";
+import { placedAnew } from "@/model/placement";
 
 export type Panel = "hat" | "shape" | "patch" | "text" | "logo";
 
-/** What the user is looking at. Undo leaves it alone. */
+/** What the user is looking at. It is no part of the history. */
 export interface EditorView {
   angle: Angle;
   panel: Panel;
@@ -97,8 +98,18 @@ export function finishRun(): void {
   if (session?.history.run) update(({ history }) => ({ history: endRun(history) }));
 }
 
-export const undoEdit = (): void => update(({ history }) => ({ history: undo(history) }));
-export const redoEdit = (): void => update(({ history }) => ({ history: redo(history) }));
+/** Goes to another step. One that only placed the patch on another view turns the hat, or nothing would seem to happen. */
+function travel(step: (history: History<Mockup>) => History<Mockup>): void {
+  update(({ history, angle }) => {
+    const next = step(history);
+    const changed =
+      history.present.patch === next.present.patch ? placedAnew(history.present, next.present) : [];
+    return { history: next, angle: changed.includes(angle) ? angle : (changed[0] ?? angle) };
+  });
+}
+
+export const undoEdit = (): void => travel(undo);
+export const redoEdit = (): void => travel(redo);
 
 /** Notes that `edited` was stored as `saved`. Edits made while it was being written stay unsaved. */
 export function markSaved(edited: Mockup, saved: Mockup): void {

@@ -31,8 +31,8 @@ const STEP_IN = 0.3;
 const GUIDE_OVERRUN_IN = 0.35;
 const SHADE = "#00000099";
 const GUIDE_PEN: Pen = [
-  ["#ffffff", 3.5],
-  [palettes.light.accent, 1.5],
+  [SHADE, 3],
+  [palettes.dark.accent, 2],
 ];
 const RING_PEN: Pen = [
   [SHADE, 3.5],

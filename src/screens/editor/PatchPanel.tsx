@@ -15,7 +15,7 @@ import {
   type StitchType,
   usesBorderColor,
 } from "@/model/patch";
-import { closeUpOf, letteredCloseUpOf, letteredCornerOf } from "@/model/swatches";
+import { closeUpOf, letteredCloseUpOf } from "@/model/swatches";
 import { editPatch, reviseMockup } from "@/store/editorSession";
 
 import { editArt, toneOf } from "./artFacts";
@@ -24,8 +24,9 @@ import { groundFor, pictureOf, Tiles } from "./Tiles";
 import { Tools } from "./Tools";
 import { useSettled } from "./useSettled";
 
+const MATERIAL_PX = 300;
 const SHEET_PX = 192;
-const CORNER_PX = 360;
+const CORNER_PX = 300;
 
 /** `finish` is a blank close-up of the patch, which changes only when its finish does. */
 type Choosing<Value> = { finish: PatchDesign; value: Value };
@@ -33,12 +34,12 @@ type Choosing<Value> = { finish: PatchDesign; value: Value };
 const Materials = memo(function Materials({ finish, value }: Choosing<Material>) {
   const tiles = MATERIALS.map((material) => ({
     label: MATERIAL_LABELS[material],
-    ...pictureOf(letteredCornerOf(withMaterial(finish, material, null)), CORNER_PX),
+    ...pictureOf(letteredCloseUpOf(withMaterial(finish, material, null)), MATERIAL_PX),
     selected: material === value,
     onPress: () => editArt((to) => withMaterial(to, material, toneOf(to.logo))),
     testID: `material-${material}`,
   }));
-  return <Tiles tiles={tiles} leastWidth={100} tallness={0.68} cornerZoom={1.3} ground={groundFor(finish)} />;
+  return <Tiles tiles={tiles} leastWidth={100} tallness={0.68} />;
 });
 
 const Sheets = memo(function Sheets({ finish, value }: Choosing<Sheet | undefined>) {
@@ -76,7 +77,7 @@ const Borders = memo(function Borders({ finish, value }: Choosing<BorderStyle>) 
       leastWidth={64}
       tallness={1}
       above={SWATCH_ROW_HEIGHT}
-      cornerZoom={1.6}
+      corner
       ground={groundFor(finish)}
     />
   );
@@ -96,7 +97,7 @@ const Stitches = memo(function Stitches({ finish, value }: Choosing<StitchType>)
       leastWidth={64}
       tallness={0.75}
       above={SWATCH_ROW_HEIGHT}
-      cornerZoom={1.6}
+      corner
       ground={groundFor(finish)}
     />
   );

@@ -36,14 +36,15 @@ interface Props {
   tallness: number;
   /** The height of the controls under the tiles, which then keep to one row. */
   above?: number;
-  /** Shows the top left of each square picture, which is this many times as wide as its tile. */
-  cornerZoom?: number;
+  /** Shows the top left of each square picture, larger. */
+  corner?: boolean;
   ground?: string;
 }
 
 const GAP = space.sm;
 const MARGIN = space.lg - GAP / 2;
 const MOST_WIDTH = 180;
+const CORNER_ZOOM = 1.6;
 const TABLET_FROM = 600;
 /** A caption and the gap under it. */
 const CAPTION_HEIGHT = 24;
@@ -63,7 +64,7 @@ export const groundFor = ({ fillColor }: PatchDesign): string =>
   isLighter(fillColor, palettes.light.rule) ? palettes.dark.muted : palettes.light.stage;
 
 /** Tiles sized to the room that the panel has: all in view if they can be, and else opened at the chosen one. */
-export function Tiles({ tiles, leastWidth, tallness, above, cornerZoom, ground }: Props): ReactNode {
+export function Tiles({ tiles, leastWidth, tallness, above, corner, ground }: Props): ReactNode {
   const styles = useStyles();
   const room = usePanelRoom();
   const scrollTo = useScrollTool();
@@ -91,7 +92,7 @@ export function Tiles({ tiles, leastWidth, tallness, above, cornerZoom, ground }
     maxWidth: sideways ? undefined : columns * pitch + 2 * MARGIN,
     marginBottom: clamp(fitting - height, 0, above ? GAP : 0) - 2,
   };
-  const cropped = cornerZoom && { width: pitch * cornerZoom, height: pitch * cornerZoom };
+  const cropped = corner && { width: pitch * CORNER_ZOOM, height: pitch * CORNER_ZOOM };
   return (
     <View onLayout={open} style={[styles.tiles, frame]}>
       <Strip margin={MARGIN} wraps={!sideways} chosenEnd={(chosen + 1) * pitch}>
