@@ -1,18 +1,14 @@
-import AxeBuilder from "@axe-core/playwright";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 
-import { download, expect, launch, openHat, stageSettled, test } from "./app";
+import { download, expect, launch, openHat, seriousViolations, stageSettled, test } from "./app";
 import { importBackup, openBackup, passGate, shown, storedShop } from "./shop";
 
 const tap = async (page, ...testIds) => {
   for (const testId of testIds) await shown(page, testId).click();
 };
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
-}
+const expectAccessible = async (page) => expect(await seriousViolations(page)).toEqual([]);
 
 async function saveWording(page, wording) {
   await tap(page, "panel-text");
@@ -65,7 +61,7 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
       await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
     }
     await tap(page, "colorways-done");
-    await expect(shown(page, "lineup-hat")).toHaveCount(3);
+    await expect(shown(page, "lineup-hat").locator("img")).toHaveCount(3);
     await expectAccessible(page);
     await tap(page, "back");
     await saveWording(page, "RIDGE");
@@ -82,14 +78,14 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
 
   await test.step("the proof is shared as it is shown", async () => {
     await tap(page, "editor-menu", "menu-proof");
-    await expect(shown(page, "proof-card")).toContainText(
+    await expect(shown(page, "proof-paper")).toContainText(
       /Peña & Sons Hats.*Version 3.*Loden.*Navy.*3 × 2 in.*RIDGE/,
     );
     await expect(shown(page, "proof-watermark")).toContainText("Peña & Sons Hats");
     const proof = await download(shown(page, "proof-share"));
     expect(proof.name).toBe("proof-v3.jpg");
     expect(await sharp(proof.bytes).metadata()).toMatchObject({ format: "jpeg", width: 1600 });
-    const onScreen = await shown(page, "proof-card").locator("> div").screenshot();
+    const onScreen = await shown(page, "proof-paper").screenshot();
     expect(difference(await pixels(proof.bytes), await pixels(onScreen))).toBeLessThan(10);
     await expectAccessible(page);
     await tap(page, "back");

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Image, type ImageProps } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
@@ -48,15 +49,16 @@ interface DrawnProps extends PictureProps {
 export function DrawnImage({ cacheKey, draw, keepLast, ...picture }: DrawnProps): ReactNode {
   const [drawn, setDrawn] = useState<{ key: string; uri: string | null }>();
   const drawLatest = useEffectEvent(draw);
-  useEffect(
-    () =>
-      requestDrawn({
-        key: cacheKey,
-        draw: () => drawLatest(),
-        deliver: (uri) => setDrawn({ key: cacheKey, uri }),
-      }),
-    [cacheKey],
-  );
+  // Covered screens stay mounted, and their pictures would keep those of the screen on show waiting.
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return undefined;
+    return requestDrawn({
+      key: cacheKey,
+      draw: () => drawLatest(),
+      deliver: (uri) => setDrawn({ key: cacheKey, uri }),
+    });
+  }, [cacheKey, focused]);
   const uri =
     drawn?.key === cacheKey ? drawn.uri : (drawnUri(cacheKey) ?? (keepLast ? drawn?.uri : undefined));
   return <Picture uri={uri} {...picture} />;

@@ -49,6 +49,7 @@ function Lineup({ mockup, onBack }: { mockup: Mockup; onBack(this: void): void }
       actions={<HelpButton article="lineup" />}
       scroll
       padded
+      wide
       testID="lineup-screen"
       footer={
         <View style={styles.buttons}>

@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 import { captureView } from "@/platform/capture";
 
 import { type Proof, ProofCard } from "./ProofCard";
-import { PROOF_PX } from "./proofPictures";
+import { PROOF_WIDTH_PX } from "./proofPictures";
 
 export interface CaptureRequest {
   proof: Proof;
@@ -20,6 +20,7 @@ export interface CaptureRequest {
 export function ProofCapture({ proof, uris, resolve, reject }: CaptureRequest): ReactNode {
   const view = useRef<ComponentRef<typeof View>>(null);
   const awaited = useRef(new Set(Object.keys(uris)));
+  const width = PROOF_WIDTH_PX / PixelRatio.get();
 
   function onShown(key: string): void {
     if (!awaited.current.delete(key) || awaited.current.size > 0) return;
@@ -28,10 +29,10 @@ export function ProofCapture({ proof, uris, resolve, reject }: CaptureRequest): 
 
   return (
     <View style={styles.hidden} aria-hidden>
-      <View ref={view} collapsable={false} style={styles.card}>
+      <View ref={view} collapsable={false} style={[styles.card, { width }]}>
         <ProofCard
           proof={proof}
-          width={PROOF_PX.width / PixelRatio.get()}
+          width={width}
           uris={uris}
           onShown={onShown}
           onFailed={(reason) => reject(new Error(`A picture on the proof could not be shown. ${reason}`))}

@@ -178,7 +178,7 @@ export function ProofCard({
   return (
     <SchemeContext value="light">
       <PaperContext value={{ ...paper, unit: width / CARD_UNITS }}>
-        <View style={{ width, backgroundColor: PAPER_WHITE }}>
+        <View style={{ width, backgroundColor: PAPER_WHITE }} testID="proof-paper">
           <Letterhead {...proof} />
           <Pictures {...proof} />
           <SmallPrint {...proof} />

@@ -112,7 +112,7 @@ function ProofOf({
       <Warnings mockup={mockup} />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="proof-room">
         {width > 0 && (
-          <View style={styles.card} testID="proof-card">
+          <View style={styles.card} role="group" aria-label="Proof card" tabIndex={0}>
             <ProofCard proof={proof} width={Math.floor(Math.min(width, WIDEST_CARD)) - 2} uris={uris} />
           </View>
         )}

@@ -11,7 +11,7 @@ import { reasonOf } from "@/store/commit";
 import { readShopLogo } from "@/store/shopLogo";
 
 /** How wide the shared image is. Each picture is drawn for the room that it gets there. */
-export const PROOF_PX = { width: 1600 };
+export const PROOF_WIDTH_PX = 1600;
 
 const MOST_ACROSS = 3;
 const ON_STAGE = { background: "studio", format: "jpg" } as const;
@@ -55,10 +55,10 @@ type Loader = [key: string, load: () => Promise<string>];
 
 function loaders(mockup: Mockup): Loader[] {
   const rows = proofRows(mockup);
-  const sizePx = Math.round(PROOF_PX.width / Math.max(1.6, rows[0]?.length ?? 1));
+  const sizePx = Math.round(PROOF_WIDTH_PX / Math.max(1.6, rows[0]?.length ?? 1));
   const closeUp = {
     ...ON_STAGE,
-    sizePx: Math.round(PROOF_PX.width * 0.7),
+    sizePx: Math.round(PROOF_WIDTH_PX * 0.7),
     scale: patchesOf(mockup)[0]?.placement.scale,
   };
   return [

@@ -102,6 +102,7 @@ function Versions({ mockup, onBack }: Props): ReactNode {
       actions={<HelpButton article="versions" />}
       scroll={versions.length > 0}
       padded
+      wide
       testID="versions-screen"
     >
       {!read && <Progress label="Opening" />}
