@@ -1,6 +1,7 @@
 import { Children, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { clamp } from "@/model/clamp";
 import { space } from "@/ui/tokens";
 
 const WIDEST_TILE = 300;
@@ -8,7 +9,7 @@ const WIDEST_TILE = 300;
 /** Tiles of equal width: two across on a phone, and more as there is room. */
 export function PictureGrid({ children }: { children: ReactNode }): ReactNode {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(2, Math.ceil(width / WIDEST_TILE));
+  const columns = clamp(Math.ceil(width / WIDEST_TILE), 2, Math.max(3, Children.count(children)));
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {Children.map(

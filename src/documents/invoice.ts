@@ -48,10 +48,10 @@ function summary(kind: BillKind, paperwork: Paperwork): Block {
   const customer = [text(order.customerName, "name"), order.phone, order.email];
   const job = [
     hats > 0 && text(hatsText(hats), "strong"),
-    kind === "Invoice" && `Ordered ${dayText(calendarDate(order.createdAt), paperwork)}`,
     order.dueDate && `Ready by ${dayText(order.dueDate, paperwork)}`,
   ];
   const figure = [text(label, "label", "right"), text(formatCents(cents, money), "amount", "right")];
+  if (kind === "Invoice") figure.push(text(`As of ${dayText(paperwork.today, paperwork)}`, "small", "right"));
   return {
     kind: "columns",
     weights: [5, 3, 4],
@@ -187,10 +187,16 @@ export async function invoice(kind: BillKind, paperwork: Paperwork): Promise<Uin
     },
   ];
   if (designs.size > 0)
-    blocks.push(space(8), text(designs.size > 1 ? "Your designs" : "Your design", "heading"));
+    blocks.push(
+      space(6),
+      { kind: "rule" },
+      text(designs.size > 1 ? "Your designs" : "Your design", "heading"),
+    );
   for (const design of designs.values()) blocks.push(await designBlock(design, paperwork), space(6));
   // One column keeps a signature on the page that has the terms.
   const closing = [...(termsFitBeside ? [] : [space(6), ...terms]), ...(kind === "Quote" ? [SIGNATURE] : [])];
   if (closing.length > 0) blocks.push({ kind: "columns", columns: [closing] });
-  return writePaperwork(kind, paperwork, blocks);
+  // An invoice is sent again after each payment, and keeps the date that the books have for it.
+  const date = kind === "Invoice" ? calendarDate(paperwork.order.createdAt) : paperwork.today;
+  return writePaperwork(kind, paperwork, blocks, date);
 }

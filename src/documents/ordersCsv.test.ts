@@ -49,7 +49,7 @@ test.each(["=1+1", "+1 555 0100", "-2+3", "@SUM(A1)", "\t=1", " \n=1", "＝1+1",
 );
 
 test("no text breaks out of its cell or starts one as a formula", () => {
-  const text = fc.string({ unit: fc.constantFrom(...'=+-@",;\r\n\t a1'), maxLength: 8 });
+  const text = fc.string({ unit: fc.constantFrom(...'=+-@",;\r\n\t a1'.split("")), maxLength: 8 });
   const check = fc.property(text, fc.constantFrom(US, GERMAN), (typed, format) => {
     const order = sampleOrder(0, "mockup", "approved");
     const lines = order.lines.map((line) => ({ ...line, description: typed, variant: typed }));

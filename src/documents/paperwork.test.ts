@@ -61,7 +61,7 @@ const asInvoice = (paperwork) => invoice("Invoice", paperwork);
 test("an invoice adds up to the balance on one page, and keeps the shop's own notes off it", async () => {
   const { words, pages } = await printed(asInvoice);
   expect(pages).toBe(1);
-  expect(words).toContain("Peña & Nguyễn <Łódź>");
+  expect(words).toMatch(/No\. 1001\|Jan 1, 2026.*Peña & Nguyễn <Łódź>.*As of Jan 6, 2026/);
   expect(words).toContain(
     "Subtotal|$1,091.00|Tax, 8.25%|$90.01|Total, USD|$1,181.01|Paid Jan 2, 2026|-$590.50|Balance due|$590.51",
   );

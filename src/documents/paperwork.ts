@@ -67,8 +67,8 @@ export async function closeUp(mockup: Mockup, widthPt: number, heightPt: number)
   return { kind: "image", bytes, widthPt, heightPt, align: "center" };
 }
 
-function letterhead(kind: string, paperwork: Paperwork): Block[] {
-  const { shop, logo, order, today } = paperwork;
+function letterhead(kind: string, date: string, paperwork: Paperwork): Block[] {
+  const { shop, logo, order } = paperwork;
   const logoPt = logo ? Math.min(LOGO_BOX.widthPt, LOGO_BOX.heightPt * logo.aspect) : 0;
   const mark: Block[][] = logo ? [[{ kind: "image", bytes: logo.bytes, ...LOGO_BOX }]] : [];
   const from: Block[] = [
@@ -78,7 +78,7 @@ function letterhead(kind: string, paperwork: Paperwork): Block[] {
   const what = [
     text(kind, "title", "right"),
     text(`No. ${order.number}`, "strong", "right"),
-    text(dayText(today, paperwork), "body", "right"),
+    text(dayText(date, paperwork), "body", "right"),
   ];
   return [
     {
@@ -97,6 +97,7 @@ export async function writePaperwork(
   kind: string,
   paperwork: Paperwork,
   blocks: Block[],
+  date = paperwork.today,
 ): Promise<Uint8Array> {
   const { order, shop } = paperwork;
   const name = `${kind} ${order.number}`;
@@ -105,6 +106,6 @@ export async function writePaperwork(
     title: `${name}: ${order.customerName}`,
     footer: [shop.shopName, name].filter(Boolean).join(" · "),
     paper: shop.units === "mm" ? "a4" : "letter",
-    blocks: [...letterhead(kind, paperwork), ...blocks],
+    blocks: [...letterhead(kind, date, paperwork), ...blocks],
   });
 }

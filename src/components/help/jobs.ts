@@ -129,7 +129,7 @@ export const JOBS = [
     passages: [
       {
         paragraphs: [
-          "Open **Shop profile** in Settings. Your **Shop name**, logo and **Contact** go on proofs, quotes and invoices, and your **Terms** end each quote and invoice. The logo prints on white, so choose a dark one.",
+          "Open **Shop profile** in Settings. Your **Shop name**, logo and **Contact** go on proofs, quotes and invoices, and your **Terms** are on each quote and invoice. The logo prints on white, so choose a dark one.",
           "**Currency** changes how amounts are written and converts none of them. **Default tax** is what a new order starts with; existing orders keep their own.",
         ],
       },

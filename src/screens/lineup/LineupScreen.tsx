@@ -81,6 +81,7 @@ function Lineup({ mockup, onBack }: { mockup: Mockup; onBack(this: void): void }
           options={angles.map((value) => ({ value, label: ANGLE_LABELS[value] }))}
           value={angle}
           onChange={setAngle}
+          style={styles.angles}
         />
       )}
       <PictureGrid>
@@ -119,6 +120,7 @@ export default function LineupScreen({ navigation }: ScreenProps<"Lineup">): Rea
 }
 
 const styles = StyleSheet.create({
+  angles: { width: "100%", maxWidth: 420, alignSelf: "center" },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   button: { flexGrow: 1 },
 });

@@ -19,7 +19,7 @@ import { Text } from "@/ui/Text";
 import { makeStyles } from "@/ui/theme";
 import { radius, space } from "@/ui/tokens";
 
-const PICTURE_PX = 560;
+const PICTURE_PX = 640;
 
 interface Props {
   worn: Mockup;

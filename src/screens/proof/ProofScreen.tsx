@@ -1,18 +1,19 @@
 import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { hatLabel } from "@/catalog/hats";
 import { HelpButton } from "@/components/HelpButton";
 import type { ScreenProps } from "@/components/routes";
 import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
+import { clamp } from "@/model/clamp";
 import { fileName } from "@/model/fileName";
 import type { Mockup } from "@/model/mockup";
 import { IMAGE_TYPES } from "@/platform/encode.types";
 import { nowIso } from "@/platform/ids";
 import { share } from "@/platform/share";
 import { isDrawable, lineupOf, overhangsHat } from "@/render/lineup";
-import { hatLabel } from "@/catalog/hats";
 import { useEditorSession } from "@/store/editorSession";
 import { useSetting } from "@/store/settings";
 import { Button } from "@/ui/Button";
@@ -27,7 +28,8 @@ import { type CaptureRequest, ProofCapture } from "./ProofCapture";
 import { type Proof, ProofCard } from "./ProofCard";
 import { useProofPictures } from "./proofPictures";
 
-const WIDEST_CARD = 520;
+/** In a large window the card is as wide as lets one row of hats fit its height, within these. */
+const CARD = { least: 400, most: 600, widthPerHeight: 0.55, chrome: 160 };
 
 /** What the shop should know before it sends the proof. None of it is on the card. */
 function Warnings({ mockup }: { mockup: Mockup }): ReactNode {
@@ -64,6 +66,11 @@ function ProofOf({
   const [width, setWidth] = useState(0);
   const [capture, setCapture] = useState<CaptureRequest | null>(null);
   const { uris, logoAspect, done, problem } = useProofPictures(mockup, useSetting("shopLogoUri"), attempt);
+  const fitting = clamp(
+    (useWindowDimensions().height - CARD.chrome) * CARD.widthPerHeight,
+    CARD.least,
+    CARD.most,
+  );
   const { busy, run } = useTask();
   const proof: Proof = { mockup, shop, logoAspect, date: useMoney().day(today), watermark };
 
@@ -113,7 +120,7 @@ function ProofOf({
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="proof-room">
         {width > 0 && (
           <View style={styles.card} role="group" aria-label="Proof card" tabIndex={0}>
-            <ProofCard proof={proof} width={Math.floor(Math.min(width, WIDEST_CARD)) - 2} uris={uris} />
+            <ProofCard proof={proof} width={Math.floor(Math.min(width, fitting)) - 2} uris={uris} />
           </View>
         )}
         {capture && <ProofCapture {...capture} />}

@@ -110,7 +110,7 @@ export default function ShopProfileScreen({ navigation }: ScreenProps<"ShopProfi
         control={control}
         name="terms"
         label="Terms"
-        hint="Printed at the end of quotes and invoices."
+        hint="Printed on quotes and invoices."
         placeholder="50% deposit to start. Balance due at pickup."
         multiline
         testID="shop-terms"

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { MockupImage } from "@/components/MockupImage";
-import { designFacts } from "@/render/designFacts";
 import { sameDesign } from "@/model/design";
 import type { Mockup } from "@/model/mockup";
+import { designFacts } from "@/render/designFacts";
 import { asMade, firstMadeAngle } from "@/render/lineup";
 import { useSetting } from "@/store/settings";
 import { Button } from "@/ui/Button";
