@@ -1,4 +1,4 @@
-import { appendFile, cp, mkdtemp, readdir, rm } from "node:fs/promises";
+import { appendFile, cp, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -22,18 +22,21 @@ const test = base.extend<{ site: Site & { folder: string } }>({
   serviceWorkers: "allow",
 });
 
-async function install(page, site: Site) {
+async function openSettings(page, site: Site) {
   await launch(page, site.url);
   await page.getByTestId("tab-settings").click();
-  await expect(page.getByTestId("settings-offline")).toContainText("Ready", { timeout: 180_000 });
 }
+
+const offlineReady = (page) =>
+  expect(page.getByTestId("settings-offline")).toContainText("Ready", { timeout: 180_000 });
 
 test("acceptance 12: after a reload with no network, a mockup and an order save and feedback is queued", async ({
   page,
   context,
   site,
 }) => {
-  await install(page, site);
+  await openSettings(page, site);
+  await offlineReady(page);
   site.close();
   await context.setOffline(true);
   await page.reload();
@@ -91,13 +94,25 @@ test("acceptance 12: after a reload with no network, a mockup and an order save 
   });
 });
 
-test("the app can be installed, and a new version waits until it is asked for", async ({ page, site }) => {
+test("a broken download resumes, the app can be installed, and a new version waits to be asked for", async ({
+  page,
+  context,
+  site,
+}) => {
   // The hats are most of the download, and no part of this test.
-  //X await rm(path.join(site.folder, "assets/assets"), { recursive: true });
+  await rm(path.join(site.folder, "assets/assets"), { recursive: true });
   await writeServiceWorker(site.folder);
-  await install(page, site);
+  const icon = path.join(site.folder, "icons/180.png");
+  await rename(icon, `${icon}.away`);
+  await openSettings(page, site);
+  await expect(page.getByTestId("settings-offline")).toContainText("The download stopped");
+  await rename(`${icon}.away`, icon);
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await offlineReady(page);
+
   await page.getByRole("button", { name: "Dark" }).click();
-  const browser = await page.context().newCDPSession(page);
+  const browser = await context.newCDPSession(page);
   const { installabilityErrors } = await browser.send("Page.getInstallabilityErrors");
   // Every test runs in a private window, where nothing is installed.
   expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);

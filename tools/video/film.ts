@@ -50,6 +50,9 @@ export interface Shot {
   frames: number;
 }
 
+export const secondsOf = (shots: Shot[]): number =>
+  shots.reduce((frames, shot) => frames + shot.frames, 0) / FPS;
+
 const svg = (width: number, height: number, body: string): Buffer =>
   Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`);
 

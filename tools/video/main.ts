@@ -6,7 +6,7 @@ import { chromium } from "@playwright/test";
 
 import { findBrowser } from "../harness/browser";
 import { serveFolder } from "../harness/serve";
-import { FPS, PIXELS_PER_POINT, SCREEN, type Shot, writeFilm } from "./film";
+import { PIXELS_PER_POINT, SCREEN, secondsOf, type Shot, writeFilm } from "./film";
 import { Recorder } from "./recorder";
 import { doTheJob, prepare } from "./story";
 
@@ -49,7 +49,7 @@ async function main(): Promise<void> {
   const film = path.join(folder, "film.mp4");
   await writeFilm(shots, folder, film);
 
-  const seconds = shots.reduce((frames, shot) => frames + shot.frames, 0) / FPS;
+  const seconds = secondsOf(shots);
   const megabytes = (await stat(film)).size / 1e6;
   const facts = `${seconds.toFixed(0)} s and ${megabytes.toFixed(1)} MB`;
   if (seconds < LIMITS.leastSeconds || seconds > LIMITS.mostSeconds || megabytes >= LIMITS.megabytes) {

@@ -1,12 +1,13 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { type Caption, type Finger, FPS, type Shot } from "./film";
+import { type Caption, type Finger, FPS, secondsOf, type Shot } from "./film";
 
 export type Point = [x: number, y: number];
 
 /** Longer than the app waits before it redraws its tiles. */
 const QUIET_MS = 700;
 const FADE_FRAMES = 4;
+const LETTERS_READ_PER_SECOND = 17;
 
 const eased = (part: number): number => (1 - Math.cos(Math.PI * part)) / 2;
 const parts = (steps: number): number[] => Array.from({ length: steps }, (_, step) => (step + 1) / steps);
@@ -27,7 +28,11 @@ export class Recorder {
     return this.page.getByTestId(testId).filter({ visible: true }).nth(index);
   }
 
+  /** Changes the caption, once there has been time to read the one before. */
   say(heading: string, words: string): void {
+    const shown = this.shots.filter(({ caption }) => caption === this.caption);
+    if (shown.length > 0)
+      this.hold(1 + this.caption.words.length / LETTERS_READ_PER_SECOND - secondsOf(shown));
     this.caption = { heading, words };
   }
 
@@ -47,12 +52,18 @@ export class Recorder {
     }
   }
 
-  async tap(control: Locator, holdSeconds = 0.6, meanwhile?: () => Promise<unknown>): Promise<void> {
+  async tap(control: Locator, holdSeconds = 0.7, meanwhile?: () => Promise<unknown>): Promise<void> {
     await this.reveal(control);
     const fingers = this.press([await centerOf(control)]);
     await Promise.all([meanwhile?.(), control.tap()]);
     await this.settle(fingers);
     this.hold(holdSeconds);
+  }
+
+  /** A toast goes by the clock, and would otherwise stay over the next steps. */
+  async outwaitToast(): Promise<void> {
+    await this.control("toast").waitFor({ state: "hidden" });
+    await this.settle();
   }
 
   /** Replaces what a field holds, a letter at a time. */
@@ -179,7 +190,7 @@ function scrollToReach(element: Element): { scroller: Element; start: Point; by:
     const { overflowX, overflowY } = getComputedStyle(scroller);
     const [box, view] = [element.getBoundingClientRect(), scroller.getBoundingClientRect()];
     const across = /auto|scroll/.test(overflowX) && (box.left < view.left || box.right > view.right);
-    const along = /auto|scroll/.test(overflowY) && (box.top < view.top || box.bottom > view.bottom);
+    const along = /auto|scroll/.test(overflowY) && (box.top < view.top || box.bottom > view.bottom + 1);
     if (!across && !along) continue;
     const middle: Point = [view.x + view.width / 2, view.y + view.height / 2];
     const start: Point = [scroller.scrollLeft, scroller.scrollTop];
