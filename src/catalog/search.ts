@@ -14,11 +14,18 @@ export interface HatFilters {
 
 const OTHER_NAMES: Record<string, string> = { "YP Classics": "yupoong", Flexfit: "yupoong" };
 
+/** Where a word stands in a colorway's name, and how many words that name has. */
+interface Mention {
+  name: string;
+  place: number;
+  length: number;
+}
+
 interface Index {
-  vocabulary: SearchableMap<true>;
+  /** Every word, with its mentions if it has any. */
+  vocabulary: SearchableMap<Mention[]>;
   /** For each hat, its style number first. */
   modelWords: Map<CatalogHat, string[]>;
-  colorWords: Map<string, string[]>;
 }
 
 function modelWordsOf({ brand, model, name, style, construction }: CatalogHat): string[] {
@@ -33,9 +40,14 @@ function modelWordsOf({ brand, model, name, style, construction }: CatalogHat): 
 function buildIndex(): Index {
   const modelWords = new Map(allHats().map((hat) => [hat, modelWordsOf(hat)]));
   const names = new Set(allHats().flatMap((hat) => hat.colorways.map(({ name }) => name)));
-  const colorWords = new Map([...names].map((name) => [name, wordsOf(name)]));
-  const words = new Set([...modelWords.values(), ...colorWords.values()].flat());
-  return { vocabulary: SearchableMap.from([...words].map((word) => [word, true])), modelWords, colorWords };
+  const mentions = new Map([...modelWords.values()].flat().map((word): [string, Mention[]] => [word, []]));
+  for (const name of names) {
+    wordsOf(name).forEach((word, place, { length }) => {
+      if (!mentions.has(word)) mentions.set(word, []);
+      mentions.get(word)!.push({ name, place, length });
+    });
+  }
+  return { vocabulary: SearchableMap.from(mentions), modelWords };
 }
 
 let built: Index | undefined;
@@ -43,29 +55,43 @@ let built: Index | undefined;
 /** The first search does this if need be. Calling it sooner keeps the wait off the first key press. */
 export const prepareSearch = (): Index => (built ??= buildIndex());
 
-/** A typed word, and the catalog's words that it may stand for. */
 interface Term {
   word: string;
+  /** The catalog's words that it may stand for. */
   readings: Set<string>;
+  /** For each colorway name that has one of them: how well it fits, and where in the name it stands. */
+  fits: Map<string, { score: number; place: number }>;
 }
 
-function termOf(word: string): Term {
+function readingsOf(word: string): string[] {
   const { vocabulary } = prepareSearch();
   const begun = [...vocabulary.atPrefix(word).keys()];
   // A style number that is one digit off is another hat, so only words may have a typo.
-  if (begun.length > 0 || !/^[a-z]{4,20}$/.test(word)) return { word, readings: new Set(begun) };
-  return { word, readings: new Set(vocabulary.fuzzyGet(word, word.length > 4 ? 2 : 1).keys()) };
+  if (begun.length > 0 || !/^[a-z]{4,20}$/.test(word)) return begun;
+  return [...vocabulary.fuzzyGet(word, word.length > 4 ? 2 : 1).keys()];
 }
 
-/** Whole words count for most, then words in the order typed, then a name with little else in it. */
+/** A whole word counts for most, and then a name with little else in it. */
+function termOf(word: string): Term {
+  const readings = new Set(readingsOf(word));
+  const fits: Term["fits"] = new Map();
+  for (const reading of readings) {
+    for (const { name, place, length } of prepareSearch().vocabulary.get(reading)!) {
+      const score = (reading === word ? 100 : 60) - length;
+      if (score > (fits.get(name)?.score ?? 0)) fits.set(name, { score, place });
+    }
+  }
+  return { word, readings, fits };
+}
+
+/** Below 0 if a needed word is missing. Words in the order typed count for more, and the front's family a little. */
 function colorScore({ name, parts }: CatalogColorway, wanted: Term[], needed: Term[]): number {
-  const words = prepareSearch().colorWords.get(name)!;
-  const family = parts.front.family === "gray" ? "grey" : parts.front.family;
   let score = 0;
-  for (const [place, term] of wanted.entries()) {
-    const at = words.findIndex((word) => term.readings.has(word));
-    if (at >= 0) score += (words[at] === term.word ? 100 : 60) + (at === place ? 10 : 0) - words.length;
-    else if (term.readings.has(family)) score += 30;
+  for (let place = 0; place < wanted.length; place++) {
+    const term = wanted[place]!;
+    const fit = term.fits.get(name);
+    if (fit) score += fit.score + (fit.place === place ? 10 : 0);
+    else if (term.readings.has(parts.front.family)) score += 30;
     else if (needed.includes(term)) return -1;
   }
   return score;

@@ -1,5 +1,5 @@
 const SAME_WORDS = new Map([
-  ["gray", "grey"],
+  ["grey", "gray"],
   ["camouflage", "camo"],
   ["heathered", "heather"],
   ["brim", "bill"],

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { AppState, Keyboard } from "react-native";
 
+import { choiceOf, findColorway } from "@/catalog/hats";
 import { useLeaveQuestion } from "@/components/useLeaveQuestion";
 import { mockupPicture } from "@/render/pictures";
 import { availableAngle } from "@/render/surfaces";
@@ -12,6 +13,7 @@ import { saveErrorMessage } from "@/store/commit";
 import { discardEdits, keepDraft } from "@/store/editorDraft";
 import { editorMockup, editorSession, hasUnsavedChanges, markSaved } from "@/store/editorSession";
 import { saveMockup } from "@/store/mockups";
+import { rememberHat } from "@/store/usualHats";
 import { toast, toastError } from "@/ui/toast";
 
 /** Well inside the ten seconds of work that a crash may cost. */
@@ -42,6 +44,8 @@ async function store(mockup: Mockup): Promise<boolean> {
     const angle = availableAngle(mockup, ANGLES.find((view) => !mockup.leftOff.includes(view)) ?? "front");
     markSaved(mockup, await saveMockup(mockup, await mockupPicture(mockup, angle, THUMBNAIL)));
     toast("Mockup saved");
+    const blank = findColorway(mockup);
+    if (blank) rememberHat(choiceOf(blank));
     return true;
   } catch (error) {
     toastError(saveErrorMessage(error));
