@@ -1,13 +1,16 @@
-import AxeBuilder from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { chooseFile, download, expect, launch, openHat, ringLogo, stageSettled, test } from "./app";
-
-async function seriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === "serious" || impact === "critical").map(({ id }) => id);
-}
+import {
+  chooseFile,
+  download,
+  expect,
+  launch,
+  openHat,
+  ringLogo,
+  seriousViolations,
+  stageSettled,
+  test,
+} from "./app";
 
 test("a logo texted as a JPEG becomes a cut file", async ({ page }) => {
   await launch(page);

@@ -64,7 +64,7 @@ export const MAKING = [
     passages: [
       {
         paragraphs: [
-          "When a patch may be hard to make, a small triangle with a number appears beside **Redo** in the Editor. Tap it for the reasons. Most come with a button that makes the fix, and **Undo** takes a fix back.",
+          "When a patch may be hard to make, a small triangle with a number appears under **Undo** in the Editor. Tap it for the reasons. Most come with a button that makes the fix, and a fix can be undone.",
           "Makers' limits differ, so a warning never stops you from saving or exporting, and it is not in any picture that you send.",
         ],
       },
