@@ -1,7 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { expect, launch, test } from "./app";
+import { expect, launch, seriousViolations, test } from "./app";
 import { enterPin, fillShop, openOrders, passGate, PIN, setDiskFull, shown, storedShop } from "./shop";
 
 async function addLine(page: Page, kind: string, quantity: string, price: string) {
@@ -33,11 +32,6 @@ async function stayAway(page: Page, time: string) {
   await expect(shown(page, "privacy-cover")).toBeVisible();
   await page.clock.fastForward(time);
   await become("visible");
-}
-
-async function seriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 }
 
 test("acceptance 8: a PIN is set, and is asked for again after the timeout", async ({ page }) => {

@@ -142,7 +142,8 @@ describe("reading amounts", () => {
       null,
       null,
     ]);
-    expect(["48", "1,000", "100 000", "1.5", "-1", ""].map(parseQuantity)).toEqual([
+    expect(["12.00", "48", "1,000", "100 000", "1.5", "-1", ""].map(parseQuantity)).toEqual([
+12,
       48,
       1000,
       100000,

@@ -112,10 +112,10 @@ export function parsePercent(text: string): number | null {
   return steps === null ? null : steps / TAX_STEPS_PER_PERCENT;
 }
 
-/** Reads `48`, `1,000` or `1 000`. Null for anything that is not a whole number. */
+/** Reads `48`, `48.00`, `1,000` or `1 000`. Null for anything that is not a whole number. */
 export function parseQuantity(text: string): number | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
-  const digits = ungrouped(plainDigits(text));
+  const digits = ungrouped(plainDigits(text).replace(/[.,]00?$/, ""));
   return digits ? Number(digits) : null;
 }
 

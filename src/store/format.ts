@@ -32,13 +32,15 @@ function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
   return field ? `${field}: ${message}` : message;
 }
 
+export const describeError = ({ issues }: z.ZodError): string => issues.slice(0, 3).map(describeIssue).join("; ");
+
 /** The one way in, for the database, drafts and backups alike: refuse a newer format, migrate, validate. */
 export function admit<Name extends TableName>(table: Name, format: number, value: unknown): RecordOf<Name> {
   if (format > FORMAT_VERSION) throw new NewerFormatError(`This ${TABLES[table].noun}`, format);
   const current = MIGRATIONS.slice(format - 1).reduce((record, migrate) => migrate(table, record), value);
   const result = TABLES[table].schema.safeParse(current);
   if (result.success) return result.data;
-  throw new UnreadableRecordError(table, result.error.issues.slice(0, 3).map(describeIssue).join("; "));
+  throw new UnreadableRecordError(table, describeError(result.error));
 }
 
 /** Undefined for text that is not JSON, which every schema then refuses. */

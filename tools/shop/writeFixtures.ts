@@ -1,13 +1,14 @@
-import { cp, mkdir, readFile } from "node:fs/promises";
+import { cp, mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import type { LargeFile } from "@/platform/backupFiles.types";
+import { exportBackup } from "@/store/backup/exportBackup";
 import { importBackup } from "@/store/backup/importBackup";
-import { commit, put } from "@/store/commit";
+import { commit } from "@/store/commit";
 import { FORMAT_VERSION } from "@/store/format";
-import { saveDraft } from "@/store/drafts";
-import { updateSettings } from "@/store/settings";
+import { getSettings, updateSettings } from "@/store/settings";
 
-import { sampleMockup } from "./sampleRecords";
+import { fixtureChanges, fixtureSettings } from "./fixtureRecords";
 import { writeShopBackup } from "./writeShopBackup";
 
 const device = require("../../jest/device") as {
@@ -15,6 +16,12 @@ const device = require("../../jest/device") as {
   erase(): void;
   sqlite: { exec(sql: string): void };
 };
+
+const quietly = (): void => undefined;
+const inMemory = (bytes: Uint8Array): LargeFile => ({
+  sizeBytes: bytes.length,
+  read: async (at, length) => bytes.subarray(at, at + length),
+});
 
 /** Writes a backup and a phone's documents folder in the current format. A released format's files never change. */
 async function writeFixtures(): Promise<void> {
@@ -24,21 +31,17 @@ async function writeFixtures(): Promise<void> {
   const backupPath = path.join(folder, "backup.zip");
   await writeShopBackup(backupPath, { mockups: 3, photos: 1, patches: 1, orders: 2 });
 
-  const zip = await readFile(backupPath);
-  await importBackup(
-    { sizeBytes: zip.length, read: async (at, length) => zip.subarray(at, at + length) },
-    () => undefined,
-  );
-  await updateSettings({ tourDone: true, pinSet: true });
-  await saveDraft(sampleMockup(3));
-  const savedAt = "2026-06-01T12:00:00.000Z";
-  await commit([
-    put("outbox", {
-      id: "3f0e7a52-6c1d-4b8e-9a47-2d5c8e1b6f90",
-      feedback: { message: "More visors" },
-      createdAt: savedAt,
-    }),
-  ]);
+  await importBackup(inMemory(await readFile(backupPath)), quietly);
+  const logo = getSettings().shopLogoUri as string;
+  await updateSettings(fixtureSettings(logo));
+  await commit(fixtureChanges(logo));
+
+  const pieces: Uint8Array[] = [];
+  const contents = (): LargeFile => inMemory(Buffer.concat(pieces));
+  await exportBackup({ append: async (bytes) => void pieces.push(bytes), contents }, quietly);
+  await writeFile(backupPath, pieces);
+  // Leaves a safety copy beside the shop.
+  await importBackup(contents(), quietly);
 
   device.sqlite.exec("PRAGMA wal_checkpoint(TRUNCATE)");
   await cp(device.folder("documents"), path.join(folder, "documents"), {

@@ -1,6 +1,6 @@
 import type { LargeFile } from "@/platform/backupFiles.types";
 import { matchesImageName } from "@/platform/imageNames";
-import { FORMAT_VERSION, NewerFormatError, parseJson } from "@/store/format";
+import { describeError, FORMAT_VERSION, NewerFormatError, parseJson } from "@/store/format";
 
 import {
   BackupRefusal,
@@ -50,7 +50,7 @@ function toManifest(value: unknown): Manifest {
   if (!identity.success) throw new BackupRefusal(NOT_A_BACKUP);
   if (identity.data.format > FORMAT_VERSION) throw new NewerFormatError("This backup", identity.data.format);
   const manifest = manifestSchema.safeParse(value);
-  if (!manifest.success) throw damaged(MANIFEST_PATH);
+  if (!manifest.success) throw new BackupRefusal(`This backup's ${MANIFEST_PATH} is not valid (${describeError(manifest.error)}).`);
   return manifest.data;
 }
 
