@@ -18,6 +18,14 @@ jest.mock(
 );
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 
+// Android's date dialog. Its time and Material pickers are loaded with it, and never opened.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({
+  open: jest.fn(),
+}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
+
 // On a phone this call reads files; CanvasKit's version only knows fetch.
 const { Skia } = require("@shopify/react-native-skia");
 Skia.Data.fromURI = async (uri) => Skia.Data.fromBytes(new Uint8Array(fs.readFileSync(fileURLToPath(uri))));

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -8,6 +7,7 @@ import { searchColorways } from "@/catalog/search";
 import type { HatChoice } from "@/model/mockup";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
+import { List } from "@/ui/List";
 import { SearchField } from "@/ui/SearchField";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
@@ -41,7 +41,7 @@ export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Pro
           <Button label="Show all colorways" onPress={() => setQuery("")} />
         </EmptyState>
       ) : (
-        <FlashList
+        <List
           key={`${columns} ${query}`}
           data={colorways}
           numColumns={columns}

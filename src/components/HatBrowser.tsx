@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Heart from "lucide-react-native/icons/heart";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
@@ -11,6 +10,7 @@ import { useSetting } from "@/store/settings";
 import { Button } from "@/ui/Button";
 import { Chip, ChipRow } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
+import { List, type ListRef } from "@/ui/List";
 import { SearchField } from "@/ui/SearchField";
 import { space } from "@/ui/tokens";
 
@@ -43,7 +43,7 @@ export function HatBrowser({ onPick, chosen }: Props): ReactNode {
   const blanks = favoritesOnly ? found.filter(({ hat }) => favorites.includes(hat.id)) : found;
   const narrowed = query.trim() !== "" || favoritesOnly || Object.values(filters).some(Boolean);
 
-  const list = useRef<FlashListRef<Blank>>(null);
+  const list = useRef<ListRef<Blank>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [found, favoritesOnly]);
 
   const showAll = (): void => {
@@ -87,7 +87,7 @@ export function HatBrowser({ onPick, chosen }: Props): ReactNode {
           <Button label="Show all hats" onPress={showAll} />
         </EmptyState>
       ) : (
-        <FlashList
+        <List
           ref={list}
           key={columns}
           data={blanks}

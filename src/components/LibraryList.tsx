@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import SearchX from "lucide-react-native/icons/search-x";
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from "react";
@@ -9,6 +8,7 @@ import { moneyFormat } from "@/platform/locale";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
+import { List } from "@/ui/List";
 import { Progress } from "@/ui/Progress";
 import { SearchField } from "@/ui/SearchField";
 import { Tappable } from "@/ui/Tappable";
@@ -95,7 +95,7 @@ export function LibraryList({ entries, empty, searchLabel, columns = 1, ...actio
         containerStyle={styles.search}
         testID="library-search"
       />
-      <FlashList
+      <List
         // A new search starts at the top, and so does a change, which moves its record there.
         key={`${columns} ${searched} ${entries[0]!.id}`}
         data={found}

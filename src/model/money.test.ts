@@ -143,7 +143,7 @@ describe("reading amounts", () => {
       null,
     ]);
     expect(["12.00", "48", "1,000", "100 000", "1.5", "-1", ""].map(parseQuantity)).toEqual([
-12,
+      12,
       48,
       1000,
       100000,

@@ -62,7 +62,9 @@ test("the newest fixtures hold every table, setting and field, and reading them 
     for (const { id, document } of rows) expect(await readRecord(table, id)).toEqual(JSON.parse(document));
     text += rows.map(({ document }) => document).join();
   }
-  const fields = TABLE_NAMES.flatMap((table) => fieldNames(z.toJSONSchema(TABLES[table].schema, { io: "input" })));
+  const fields = TABLE_NAMES.flatMap((table) =>
+    fieldNames(z.toJSONSchema(TABLES[table].schema, { io: "input" })),
+  );
   expect(fields).toEqual(expect.arrayContaining(["fitSize", "amountCents"]));
   expect(fields.filter((name) => !new RegExp(`"${name}":(?!null|\\[]|"")`).test(text))).toEqual([]);
   expect(Object.keys(DEFAULT_SETTINGS).filter((key) => !text.includes(`"id":"${key}"`))).toEqual([]);
@@ -77,7 +79,11 @@ async function expectTheSampleShop() {
         id: "elaborate",
         lineup: [{ colorwayId: "gold" }],
         leftOff: ["top"],
-        patch: { shapeType: "custom", texts: [{ arch: 0.6, outline: { width: 0.1 } }], logo: { tint: "#b23a06" } },
+        patch: {
+          shapeType: "custom",
+          texts: [{ arch: 0.6, outline: { width: 0.1 } }],
+          logo: { tint: "#b23a06" },
+        },
       },
       { title: "Crew hat 2", placements: { front: { x: 0.1, y: -0.05, scale: 0.9, rotation: 2 } } },
       { customerName: "Łódź Rowing Club 1", patch: { material: "leather", texts: [{ content: "CREW 1" }] } },
@@ -95,7 +101,12 @@ async function expectTheSampleShop() {
     ],
     approvedDesigns: [{ orderId: "order-0" }],
   });
-  expect(getSettings()).toMatchObject({ shopName: "Sample Hat Shop", nextOrderNumber: 1003, defaultTaxPercent: 8.875, priceBreaks: [{ minQuantity: 12, unitPriceCents: 2200 }] });
+  expect(getSettings()).toMatchObject({
+    shopName: "Sample Hat Shop",
+    nextOrderNumber: 1003,
+    defaultTaxPercent: 8.875,
+    priceBreaks: [{ minQuantity: 12, unitPriceCents: 2200 }],
+  });
   const named = new Set(imagesOf({ document: JSON.stringify(shop) }));
   expect([named.size, new Set(await images.list())]).toEqual([5, named]);
 }

@@ -32,7 +32,8 @@ function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
   return field ? `${field}: ${message}` : message;
 }
 
-export const describeError = ({ issues }: z.ZodError): string => issues.slice(0, 3).map(describeIssue).join("; ");
+export const describeError = ({ issues }: z.ZodError): string =>
+  issues.slice(0, 3).map(describeIssue).join("; ");
 
 /** The one way in, for the database, drafts and backups alike: refuse a newer format, migrate, validate. */
 export function admit<Name extends TableName>(table: Name, format: number, value: unknown): RecordOf<Name> {

@@ -36,7 +36,12 @@ export const fixtureSettings = (shopLogoUri: string): Settings => ({
 function elaborateMockup(logo: string): Mockup {
   const plain = sampleMockup(2, { logo, thumbnail: logo });
   const { patch, placements } = plain;
-  const lettering = { arch: 0.6, letterSpacing: 0.1, fitSize: 0.4, outline: { color: "#ffffff", width: 0.1 } };
+  const lettering = {
+    arch: 0.6,
+    letterSpacing: 0.1,
+    fitSize: 0.4,
+    outline: { color: "#ffffff", width: 0.1 },
+  };
   return {
     ...plain,
     id: "elaborate",

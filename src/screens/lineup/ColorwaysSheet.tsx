@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
@@ -21,6 +20,7 @@ import { editMockup } from "@/store/editorSession";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
+import { List } from "@/ui/List";
 import { SearchField } from "@/ui/SearchField";
 import { Sheet } from "@/ui/Sheet";
 import { Tappable } from "@/ui/Tappable";
@@ -79,7 +79,7 @@ export function ColorwaysSheet({ mockup, hat, onClose }: Props): ReactNode {
           <Button label="Show all colorways" onPress={() => setQuery("")} />
         </EmptyState>
       ) : (
-        <FlashList
+        <List
           key={`${columns} ${query}`}
           data={found}
           extraData={mockup}

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FilePen from "lucide-react-native/icons/file-pen";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
@@ -32,6 +31,7 @@ import { Chip, ChipRow } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { Fab, FAB_CLEARANCE } from "@/ui/Fab";
 import { IconButton } from "@/ui/IconButton";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Progress } from "@/ui/Progress";
 import { Screen } from "@/ui/Screen";
@@ -133,7 +133,7 @@ function Orders(): ReactNode {
       );
     }
     return (
-      <FlashList
+      <List
         key={filter}
         data={shown}
         keyExtractor={(row) => row.id}

@@ -1,4 +1,4 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import androidCalendar from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -27,9 +27,9 @@ async function keyIn(pin) {
 }
 
 async function pickDueDate(date) {
-  const android = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+  androidCalendar.open.mockResolvedValue({ action: "dateSetAction", timestamp: date.getTime() });
   await press("order-due");
-  if (Platform.OS === "android") return act(async () => android.mock.lastCall[0].onValueChange({}, date));
+  if (Platform.OS === "android") return;
   await fireEvent(await find("calendar"), "valueChange", {}, date);
   await fireEvent.press(screen.getByLabelText("Done"));
 }

@@ -1,10 +1,10 @@
 import licenses from "@assets/help/licenses.json";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/components/routes";
 import type { Notices } from "@/model/notices";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { Sheet } from "@/ui/Sheet";
@@ -18,7 +18,7 @@ export default function LicensesScreen({ navigation }: ScreenProps<"Licenses">):
   return (
     <Screen title="Licenses" onBack={navigation.goBack}>
       <View style={styles.column}>
-        <FlashList
+        <List
           data={packages}
           keyExtractor={(item) => item.name}
           ListHeaderComponent={

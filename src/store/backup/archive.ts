@@ -50,7 +50,10 @@ function toManifest(value: unknown): Manifest {
   if (!identity.success) throw new BackupRefusal(NOT_A_BACKUP);
   if (identity.data.format > FORMAT_VERSION) throw new NewerFormatError("This backup", identity.data.format);
   const manifest = manifestSchema.safeParse(value);
-  if (!manifest.success) throw new BackupRefusal(`This backup's ${MANIFEST_PATH} is not valid (${describeError(manifest.error)}).`);
+  if (!manifest.success)
+    throw new BackupRefusal(
+      `This backup's ${MANIFEST_PATH} is not valid (${describeError(manifest.error)}).`,
+    );
   return manifest.data;
 }
 
