@@ -16,6 +16,8 @@ interface Sheet {
   /** The real width of the tile. */
   tileIn: number;
   grain: number;
+  /** For a grain that is all fine weave, which shows only where there are pixels enough for it. */
+  yarnsPerIn?: number;
   /** How far a step in the surface is rounded over, where it is molded. */
   bevelIn: number;
   /** How far a step's shadow reaches, and how soft it is. */
@@ -33,7 +35,15 @@ const SEWN = { ...SOLID, shader: CLOTH_SHADER, sewn: true };
 
 export const SHEETS: Record<Material, Sheet> = {
   embroidered: { ...SEWN, tile: twill, tileIn: 0.8, grain: 0.75, thicknessIn: 0.06 },
-  woven: { ...SOLID, shader: WOVEN_SHADER, tile: damask, tileIn: 0.64, grain: 0.7, thicknessIn: 0.035 },
+  woven: {
+    ...SOLID,
+    shader: WOVEN_SHADER,
+    tile: damask,
+    tileIn: 0.64,
+    grain: 0.7,
+    yarnsPerIn: 100,
+    thicknessIn: 0.035,
+  },
   leather: { ...FLAT, shader: LEATHER_SHADER, tile: leather, tileIn: 1.7, grain: 1, thicknessIn: 0.06 },
   pvc: {
     ...SOLID,
@@ -45,7 +55,15 @@ export const SHEETS: Record<Material, Sheet> = {
     thicknessIn: 0.1,
   },
   chenille: { ...SEWN, tile: felt, tileIn: 1.5, grain: 0.45, shadowIn: 0.03, thicknessIn: 0.09 },
-  printed: { ...FLAT, shader: CLOTH_SHADER, tile: plainWeave, tileIn: 0.7, grain: 0.33, thicknessIn: 0.03 },
+  printed: {
+    ...FLAT,
+    shader: CLOTH_SHADER,
+    tile: plainWeave,
+    tileIn: 0.7,
+    grain: 0.33,
+    yarnsPerIn: 91,
+    thicknessIn: 0.03,
+  },
 };
 
 const tiles = new Map<BundledAsset, SkImage>();

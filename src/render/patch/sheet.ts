@@ -8,6 +8,7 @@ import {
   type SkShader,
 } from "@shopify/react-native-skia";
 
+import { clamp } from "@/model/clamp";
 import type { Keep } from "@/render/scope";
 
 import { SHEETS } from "./materials";
@@ -18,7 +19,7 @@ import { sheetMaps, type Bake, type SheetMap } from "./sheetMaps";
 /** The patch's sheet with its flat art, lit, as a paint in inches of the finished patch. */
 export function sheetPaint(bake: Bake, tile: SkImage): SkPaint {
   const { patch, pxPerIn, trim, keep } = bake;
-  const { shader, tileIn, grain, shadowIn } = SHEETS[patch.material];
+  const { shader, tileIn, grain, yarnsPerIn, shadowIn } = SHEETS[patch.material];
   const maps = sheetMaps(bake);
   const grainShader = tile.makeShaderOptions(
     TileMode.Repeat,
@@ -28,7 +29,9 @@ export function sheetPaint(bake: Bake, tile: SkImage): SkPaint {
     keep(Skia.Matrix()).scale(tileIn / tile.width(), tileIn / tile.width()),
   );
   // Averaging into fewer pixels flattens the grain, and a camera's sharpening brings some of it back.
-  const gain = grain * Math.min(1.7, Math.max(1, Math.sqrt(300 / pxPerIn)));
+  const sharpening = clamp(Math.sqrt(300 / pxPerIn), 1, 1.7);
+  // A weave with under two pixels to a yarn would beat against them as a plaid.
+  const gain = grain * sharpening * (yarnsPerIn ? clamp(pxPerIn / yarnsPerIn - 1, 0.2, 1) : 1);
   const scorches = rgbOf(patch.engraveColor)[1] < rgbOf(patch.fillColor)[1];
   return shaderPaint(
     keep,

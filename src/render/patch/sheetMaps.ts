@@ -95,6 +95,12 @@ function drawSheetArt(
   canvas.restore();
 }
 
+/** A needle leaves its hole in leather, and cloth or rubber closes round the thread. */
+const holeOf = ({ material }: PatchDesign): { widthIn: number; darkness: number; height: number } =>
+  material === "leather"
+    ? { widthIn: 0.022, darkness: 0.75, height: 0.2 }
+    : { widthIn: 0.013, darkness: 0.35, height: 0.33 };
+
 function drawHoles(canvas: SkCanvas, { holes }: Trim, paint: SkPaint): void {
   const points = holes.map(([x, y]) => ({ x, y }));
   if (points.length > 0) canvas.drawPoints(PointMode.Points, points, paint);
@@ -120,7 +126,7 @@ function drawAlbedo(canvas: SkCanvas, bake: Bake, edge: SkPath, logo: SkImage | 
   drawHoles(
     canvas,
     trim,
-    strokePaint(keep, dimmed(fill, 0.2), patch.material === "leather" ? 0.022 : 0.013, 0.75),
+    strokePaint(keep, dimmed(fill, 0.2), holeOf(patch).widthIn, holeOf(patch).darkness),
   );
 }
 
@@ -158,15 +164,15 @@ function drawArtRelief(canvas: SkCanvas, bake: Bake, logo: SkImage | null): void
 function drawRelief(canvas: SkCanvas, bake: Bake, edge: SkPath, logo: SkImage | null): void {
   const { patch, scale, trim, keep } = bake;
   canvas.drawColor(Float32Array.of(...FACE, 1));
-  drawArtRelief(canvas, bake, logo);
-  if (!trim) return;
-  if (patch.material === "pvc") {
+  if (trim && patch.material === "pvc") {
     const groove = keep(ringsPath(insetRings(edgeIn(patch, scale), stitchInsetIn(patch, 0))));
     canvas.drawPath(groove, strokePaint(keep, level(0.27), 0.04));
   }
+  drawArtRelief(canvas, bake, logo);
+  if (!trim) return;
   for (const line of stitchLines(patch, scale))
-    canvas.drawPath(keep(line), strokePaint(keep, level(0.33), 0.03));
-  drawHoles(canvas, trim, strokePaint(keep, level(0.2), 0.04));
+    canvas.drawPath(keep(line), strokePaint(keep, level(holeOf(patch).height + 0.1), 0.03));
+  drawHoles(canvas, trim, strokePaint(keep, level(holeOf(patch).height), 1.8 * holeOf(patch).widthIn));
   if (borderWidthIn(patch) > 0) {
     const rim = level(patch.borderStyle === "satin" ? 0.8 : 0.92);
     canvas.drawPath(edge, strokePaint(keep, rim, 2 * borderWidthIn(patch)));
