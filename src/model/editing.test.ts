@@ -19,12 +19,12 @@ import { withLayout } from "./layoutEdits";
 import { LAYOUTS } from "./layouts";
 import { newPatch, starterMockup } from "./newMockup";
 import { edgeIn } from "./outline";
-import { parseHex, SHEETS, showsOn, THREADS } from "./palettes";
+import { parseHex, sheetOf, SHEETS, showsOn, THREADS } from "./palettes";
 import { MATERIALS, patchDesignSchema } from "./patch";
 import { ownWording } from "./sampleWording";
 import { cornersOf, withContour, withCorners, withDrawnOutline, withPreset, withSize } from "./shapeEdits";
 import { SHAPES } from "./shapes";
-import { areaOf, liesApart, liesInside } from "./sides";
+import { areaOf, boundsOf, liesApart, liesInside } from "./sides";
 
 const seeded = { seed: 112, numRuns: 50 };
 const measure = ({ content }) => ({ width: content.length * 0.9, top: -0.5, bottom: 0.5 });
@@ -117,7 +117,7 @@ describe("outlines", () => {
     expect(() => withContour(blank, ring(Array(12).fill(0.2)), 0.2)).toThrow(/widen the margin/);
   });
 
-  test("any points at all are either refused or make a patch that can be stored and rounded", () => {
+  test("any points at all are either refused or make a patch whose rounded edge has its stated size", () => {
     const sixteenths = fc.integer({ min: -48, max: 48 }).map((count) => count / 16);
     const points = fc.array(fc.tuple(sixteenths, sixteenths), { minLength: 3, maxLength: 6 });
     fc.assert(
@@ -125,11 +125,27 @@ describe("outlines", () => {
         fc.pre(outlineProblem(corners) === null);
         const patch = withDrawnOutline(starter.patch, corners, radiusIn, measure);
         expect(patchDesignSchema.safeParse(patch).error).toBeUndefined();
-        expect(edgeIn(patch).flat().every(Number.isFinite)).toBe(true);
+        const { width, height } = boundsOf(edgeIn(patch));
+        expect([width, height]).toEqual([
+          expect.closeTo(patch.widthIn, 4),
+          expect.closeTo(patch.heightIn, 4),
+        ]);
         expect(outlineProblem(cornersOf(patch))?.kind).not.toBe("crossing");
       }),
       seeded,
     );
+  });
+
+  test("a rounded outline opens again with its points where they were drawn", () => {
+    const peaks = [
+      [0, -1.25],
+      [0.6, -0.4],
+      [1, -0.8],
+      [1.75, 0.9],
+      [-1.75, 0.9],
+    ];
+    const { width, height } = boundsOf(cornersOf(withCorners(blank, peaks, 0.2)));
+    expect([width, height]).toEqual([expect.closeTo(3.5, 1), expect.closeTo(2.15, 1)]);
   });
 
   test("a smaller drawn outline brings the art inside it", () => {
@@ -260,6 +276,16 @@ describe("finishes", () => {
     expect(gold.texts[0].color).toBe(SHEETS.blackGold.engraveColor);
     expect(gold.logo).toMatchObject({ tint: SHEETS.blackGold.engraveColor, invert: true });
     expect(withSheet(gold, SHEETS.rawhide, badge)).toEqual(patch);
+  });
+
+  test("a mockup opens on a sheet that stands out from its hat", () => {
+    const sheetOn = (hatColor) =>
+      sheetOf(starterMockup({ id: "m", now: blank.createdAt }, starter, hatColor).patch);
+    expect(["#8a8c8e", "#111111", "#a8702f"].map(sheetOn)).toEqual([
+      SHEETS.rawhide,
+      SHEETS.rawhide,
+      SHEETS.blackGold,
+    ]);
   });
 
   test("an all-white or all-black logo shows on every sheet and on cloth", () => {

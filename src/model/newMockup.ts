@@ -1,7 +1,8 @@
+import { withSheet } from "./finishes";
 import { withSampleOf } from "./layoutEdits";
 import { CLASSIC } from "./layouts";
 import type { HatChoice, Mockup } from "./mockup";
-import { SHEETS } from "./palettes";
+import { blendsInto, SHEETS } from "./palettes";
 import type { PatchDesign } from "./patch";
 import { findShape, presetOutline } from "./shapes";
 
@@ -59,5 +60,8 @@ export function newMockup(stamp: Stamp, hat: HatChoice, patch: PatchDesign = new
 }
 
 /** What a tap on a hat opens: a finished patch to show the customer, whose sample wording gives way to their own. */
-export const starterMockup = (stamp: Stamp, hat: HatChoice): Mockup =>
-  newMockup(stamp, hat, withSampleOf(newPatch(stamp), CLASSIC));
+export function starterMockup(stamp: Stamp, hat: HatChoice, hatColor?: string): Mockup {
+  const patch = withSampleOf(newPatch(stamp), CLASSIC);
+  const lost = hatColor !== undefined && blendsInto(patch.fillColor, hatColor);
+  return newMockup(stamp, hat, lost ? withSheet(patch, SHEETS.blackGold, null) : patch);
+}

@@ -1,5 +1,6 @@
 import type { Point } from "./fields";
 import type { PatchDesign } from "./patch";
+import { boundsOf } from "./sides";
 
 type Shape = Pick<PatchDesign, "shapeType" | "outline" | "cornerRadiusIn" | "widthIn" | "heightIn">;
 
@@ -29,11 +30,25 @@ export function roundCorners(corners: Point[], radius: number): Point[] {
   });
 }
 
+const pointsIn = ({ outline, widthIn, heightIn }: Shape, scale: number): Point[] =>
+  outline.map(([x, y]) => [(x - 0.5) * widthIn * scale, (y - 0.5) * heightIn * scale]);
+
+/** Rounding takes the tips off a shape. This stretches what is left back out, so that its stated size is its true one. */
+function stretchOf(rounded: Point[], widthIn: number, heightIn: number): (point: Point) => Point {
+  const { left, top, width, height } = boundsOf(rounded);
+  return ([x, y]) => [((x - left) / width - 0.5) * widthIn, ((y - top) / height - 0.5) * heightIn];
+}
+
 /** The patch's finished edge in inches from its center, y down. Pictures, checks and cut files all use it. */
 export function edgeIn(shape: Shape, scale = 1): Point[] {
-  const points = shape.outline.map(([x, y]): Point => [
-    (x - 0.5) * shape.widthIn * scale,
-    (y - 0.5) * shape.heightIn * scale,
-  ]);
-  return shape.shapeType === "custom" ? roundCorners(points, shape.cornerRadiusIn * scale) : points;
+  const points = pointsIn(shape, scale);
+  if (shape.shapeType !== "custom" || shape.cornerRadiusIn === 0) return points;
+  const rounded = roundCorners(points, shape.cornerRadiusIn * scale);
+  return rounded.map(stretchOf(rounded, shape.widthIn * scale, shape.heightIn * scale));
+}
+
+/** The corners that a custom shape's edge is rounded from, in the same inches as that edge. */
+export function sharpCornersIn(shape: Shape): Point[] {
+  const points = pointsIn(shape, 1);
+  return points.map(stretchOf(roundCorners(points, shape.cornerRadiusIn), shape.widthIn, shape.heightIn));
 }

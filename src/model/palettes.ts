@@ -1,9 +1,10 @@
 import { colord, extend } from "colord";
 import a11y from "colord/plugins/a11y";
+import lab from "colord/plugins/lab";
 
 import type { PatchDesign } from "./patch";
 
-extend([a11y]);
+extend([a11y, lab]);
 
 export interface NamedColor {
   name: string;
@@ -102,6 +103,9 @@ export const sameColor = (a: string | null, b: string | null): boolean =>
 
 export const showsOn = (color: string, ground: string): boolean =>
   colord(color).contrast(ground) >= MIN_ART_CONTRAST;
+
+/** Whether two colors differ so little, in hue as well as lightness, that one seems part of the other. */
+export const blendsInto = (color: string, ground: string): boolean => colord(color).delta(ground) < 0.13;
 
 export const isLighter = (color: string, than: string): boolean =>
   colord(color).luminance() > colord(than).luminance();

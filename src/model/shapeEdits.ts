@@ -5,7 +5,7 @@ import { fittedLogo, largest, logoFootprint, type MeasureText, MIN_TEXT_IN, room
 import { clamp } from "./clamp";
 import { MAX_OUTLINE_POINTS, type OutlineProblem, outlineProblem, withFewerPoints } from "./customOutline";
 import type { Point } from "./fields";
-import { edgeIn } from "./outline";
+import { edgeIn, roundCorners, sharpCornersIn } from "./outline";
 import { LOGO_LAYER_ID, MAX_PATCH_IN, MIN_PATCH_IN, type PatchDesign } from "./patch";
 import { boundsOf, liesInside, normalized, simplified } from "./sides";
 import { findShape, presetOutline, type ShapePreset, type Size } from "./shapes";
@@ -22,6 +22,11 @@ const CONTOUR_PROBLEMS: Partial<Record<OutlineProblem["kind"], string>> = {
   large: "That would be too large for a hat. Make the art smaller, or narrow the margin.",
 };
 const CONTOUR_TOO_INTRICATE = "The art's edge is too intricate to cut along. Widen the margin.";
+
+const allowedSize = ([widthIn, heightIn]: Size): Size => [
+  clamp(widthIn, MIN_PATCH_IN, MAX_PATCH_IN),
+  clamp(heightIn, MIN_PATCH_IN, MAX_PATCH_IN),
+];
 
 /** Puts the art in a frame of another size: scaled by `factor` about `center`, which is in the old frame's inches. */
 function reframed(patch: PatchDesign, [widthIn, heightIn]: Size, factor: number, center: Point): PatchDesign {
@@ -109,19 +114,16 @@ export function withPreset(
 }
 
 /** Keeps the shape, which is drawn anew if it is a preset. */
-export function withSize(patch: PatchDesign, [widthIn, heightIn]: Size, measure: MeasureText): PatchDesign {
+export function withSize(patch: PatchDesign, wanted: Size, measure: MeasureText): PatchDesign {
   const shape = findShape(patch.presetId);
-  const size: Size = [
-    clamp(widthIn, MIN_PATCH_IN, MAX_PATCH_IN),
-    clamp(heightIn, MIN_PATCH_IN, MAX_PATCH_IN),
-  ];
+  const size = allowedSize(wanted);
   return shape ? withPreset(patch, shape, size, measure) : resized(patch, size, {}, measure);
 }
 
 /** The corners of the present shape in inches from its center, few enough to be edited. */
 export const cornersOf = (patch: PatchDesign): Point[] =>
   patch.shapeType === "custom"
-    ? edgeIn({ ...patch, cornerRadiusIn: 0 })
+    ? sharpCornersIn(patch)
     : withFewerPoints(simplified(edgeIn(patch), 0.02), 12, patch.widthIn * patch.heightIn * 0.01);
 
 /**
@@ -131,9 +133,10 @@ export const cornersOf = (patch: PatchDesign): Point[] =>
 export function withCorners(patch: PatchDesign, corners: Point[], cornerRadiusIn: number): PatchDesign {
   const problem = outlineProblem(corners);
   if (problem) throw new Error(problem.message);
-  const { left, top, width, height } = boundsOf(corners);
+  const { left, top, width, height } = boundsOf(roundCorners(corners, cornerRadiusIn));
+  const size: Size = allowedSize([width, height]);
   return {
-    ...reframed(patch, [width, height], 1, [left + width / 2, top + height / 2]),
+    ...reframed(patch, size, 1, [left + width / 2, top + height / 2]),
     shapeType: "custom",
     presetId: null,
     outline: normalized(corners),

@@ -3,7 +3,7 @@ import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
 
-import { DEFAULT_HAT } from "@/catalog/hats";
+import { DEFAULT_HAT, findColorway } from "@/catalog/hats";
 import { HatBrowser } from "@/components/HatBrowser";
 import { HelpButton } from "@/components/HelpButton";
 import { pickHatPhoto } from "@/components/pickHatPhoto";
@@ -17,7 +17,8 @@ import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { toastError } from "@/ui/toast";
 
-const mockupOn = (hat: HatChoice): Mockup => starterMockup({ id: newId(), now: nowIso() }, hat);
+const mockupOn = (hat: HatChoice): Mockup =>
+  starterMockup({ id: newId(), now: nowIso() }, hat, findColorway(hat)?.colorway.swatch);
 
 export function CatalogScreen(): ReactNode {
   const navigation = useNavigation();

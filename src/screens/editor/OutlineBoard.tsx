@@ -6,7 +6,7 @@ import { DrawnImage } from "@/components/pictures";
 import { clamp } from "@/model/clamp";
 import { MIN_OUTLINE_POINTS, sideNear } from "@/model/customOutline";
 import type { Point } from "@/model/fields";
-import { edgeIn, roundCorners } from "@/model/outline";
+import { edgeIn, roundCorners, sharpCornersIn } from "@/model/outline";
 import { MAX_PATCH_IN, type PatchDesign } from "@/model/patch";
 import { sidesOf } from "@/model/sides";
 import { encodeImage } from "@/platform/encode";
@@ -26,8 +26,11 @@ const TAP_SLOP = 5;
 const colors = palettes.light;
 
 /** The side of the board, which leaves room to draw beyond the present patch. */
-export const boardSpanIn = (patch: PatchDesign): number =>
-  clamp(Math.ceil(Math.max(patch.widthIn, patch.heightIn) * 2 + 1.5) / 2, 4, MAX_PATCH_IN);
+export function boardSpanIn(patch: PatchDesign): number {
+  const corners = patch.shapeType === "custom" ? sharpCornersIn(patch).flat() : [];
+  const sideIn = Math.max(patch.widthIn, patch.heightIn, ...corners.map((at) => 2 * Math.abs(at)));
+  return clamp(Math.ceil(sideIn * 2 + 1.5) / 2, 4, MAX_PATCH_IN);
+}
 
 async function drawBoardArt(patch: PatchDesign): Promise<Uint8Array> {
   const art = await loadArt(patch);

@@ -19,6 +19,7 @@ import {
 } from "@/model/customOutline";
 import type { Point } from "@/model/fields";
 import { endRun, record, redo, startHistory, undo } from "@/model/history";
+import { roundCorners } from "@/model/outline";
 import type { PatchDesign } from "@/model/patch";
 import { cornersOf, withDrawnOutline } from "@/model/shapeEdits";
 import { boundsOf } from "@/model/sides";
@@ -104,7 +105,7 @@ export function OutlineEditor({ patch, onClose }: Props): ReactNode {
     if (history.past.length === 0 || points.length === 0 || (await confirm(question))) onClose();
   }
 
-  const { width, height } = boundsOf(points);
+  const { width, height } = boundsOf(roundCorners(points, cornerRadiusIn));
   const trouble = full ? TOO_MANY_POINTS : drawing ? undefined : problem?.message;
   const advice = drawing
     ? `Tap each corner of the shape in turn. ${problem?.message}`
