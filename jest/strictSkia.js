@@ -1,4 +1,4 @@
-const { Skia } = require("@shopify/react-native-skia");
+const { PathVerb, Skia } = require("@shopify/react-native-skia");
 
 // CanvasKit forgives arguments that the C++ bindings on a phone (cpp/api in the package) do not. These throw instead.
 
@@ -38,3 +38,24 @@ forbid(Skia, "MakeVertices", "a typed array", (_, ...lists) =>
   lists.some((list) => ArrayBuffer.isView(list)),
 );
 forbid(Skia, "Matrix", "an undefined argument", (...args) => args.length === 1 && args[0] === undefined);
+
+const paint = Skia.Paint();
+forbid(Object.getPrototypeOf(paint), "setColor", "a channel over 1", (color) =>
+  color.some((channel) => channel > 1),
+);
+paint.dispose();
+
+// A phone lists the line that closes each contour, which CanvasKit leaves to the Close.
+const path = Skia.Path.Make();
+const { toCmds } = Object.getPrototypeOf(path);
+Object.getPrototypeOf(path).toCmds = function () {
+  let start;
+  return toCmds.call(this).flatMap((command, index, all) => {
+    if (command[0] === PathVerb.Move) start = command.slice(1);
+    if (command[0] !== PathVerb.Close) return [command];
+    const [verb, ...numbers] = all[index - 1];
+    const [x, y] = verb === PathVerb.Conic ? numbers.slice(2) : numbers.slice(-2);
+    return x === start[0] && y === start[1] ? [command] : [[PathVerb.Line, ...start], command];
+  });
+};
+path.dispose();
