@@ -1,7 +1,6 @@
-import AxeBuilder from "@axe-core/playwright";
 import sharp from "sharp";
 
-import { chooseFile, expect, launch, openHat, stageSettled, test, touch } from "./app";
+import { chooseFile, expect, launch, openHat, seriousViolations, stageSettled, test, touch } from "./app";
 import { storedShop } from "./shop";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
@@ -98,7 +97,7 @@ test("a custom outline takes 3 to 40 points, and one that crosses itself is refu
   await expect(guidance).toContainText("at most 40 points");
 });
 
-test("a white logo with wide margins shows in the panel and fills the patch, which is then cut round it", async ({
+test("a white logo with wide margins shows in the panel and fills the patch, which is then cut around it", async ({
   page,
 }) => {
   await tap(page, "panel-logo");
@@ -128,7 +127,7 @@ test("lines are typed, styled, added and removed, and undo and redo go through a
 }) => {
   await tap(page, "panel-text", "text-content");
   await page.keyboard.type("Dad 🧢");
-  await expect(page.getByRole("alert")).toContainText("has no “🧢”");
+  await expect(page.getByTestId("editor-dock").getByRole("alert")).toContainText("has no “🧢”");
   await page.keyboard.press("Backspace");
   await page.keyboard.type("Peña");
   await tap(page, "text-remove-samples", "text-add");
@@ -238,7 +237,7 @@ test("each angle keeps its own placement, which can be reset or left off, and a 
   await tap(page, "angle-front", "panel-shape", "tool-size", "patch-width");
   await page.keyboard.type("35");
   await page.keyboard.press("Tab");
-  await expect(page.getByRole("alert")).toHaveText("Width can be 0.5 to 6 in.");
+  await expect(page.getByTestId("editor-dock").getByRole("alert")).toHaveText("Width can be 0.5 to 6 in.");
   await expect(size).toHaveText("1.5 × 1 in");
   await page.keyboard.press("Enter");
   await tap(page, "patch-width");
@@ -252,10 +251,7 @@ test("each angle keeps its own placement, which can be reset or left off, and a 
 test("the hat keeps half of a small phone, the keyboard can do the job, and axe finds nothing serious", async ({
   page,
 }) => {
-  async function audit() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
-  }
+  const audit = async () => expect(await seriousViolations(page)).toEqual([]);
   async function reach(testId) {
     const target = page.getByTestId(testId);
     for (let presses = 0; !(await target.evaluate((it) => it === document.activeElement)); presses++) {

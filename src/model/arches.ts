@@ -31,7 +31,7 @@ export function withArch(patch: PatchDesign, id: string, way: ArchWay, measure: 
   const reach = reachAt(room.edge, 0, way);
   const drop = reach - (reachAt(room.edge, -halfChord, way) + reachAt(room.edge, halfChord, way)) / 2;
   const edgeRadius = Math.min(patch.widthIn, drop > 0 ? (halfChord ** 2 + drop ** 2) / (2 * drop) : Infinity);
-  // Lettering round an edge is at most about an eighth of the patch.
+  // Lettering around an edge is at most about an eighth of the patch.
   const size = text.fitSize ? Math.min(text.fitSize, Math.min(patch.widthIn, patch.heightIn) / 8) : text.size;
   const { top, bottom } = measure(text);
   const inset = room.marginIn + 0.03 + size * ((way > 0 ? -top : bottom) + (text.outline?.width ?? 0));

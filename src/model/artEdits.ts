@@ -196,11 +196,11 @@ export function withLogoFitted(patch: PatchDesign, measure: MeasureText, rearran
   return withLogo(patch, { x: spot.x, y: spot.y, scale: spot.size });
 }
 
-/** Whether wording runs round both the top and the bottom, tightly enough to frame what is between. */
+/** Whether wording runs around both the top and the bottom, tightly enough to frame what is between. */
 const isRinged = (patch: PatchDesign): boolean =>
   [1, -1].every((way) => patch.texts.some(({ arch }) => way * arch * shortSideIn(patch) > 1.5));
 
-/** Sample wording gives way to a logo, unless it runs round the edge and leaves the middle free. */
+/** Sample wording gives way to a logo, unless it runs around the edge and leaves the middle free. */
 function withRoomForLogo(patch: PatchDesign): PatchDesign {
   const ringed = isRinged(patch);
   return { ...patch, texts: patch.texts.filter((text) => !isSample(text) || (ringed && text.arch !== 0)) };

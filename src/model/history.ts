@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEPS = 200;
+const MAX_UNDO_STEPS = 200;
 
 export interface History<T> {
   past: T[];

@@ -81,7 +81,7 @@ export const DESIGNING = [
   {
     id: "outline",
     title: "A shape of your own",
-    summary: "Draw an outline, or cut the patch round its logo.",
+    summary: "Draw an outline, or cut the patch around its logo.",
     keywords: "custom outline points draw die cut contour margin rounded corners crosses",
     passages: [
       {
@@ -97,7 +97,7 @@ export const DESIGNING = [
         ],
       },
       {
-        heading: "Cutting round a logo",
+        heading: "Cutting around a logo",
         paragraphs: [
           "**Cut to logo** follows the edge of the logo and any wording, in one piece. **Cut margin** is how far outside it runs. If you change the art afterward, cut again. **Edit outline** lets you move the points.",
         ],

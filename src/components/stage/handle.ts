@@ -10,7 +10,7 @@ export interface Handle {
   id: string;
   center: Point;
   rotation: number;
-  /** The line round it, about `center` and before it is turned. It bends with arched text. */
+  /** The line around it, about `center` and before it is turned. It bends with arched text. */
   ring: Point[];
   area: number;
   /** The corner of the ring that one finger can size and turn it by. */

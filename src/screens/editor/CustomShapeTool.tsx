@@ -20,7 +20,7 @@ import { Inset } from "./Tools";
 /** The clear ground between the art and the border or stitching, in inches. */
 const CLEARANCE_IN = { least: 0.04, usual: 0.11, most: 0.4 };
 
-/** The two ways to a shape of one's own: drawing it, and cutting round the art. */
+/** The two ways to a shape of one's own: drawing it, and cutting around the art. */
 export function CustomShapeTool({ patch }: { patch: PatchDesign }): ReactNode {
   const units = useSetting("units");
   const [drawing, setDrawing] = useState(false);

@@ -64,7 +64,7 @@ export function SizeTool({ mockup }: { mockup: Mockup }): ReactNode {
   const shape = findShape(patch.presetId);
   const size = madeSize(mockup);
   const [chosenLink, setLinked] = useState<boolean>();
-  // A shape that was drawn or cut round a logo is spoiled by stretching.
+  // A shape that was drawn or cut around a logo is spoiled by stretching.
   const linked = shape?.equalSides ?? chosenLink ?? !shape;
 
   const [lastTyped, setTyped] = useState<Typed | null>(null);

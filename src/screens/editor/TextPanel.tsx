@@ -153,7 +153,7 @@ const Outline = memo(function Outline({
       label="Outline color"
       value={outline?.color ?? ""}
       palette={palette}
-      unused={outline ? undefined : "A line of a second color round each letter."}
+      unused={outline ? undefined : "A line of a second color around each letter."}
       onChange={(color, run) =>
         outline && editPatch((to) => withText(to, id, { outline: { ...outline, color } }), run)
       }

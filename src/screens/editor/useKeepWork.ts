@@ -69,7 +69,6 @@ export function useKeepWork(unsaved: boolean): Saver {
 
   function save(): Promise<boolean> {
     setSaving(true);
-    // A size that is still being typed is applied when its field lets go.
     Keyboard.dismiss();
     last.current = last.current.then(async () => {
       const mockup = editorMockup();
