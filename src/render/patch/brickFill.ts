@@ -7,6 +7,7 @@ import type { Chord } from "./satin";
 const ANGLES = [-0.42, 0.7, 0.12, -1.05];
 /** Where each row's needle holes fall, as a share of the stitch length, so that they never line up. */
 const STAGGER = [0, 0.5, 0.25, 0.75];
+const FAR = 30_000;
 const CELLS_BETWEEN_PAUSES = 8192;
 
 /** Marks with 1 each area that has room for a square of `side` cells, which is too wide for satin. */
@@ -32,6 +33,37 @@ export async function wideAreas({ labels, width }: Regions, side: number): Promi
     }
   }
   return wide;
+}
+
+/** The regions less the insides of their wide areas, of which a band `depth` cells deep is left along the bare cloth. */
+export async function withEdgesOnly(regions: Regions, wide: Uint8Array, depth: number): Promise<Regions> {
+  const { labels, width } = regions;
+  // Distances from the cloth in thirds of a cell, swept down the grid and then up it. An area that
+  // has an outline of its own is shielded by it.
+  const thirds = new Uint16Array(labels.length);
+  for (let cell = 0; cell < labels.length; cell++) {
+    if (cell % CELLS_BETWEEN_PAUSES === 0) await pause();
+    if (labels[cell] === 0) continue;
+    const above = cell - width;
+    thirds[cell] = !wide[cell]
+      ? FAR
+      : Math.min(thirds[cell - 1]! + 3, thirds[above]! + 3, thirds[above - 1]! + 4, thirds[above + 1]! + 4);
+  }
+  const edges = labels.slice();
+  for (let cell = labels.length - 1; cell >= 0; cell--) {
+    if (cell % CELLS_BETWEEN_PAUSES === 0) await pause();
+    if (!wide[cell]) continue;
+    const below = cell + width;
+    const nearest = Math.min(
+      thirds[cell + 1]! + 3,
+      thirds[below]! + 3,
+      thirds[below - 1]! + 4,
+      thirds[below + 1]! + 4,
+    );
+    thirds[cell] = Math.min(thirds[cell]!, nearest);
+    if (thirds[cell]! > 3 * depth) edges[cell] = 0;
+  }
+  return { ...regions, labels: edges };
 }
 
 /** Covers the wide areas with rows `pitch` cells apart, of stitches `length` cells long, laid like bricks. */

@@ -30,7 +30,7 @@ const isLevel = ([from, to]) => Math.abs(to[0] - from[0]) > 5 * Math.abs(to[1] -
 const covers = (quads, point) => quads.some((quad) => polygonContains(quad, point));
 const downward = (x) => Array.from({ length: 80 }, (_, step) => [x, 0.1 + step / 100]);
 
-test("a stroke is crossed by satin, a wide area is filled, and a hairline is followed", async () => {
+test("a stroke is crossed by satin, a wide area is filled and edged, and a hairline is followed", async () => {
   const bars = [
     ["black", 0.05, 0, 0.1, 1],
     ["black", 0.3, 0, 0.4, 1],
@@ -42,6 +42,8 @@ test("a stroke is crossed by satin, a wide area is filled, and a hairline is fol
 
   expect(downward(0.1).filter((point) => !covers(across, point))).toEqual([]);
   expect(downward(0.5).filter((point) => !covers(fill, point))).toEqual([]);
+  expect(downward(0.32).filter((point) => !covers(across, point))).toEqual([]);
+  expect(downward(0.5).filter((point) => covers(satin, point))).toEqual([]);
   expect(downward(0.902).filter((point) => !covers(along, point))).toEqual([]);
   expect(downward(0.22).filter((point) => covers([...fill, ...satin], point))).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { brickStitches, wideAreas } from "./brickFill";
+import { brickStitches, wideAreas, withEdgesOnly } from "./brickFill";
 import { loopYarn, pileLoops } from "./chenille";
 import { seededRandom } from "./random";
 import { cellToInches, regionsOf, type Figure, type Regions } from "./regions";
@@ -24,6 +24,8 @@ export const SATIN_PITCH_IN = 0.0105;
 const CELLS_PER_PITCH = 2.2;
 const FEWEST_CELLS_PER_LOOP = 2.6;
 const LONGEST_SATIN_IN = 0.42;
+/** Fill ends raggedly, so satin this wide is sewn over its edge. */
+const FILL_EDGE_IN = 0.045;
 const FILL_STITCH_IN = 0.14;
 
 export const satinYarn = (pitchIn: number): Yarn => ({
@@ -62,14 +64,18 @@ export async function embroider(figure: Figure, gauge: Gauge): Promise<Stitching
     ? labels.map((label) => Number(label === colorCount))
     : await wideAreas(regions, gauge.widestSatinIn * cellsPerIn);
 
-  let areas: Sewing[];
+  const satinOver = async (strokes: Regions, covered: Uint8Array): Promise<Sewing[]> => {
+    const satin = await satinStitches(strokes, covered, pitch, LONGEST_SATIN_IN * cellsPerIn);
+    return sewEach(threadsOf(satin, regions, pitch, 0.62), yarn);
+  };
+
   if (gauge.loopPitchIn) {
     const loopPitchIn = Math.max(gauge.loopPitchIn, FEWEST_CELLS_PER_LOOP / cellsPerIn);
-    areas = await sewEach(await pileLoops(regions, wide, loopPitchIn), loopYarn(loopPitchIn));
-  } else {
-    const bricks = await brickStitches(regions, wide, pitch, FILL_STITCH_IN * cellsPerIn);
-    areas = await sewEach(threadsOf(bricks, regions, pitch, 0.27), { ...yarn, sheen: 0.85 });
+    const areas = await sewEach(await pileLoops(regions, wide, loopPitchIn), loopYarn(loopPitchIn));
+    return { areas, columns: await satinOver(regions, wide) };
   }
-  const satin = await satinStitches(regions, wide, pitch, LONGEST_SATIN_IN * cellsPerIn);
-  return { areas, columns: await sewEach(threadsOf(satin, regions, pitch, 0.62), yarn) };
+  const bricks = await brickStitches(regions, wide, pitch, FILL_STITCH_IN * cellsPerIn);
+  const areas = await sewEach(threadsOf(bricks, regions, pitch, 0.27), { ...yarn, sheen: 0.85 });
+  const strokes = bricks.length > 0 ? await withEdgesOnly(regions, wide, FILL_EDGE_IN * cellsPerIn) : regions;
+  return { areas, columns: await satinOver(strokes, new Uint8Array(labels.length)) };
 }
