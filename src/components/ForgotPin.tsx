@@ -9,12 +9,14 @@ import { prompt } from "@/ui/dialogs";
 import { toast, toastError } from "@/ui/toast";
 import { useTask } from "@/ui/useTask";
 
+import { formatCount } from "./shopWords";
+
 const WORD = "ERASE";
 
 async function warning(): Promise<string> {
   const count = (await readRows("orders")).length;
   return [
-    `A forgotten PIN can be reset only by erasing every order on this device (${count.toLocaleString("en-US")} now), with payments and approvals. Mockups and patches stay.`,
+    `A forgotten PIN can be reset only by erasing ${count > 1 ? `all ${formatCount(count)} orders` : "every order"} on this device, with payments and approvals. Mockups and patches stay.`,
     database.hasOther() && "The shop that was set aside is deleted whole.",
     getSettings().lastBackupAt
       ? "Only a backup file can bring orders back. Files that you have already saved or sent are not erased."

@@ -1,7 +1,7 @@
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import UserRound from "lucide-react-native/icons/user-round";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { Linking, StyleSheet, View } from "react-native";
 
@@ -64,7 +64,10 @@ interface Props {
   first: boolean;
 }
 
-export function CustomerFields({ editor: { form, order }, first }: Props): ReactNode {
+export const CustomerFields = memo(function CustomerFields({
+  editor: { form, order },
+  first,
+}: Props): ReactNode {
   const { control } = form;
   const [name, phone, email] = useWatch({ control, name: ["customerName", "phone", "email"] });
   const call = phoneLink(phone);
@@ -116,6 +119,6 @@ export function CustomerFields({ editor: { form, order }, first }: Props): React
       />
     </Part>
   );
-}
+});
 
 const styles = StyleSheet.create({ link: { marginRight: -space.md } });

@@ -5,7 +5,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Clock from "lucide-react-native/icons/clock";
 import Package from "lucide-react-native/icons/package";
 import Scissors from "lucide-react-native/icons/scissors";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -61,7 +61,11 @@ function Track({ status }: { status: (typeof STEPS)[number] }): ReactNode {
   );
 }
 
-export function StatusAndDueDate({ editor: { form, order, save } }: { editor: OrderEditor }): ReactNode {
+export const StatusAndDueDate = memo(function StatusAndDueDate({
+  editor: { form, order, save },
+}: {
+  editor: OrderEditor;
+}): ReactNode {
   const { day } = useMoney();
   const [picking, setPicking] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name: "dueDate" });
@@ -116,7 +120,7 @@ export function StatusAndDueDate({ editor: { form, order, save } }: { editor: Or
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
