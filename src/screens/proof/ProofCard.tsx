@@ -25,6 +25,7 @@ export interface Proof {
 
 const PAPER_WHITE = "#ffffff";
 const LOGO_UNITS = { width: 84, height: 36 };
+const LONG_NAME_LENGTH = 36;
 const colors = palettes.light;
 /** More than a caption or the close-up ever takes. */
 const CAPTION_UNITS = 70;
@@ -45,7 +46,7 @@ function Letterhead({ mockup, shop, logoAspect, date }: Proof): ReactNode {
             style={{ width: logoWidth, height: logoWidth / logoAspect }}
           />
         )}
-        <Ink size={14} variant="strong" style={{ flex: 1 }}>
+        <Ink size={shop.shopName.length > LONG_NAME_LENGTH ? 11 : 14} variant="strong" style={{ flex: 1 }}>
           {shop.shopName}
         </Ink>
         <Ink size={28} variant="display" color="accent">

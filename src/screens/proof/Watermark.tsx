@@ -7,7 +7,7 @@ const ROW_UNITS = 27;
 const TILT_DEGREES = 18;
 const ROW_CHARACTERS = 130;
 /** Rows take turns. The first is the stage's own tone, so it shows only on hats and patches; the second marks white ones. */
-const INKS = ["rgba(233, 231, 227, 0.3)", "rgba(34, 29, 23, 0.07)"];
+const INKS = ["rgba(233, 231, 227, 0.24)", "rgba(34, 29, 23, 0.07)"];
 
 /** Runs across the pictures, so that none can be cropped out clean. It fills a parent no taller than `heightUnits`. */
 export function Watermark({ shopName, heightUnits }: { shopName: string; heightUnits: number }): ReactNode {
