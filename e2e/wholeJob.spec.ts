@@ -82,7 +82,14 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
       /Peña & Sons Hats.*Version 3.*Loden.*Navy.*3 × 2 in.*RIDGE/,
     );
     await expect(shown(page, "proof-watermark")).toContainText("Peña & Sons Hats");
+    // The capture's own frame is outside the service worker, so offline it can fetch no font.
+    await page.route("**/*.ttf", (route) =>
+      route.request().frame() === page.mainFrame() ? route.continue() : route.abort(),
+    );
+    const offline = await download(shown(page, "proof-share"));
+    await page.unrouteAll();
     const proof = await download(shown(page, "proof-share"));
+    expect(difference(await pixels(offline.bytes), await pixels(proof.bytes))).toBeLessThan(0.05);
     expect(proof.name).toBe("proof-v3.jpg");
     expect(await sharp(proof.bytes).metadata()).toMatchObject({ format: "jpeg", width: 1600 });
     const onScreen = await shown(page, "proof-paper").screenshot();
@@ -151,7 +158,13 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
   await openBackup(page);
   const backup = await download(shown(page, "backup-export"));
   const shop = await storedShop(page);
-  await page.close();
+
+  await test.step("the edit is approved in its turn", async () => {
+    await tap(page, "back", "tab-orders", "order-row", "approve-again");
+    await expect(shown(page, "order-design")).toContainText("Version 4, approved");
+    await expect(shown(page, "design-changed")).toHaveCount(0);
+    await page.close();
+  });
 
   await test.step("a fresh profile restores it all, and reorders after the mockup is deleted", async () => {
     const fresh = await browser.newPage();

@@ -36,6 +36,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A field that takes the focus brings its label and its error into view. */
+      input,
+      textarea {
+        scroll-margin-block: 32px 64px;
+      }
       #root:empty::before {
         content: "";
         width: 96px;

@@ -40,6 +40,9 @@ export const borderText = (patch: PatchDesign): string =>
 export const stitchText = ({ stitchType, stitchColor }: PatchDesign): string =>
   inColor(STITCH_LABELS[stitchType], stitchType === "none" ? undefined : thread(stitchColor));
 
-/** Each line of lettering, exactly as typed. */
+/** Each line of lettering, exactly as typed, from the top down. */
 export const wordingOf = (patch: PatchDesign): string[] =>
-  patch.texts.map(({ content }) => content).filter((content) => content.trim() !== "");
+  [...patch.texts]
+    .sort((a, b) => a.y - b.y)
+    .map(({ content }) => content)
+    .filter((content) => content.trim() !== "");

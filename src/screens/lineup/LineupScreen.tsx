@@ -91,6 +91,7 @@ function Lineup({ mockup, onBack }: { mockup: Mockup; onBack(this: void): void }
             worn={worn}
             angle={angle}
             isMain={index === 0}
+            mainIsPhoto={mockup.baseType === "photo"}
             onColorways={() => setColorwaysOf(worn.hatModelId)}
             onEdit={onBack}
           />

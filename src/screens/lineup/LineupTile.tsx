@@ -25,12 +25,14 @@ interface Props {
   worn: Mockup;
   angle: Angle;
   isMain: boolean;
+  /** A photo cannot move into the lineup, so no hat takes its place. */
+  mainIsPhoto: boolean;
   onColorways(this: void): void;
   /** Goes back to the editor. */
   onEdit(this: void): void;
 }
 
-export function LineupTile({ worn, angle, isMain, onColorways, onEdit }: Props): ReactNode {
+export function LineupTile({ worn, angle, isMain, mainIsPhoto, onColorways, onEdit }: Props): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const blank = findColorway(worn);
@@ -43,7 +45,12 @@ export function LineupTile({ worn, angle, isMain, onColorways, onEdit }: Props):
   }
   const remove = (): void => editMockup((mockup) => withoutLineupHat(mockup, hat));
   const items: MenuItem[] = [
-    (isMain || blank) && { icon: Pencil, title: "Edit on this hat", onPress: edit, testID: "lineup-edit" },
+    (isMain || (blank && !mainIsPhoto)) && {
+      icon: Pencil,
+      title: "Edit on this hat",
+      onPress: edit,
+      testID: "lineup-edit",
+    },
     blank && { icon: SwatchBook, title: "More colorways of this hat", onPress: onColorways },
     !isMain && {
       icon: Trash,

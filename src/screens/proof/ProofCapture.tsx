@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactNode, useRef } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { captureView } from "@/platform/capture";
+import { typefaces } from "@/ui/typefaces";
 
 import { type Proof, ProofCard } from "./ProofCard";
 import { PROOF_WIDTH_PX } from "./proofPictures";
@@ -24,7 +25,7 @@ export function ProofCapture({ proof, uris, resolve, reject }: CaptureRequest): 
 
   function onShown(key: string): void {
     if (!awaited.current.delete(key) || awaited.current.size > 0) return;
-    requestAnimationFrame(() => void captureView(view).then(resolve, reject));
+    requestAnimationFrame(() => void captureView(view, typefaces).then(resolve, reject));
   }
 
   return (

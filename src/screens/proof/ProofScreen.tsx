@@ -118,7 +118,7 @@ function ProofOf({
       )}
       <Warnings mockup={mockup} />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="proof-room">
-        {width > 0 && (
+        {width > 0 && !problem && (
           <View style={styles.card} role="group" aria-label="Proof card" tabIndex={0}>
             <ProofCard proof={proof} width={Math.floor(Math.min(width, fitting)) - 2} uris={uris} />
           </View>

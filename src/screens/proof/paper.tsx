@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import { createContext, type ReactNode, useContext } from "react";
-import { type ImageStyle, type TextStyle, View } from "react-native";
+import { ActivityIndicator, type ImageStyle, type TextStyle } from "react-native";
 
 import { Text } from "@/ui/Text";
-import { type ColorName, typeScale, type TextVariant } from "@/ui/tokens";
+import { type ColorName, palettes, typeScale, type TextVariant } from "@/ui/tokens";
 
 /** The card is designed this many units wide, and laid out at any size by changing the unit. */
 export const CARD_UNITS = 360;
@@ -50,7 +50,7 @@ export function Ink({ size, variant = "body", color, style, children }: InkProps
 export function Print({ name, label, style }: { name: string; label: string; style: ImageStyle }): ReactNode {
   const { uris, onShown, onFailed } = useContext(PaperContext);
   const uri = uris[name];
-  if (!uri) return <View style={style} />;
+  if (!uri) return <ActivityIndicator color={palettes.light.outline} aria-hidden style={style} />;
   return (
     <Image
       source={{ uri }}
