@@ -57,7 +57,7 @@ export const DESIGNING = [
       {
         heading: "Wording",
         paragraphs: [
-          "**Wording** has a field for each line, of up to 40 characters. **Add a line** adds one, up to 12, and **Remove sample lines** clears what is left of the layout's own words.",
+          "**Wording** has a field for each line, of up to 40 characters. **Add a line** adds one, up to 12, and **Remove samples** clears what is left of the layout's own words.",
           "Tap a line, on the patch or in the list, and the other tools work on that one. **Arch** sets it along the top or bottom edge. A line shrinks as you type so that it fits, until you set its **Size** yourself.",
           "If a font lacks a character, a note under the line names it, and the patch leaves it out.",
         ],

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { memo, type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 
+import { HelpButton } from "@/components/HelpButton";
 import {
   linesDown,
   plainText,
@@ -173,11 +174,12 @@ export function Wording({ patch, text }: { patch: PatchDesign; text: TextLayer |
           <Button
             kind="plain"
             icon={Eraser}
-            label="Remove sample lines"
+            label="Remove samples"
             onPress={() => editArt((to) => withoutSamples(to, measureText))}
             testID="text-remove-samples"
           />
         )}
+        <HelpButton article="lettering" />
       </View>
     </Inset>
   );
@@ -212,6 +214,7 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    marginHorizontal: -space.sm,
+    marginLeft: -space.sm,
+    marginRight: -space.md,
   },
 }));
