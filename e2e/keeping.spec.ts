@@ -1,4 +1,4 @@
-import { expect, launch, openHat, test } from "./app";
+import { expect, launch, openHat, seriousViolations, test } from "./app";
 import { setDiskFull, shown, storedData } from "./shop";
 
 /** The spec's bound on what a crash may cost. */
@@ -75,6 +75,7 @@ test("a full disk keeps the editor's work for a retry, and Saved finds, renames 
   };
   await act("saved-duplicate");
   await expect(rows).toHaveCount(2);
+  expect(await seriousViolations(page)).toEqual([]);
   await page.getByTestId("library-search").fill("PENA copy 112");
   await expect(rows).toHaveText([/Crew caps copy/]);
   await page.getByTestId("library-search").fill("");

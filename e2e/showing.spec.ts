@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 
 import { MATERIALS } from "../src/model/patch";
-import { chooseFile, expect, launch, openHat, ringLogo, test, touch } from "./app";
+import { chooseFile, expect, launch, openHat, seriousViolations, ringLogo, test, touch } from "./app";
 import { ALIKE, colorAt, cornersOf, cornersPhoto, difference, exported, previewed } from "./pictures";
 import { addWording, expectExportAsPreviewed, fromMenu, roundTrip, save } from "./roundTrip";
 import { shown } from "./shop";
@@ -36,6 +36,7 @@ test("the Large Preview turns, zooms, pans and hides its controls, and Export ha
   await openHat(page);
   await page.getByTestId("preview").click();
   const whole = await previewed(page);
+  expect(await seriousViolations(page)).toEqual([]);
   const zoomOut = page.getByTestId("preview-zoom-out");
 
   await touch(
@@ -135,8 +136,21 @@ test("a photo is upright in any orientation, and is kept small and without its l
   }
 });
 
-test("the AI handoff downloads three images and copies the edited prompt", async ({ page, context }) => {
+test("the AI handoff copies the edited prompt, and downloads or shares three images", async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  // A phone's browser, which has a share sheet and refuses it the first time.
+  await page.addInitScript(() => {
+    const shares = [];
+    Object.assign(window, { shares });
+    navigator.canShare = () => true;
+    navigator.share = async ({ files, text }) => {
+      if (shares.push([files.length, text]) === 1)
+        throw new DOMException("Too long after the tap", "NotAllowedError");
+    };
+  });
   await launch(page);
   await openHat(page);
   await page.getByTestId("panel-logo").click();
@@ -145,6 +159,7 @@ test("the AI handoff downloads three images and copies the edited prompt", async
   await fromMenu(page, "menu-handoff");
   const prompt = `${await page.getByTestId("handoff-prompt").inputValue()} On a workbench.`;
   await page.getByTestId("handoff-prompt").fill(prompt);
+  expect(await seriousViolations(page)).toEqual([]);
   await shown(page, "back").click();
   await page.getByRole("button", { name: "Keep editing" }).click();
 
@@ -157,4 +172,8 @@ test("the AI handoff downloads three images and copies the edited prompt", async
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(prompt);
   const logo = await readFile(await files.find((file) => file.suggestedFilename().includes("logo")).path());
   expect([(await colorAt(logo, 0.5, 0.5))[3], (await colorAt(logo, 0.5, 0.1))[3]]).toEqual([0, 255]);
+
+  await page.getByTestId("handoff-share").click();
+  await expect.poll(() => page.evaluate("shares[1]")).toEqual([3, prompt]);
+  expect(files).toHaveLength(3);
 });

@@ -18,7 +18,7 @@ import { toast, toastError } from "@/ui/toast";
 
 /** Well inside the ten seconds of work that a crash may cost. */
 const DRAFT_EVERY_MS = 3000;
-/** Scaled down from what the stage has baked, which is both quicker and truer than a small bake. */
+/** Scaled down from what the stage has baked, so that saving waits for no bake of its own. */
 const THUMBNAIL = { sizePx: 384, background: "studio", format: "jpg", hurried: true } as const;
 
 let draftFailed = false;
