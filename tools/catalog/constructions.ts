@@ -17,24 +17,25 @@ export interface Construction {
 
 const CURVED: BillShape = {
   lengthIn: 2.8,
-  halfWidthIn: 3.45,
-  archIn: 1.3,
+  halfWidthIn: 3.46,
+  archIn: 1.5,
   slope: 0.2,
-  squareness: 0.68,
+  squareness: 0.65,
   stitchRows: 6,
 };
-const GENTLE: BillShape = { ...CURVED, halfWidthIn: 3.55, archIn: 0.9, slope: 0.18 };
+const GENTLE: BillShape = { ...CURVED, halfWidthIn: 3.58, archIn: 1.1, slope: 0.18 };
 const ROUND: BillShape = {
   ...CURVED,
-  halfWidthIn: 3.35,
-  archIn: 1.4,
-  slope: 0.24,
+  lengthIn: 2.7,
+  halfWidthIn: 3.38,
+  archIn: 1.55,
+  slope: 0.22,
   squareness: 0.6,
   stitchRows: 4,
 };
 const FLAT: BillShape = {
   lengthIn: 2.85,
-  halfWidthIn: 3.65,
+  halfWidthIn: 3.64,
   archIn: 0.2,
   slope: 0.1,
   squareness: 0.74,
@@ -42,20 +43,20 @@ const FLAT: BillShape = {
 };
 
 const MID: CrownShape = {
-  heightIn: 4.6,
-  front: [0.05, 0.8, 0.8],
-  side: [0.01, 0.68, 0.72],
+  heightIn: 4.65,
+  front: [0.08, 0.9, 0.84],
+  side: [0.03, 0.81, 0.79],
   back: [0.01, 0.56, 0.64],
   slack: { front: 0.03, back: 0.22 },
 };
-const HIGH: CrownShape = { ...MID, heightIn: 4.55, front: [0.03, 0.9, 0.9], side: [0.01, 0.76, 0.78] };
-const FOAM: CrownShape = { ...HIGH, heightIn: 4.95, front: [0.0, 0.92, 0.92], side: [0.01, 0.7, 0.74] };
-const ROUNDED: CrownShape = { ...MID, heightIn: 4.55, front: [0.06, 0.7, 0.72], side: [0, 0.62, 0.66] };
+const HIGH: CrownShape = { ...MID, heightIn: 4.55, front: [0.03, 0.9, 0.9], side: [0.02, 0.82, 0.8] };
+const FOAM: CrownShape = { ...HIGH, heightIn: 4.85, front: [0.02, 0.95, 0.95], side: [0.02, 0.8, 0.8] };
+const ROUNDED: CrownShape = { ...MID, heightIn: 4.55, front: [0.07, 0.78, 0.76], side: [0.01, 0.7, 0.7] };
 const LOW: CrownShape = {
-  heightIn: 4.2,
-  front: [0.1, 0.58, 0.64],
-  side: [0, 0.58, 0.64],
-  back: [-0.01, 0.56, 0.64],
+  heightIn: 4.3,
+  front: [0.1, 0.68, 0.68],
+  side: [-0.01, 0.72, 0.7],
+  back: [-0.02, 0.62, 0.66],
   slack: { front: 0.7, back: 1 },
 };
 const CAMP: CrownShape = {
@@ -72,21 +73,27 @@ const STRUCTURED: Cap = {
   panels: "six",
   front: twill,
   back: twill,
-  pucker: 0.9,
+  pucker: 1.3,
   lined: true,
   closure: "snapback",
 };
-const TRUCKER: Cap = { ...STRUCTURED, crown: MID, bill: CURVED, back: mesh, pucker: 0.7 };
+const TRUCKER: Cap = { ...STRUCTURED, crown: MID, bill: CURVED, back: mesh, pucker: 1.25 };
 const TRUCKER_5: Cap = { ...TRUCKER, crown: { ...HIGH, heightIn: 4.7 }, bill: GENTLE, panels: "five" };
-const SNAPBACK: Cap = { ...STRUCTURED, crown: HIGH, bill: FLAT };
-const FIVE_PANEL: Cap = { ...TRUCKER_5, front: smoothCloth, back: smoothCloth, pucker: 1.1 };
+const FOAM_TRUCKER: Cap = {
+  ...TRUCKER_5,
+  crown: FOAM,
+  bill: { ...GENTLE, squareness: 0.62, stitchRows: 8 },
+  front: smoothCloth,
+};
+const SNAPBACK: Cap = { ...STRUCTURED, crown: { ...HIGH, heightIn: 4.35 }, bill: FLAT };
+const FIVE_PANEL: Cap = { ...TRUCKER_5, front: smoothCloth, back: smoothCloth, pucker: 1.5 };
 const DAD: Cap = {
   crown: LOW,
   bill: ROUND,
   panels: "six",
   front: washedTwill,
   back: washedTwill,
-  pucker: 2.2,
+  pucker: 2.4,
   lined: false,
   closure: "buckle",
 };
@@ -109,14 +116,10 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   "trucker-6": cap(TRUCKER),
   "trucker-5": cap(TRUCKER_5),
   "trucker-rope": cap({ ...TRUCKER_5, rope: true }, backOf("trucker-5")),
-  "trucker-foam": cap({
-    ...TRUCKER_5,
-    crown: FOAM,
-    bill: { ...GENTLE, squareness: 0.62, stitchRows: 8 },
-    front: smoothCloth,
-    pucker: 1.3,
-  }),
+  "trucker-foam": cap(FOAM_TRUCKER),
+  "trucker-foam-rope": cap({ ...FOAM_TRUCKER, rope: true }, backOf("trucker-foam")),
   "trucker-flat": cap({ ...SNAPBACK, back: mesh }),
+  "trucker-5-flat": cap({ ...SNAPBACK, panels: "five", back: mesh }, backOf("trucker-flat")),
   "trucker-soft": cap({
     ...DAD,
     crown: { ...LOW, slack: { front: 0.65, back: 0.6 } },
@@ -125,6 +128,7 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   }),
   "seven-panel": cap({ ...SNAPBACK, panels: "seven", back: mesh }, backOf("trucker-flat")),
   "snapback-flat": cap(SNAPBACK),
+  "five-panel-flat": cap({ ...SNAPBACK, panels: "five" }, backOf("snapback-flat")),
   structured: cap(STRUCTURED),
   "structured-strap": cap({ ...STRUCTURED, closure: "hook-and-loop" }, butBack("structured")),
   "five-panel": cap(FIVE_PANEL),
@@ -133,7 +137,7 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   "dad-strap": cap({ ...DAD, closure: "hook-and-loop" }, butBack("dad")),
   "fitted-curved": cap({
     ...STRUCTURED,
-    crown: { ...ROUNDED, heightIn: 4.7 },
+    crown: { ...ROUNDED, heightIn: 4.6 },
     bill: { ...ROUND, stitchRows: 8 },
     closure: "fitted",
   }),
@@ -142,7 +146,7 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   camper: cap({
     ...DAD,
     crown: CAMP,
-    bill: { ...FLAT, lengthIn: 2.55, halfWidthIn: 3.45, archIn: 0.35, squareness: 0.66, stitchRows: 4 },
+    bill: { ...FLAT, lengthIn: 2.55, halfWidthIn: 3.5, archIn: 0.35, squareness: 0.66, stitchRows: 4 },
     panels: "camp",
     front: twill,
     back: twill,
@@ -150,7 +154,7 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
   }),
   visor: { build: () => buildVisor(HIGH, { ...CURVED, squareness: 0.62 }) },
   bucket: { build: buildBucket },
-  "beanie-cuffed": { build: () => buildBeanie({ heightIn: 8.1, cuffIn: 3 }) },
-  "beanie-pom": { build: () => buildBeanie({ heightIn: 7.7, cuffIn: 2.9, pom: true }) },
-  "beanie-uncuffed": { build: () => buildBeanie({ heightIn: 7.5, cuffIn: 0 }) },
+  "beanie-cuffed": { build: () => buildBeanie({ heightIn: 7.5, cuffIn: 3 }) },
+  "beanie-pom": { build: () => buildBeanie({ heightIn: 7.2, cuffIn: 2.9, pom: true }) },
+  "beanie-uncuffed": { build: () => buildBeanie({ heightIn: 6.9, cuffIn: 0 }) },
 };

@@ -14,14 +14,15 @@ export async function loadHatLayer(colorway: Colorway, angle: Angle, sizePx: num
   const files = VIEW_IMAGES[image];
   if (!files) throw new Error(`The catalog has no picture named "${image}".`);
   const small = sizePx <= SMALL_PX;
-  const [tones, parts, light] = await Promise.all([
+  const [tones, parts, shadow, light] = await Promise.all([
     loadBundledImage(small ? files.smallTones : files.tones),
     loadBundledImage(small ? files.smallParts : files.parts),
+    loadBundledImage(files.shadow),
     loadBundledImage(files.light),
   ]);
   try {
     const paint = paintImage(sizePx, sizePx, (canvas) =>
-      drawTinted(canvas, { tones, parts }, colorway.parts, sizePx),
+      drawTinted(canvas, { tones, parts, shadow }, colorway.parts, sizePx),
     );
     return { image: paint, light };
   } catch (error) {
@@ -30,5 +31,6 @@ export async function loadHatLayer(colorway: Colorway, angle: Angle, sizePx: num
   } finally {
     tones.dispose();
     parts.dispose();
+    shadow.dispose();
   }
 }

@@ -13,7 +13,6 @@ export const TILES = {
   undyed: { left: 0, top: 1, side: 1 },
   camo: { left: 0, top: 2, side: 0.5 },
   grain: { left: 0.5, top: 2, side: 0.25 },
-  shadow: { left: 0.75, top: 2.25, side: 0.25 },
 };
 
 export type TileName = keyof typeof TILES;

@@ -16,6 +16,7 @@ import { BRIGHTEST, TILES } from "./tiles";
 // Colors are squared on the way in and rooted on the way out, which is near enough to linear light.
 const SOURCE = `
 uniform shader parts;
+uniform shader shadow;
 ${Object.keys(TILES)
   .map((name) => `uniform shader ${name};`)
   .join("\n")}
@@ -39,15 +40,17 @@ float yarn(float2 p) {
 float flecks(float2 p, float turn) {
   float2 along = float2(cos(turn * 0.2618), sin(turn * 0.2618));
   float2 q = float2(dot(p, along), p.y * along.x - p.x * along.y) + 2000.0;
-  return yarn(q * float2(0.22, 1.0)) + 0.45 * yarn(q * float2(0.06, 0.6));
+  return yarn(q * float2(0.24, 1.0)) + 0.32 * yarn(q * float2(0.07, 0.55));
 }
 
 float heather(float2 p) {
   float slope = 2.0 * grain.eval(p).r - 1.0;
   float turn = atan(slope, 1.0 - abs(slope)) / 0.2618;
-  float2 q = p * min(1.0, 900.0 / sizePx);
-  float blend = smoothstep(0.3, 0.7, fract(turn));
-  return mix(flecks(q, floor(turn)), flecks(q, floor(turn) + 1.0), blend) * min(1.0, 0.25 + sizePx / 1200.0);
+  float2 q = p * min(1.0, 1300.0 / sizePx);
+  float blend = smoothstep(0.4, 0.6, fract(turn));
+  float weft = mix(flecks(q, floor(turn)), flecks(q, floor(turn) + 1.0), blend);
+  // Several fibers share a pixel of a small picture, and even each other out.
+  return (0.8 * weft + 0.5 * hash(floor(p) + 77.0)) * min(1.0, 0.3 + sizePx / 2000.0);
 }
 
 float3 camoInk(float3 ground, float ink) {
@@ -59,7 +62,7 @@ float3 camoInk(float3 ground, float ink) {
 
 half4 main(float2 p) {
   float4 mask = parts.eval(p);
-  float shade = max(0.0, shadow.eval(p).r - 0.008) * step(2.0, min(min(p.x, p.y), sizePx - max(p.x, p.y)) * 400.0 / sizePx);
+  float shade = shadow.eval(p).r;
   if (mask.a == 0.0) return half4(0.0, 0.0, 0.0, shade);
 
   float3 share = mask.rgb / mask.a;
@@ -75,13 +78,15 @@ half4 main(float2 p) {
     dye = mix(dye, camoInk(dye, 3.0 * camo.eval(p).r), -fabric.a);
   }
   // No cloth is as dark as ink or as bright as the backdrop.
-  dye = clamp(dye - 0.004, 0.004, 0.88);
+  dye = clamp(dye - 0.004, 0.004, 0.92);
 
   float light = dyed.eval(p).r;
-  light *= light * ${BRIGHTEST};
+  // The grain of single fibers, which compression smooths out of the baked picture.
+  float nap = 1.0 + hash(floor(p)) * min(0.13, sizePx / 12000.0);
+  light *= light * nap * ${BRIGHTEST};
   float sheen = undyed.eval(p).r;
   // Pale cloth passes light around its own folds, which opens its shadows and holds its highlights.
-  float3 color = dye * light / (1.0 - 0.36 * dye * (1.0 - light)) + sheen * sheen;
+  float3 color = dye * light / (1.0 - 0.36 * dye * (1.0 - light)) + sheen * sheen * nap * nap;
   color -= 0.62 * max(color - 0.76, 0.0);
   return half4(sqrt(saturate(color)) * mask.a, mask.a + shade * (1.0 - mask.a));
 }`;
@@ -90,10 +95,11 @@ const PATTERN_CODES: Record<Fabric["pattern"], number> = { solid: 0, heather: 1,
 
 let effect: SkRuntimeEffect | null = null;
 
-/** The two baked images of a view, which hold no color. */
+/** The baked images of a view, which hold no color. */
 export interface BakedView {
   tones: SkImage;
   parts: SkImage;
+  shadow: SkImage;
 }
 
 /** Draws a view in a colorway's fabrics over the square from the origin to `sizePx`. */
@@ -115,7 +121,7 @@ export function drawTinted(
     return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmaps, matrix);
   };
   const inputs = [
-    stretch(view.parts, { left: 0, top: 0, side: 1 }),
+    ...[view.parts, view.shadow].map((image) => stretch(image, { left: 0, top: 0, side: 1 })),
     ...Object.values(TILES).map((tile) => stretch(view.tones, tile)),
   ];
   const uniforms = HAT_PARTS.flatMap((part) => [

@@ -46,7 +46,7 @@ export async function bakeConstruction({
     const image = `${id}/${angle}`;
     const camera = frameCamera(model, shot);
     const samples = shadeView(model, exposure, camera, panel.sheets, sizes.fullPx * SUPERSAMPLING);
-    const files = await encodeView(samples, exposure, camera, panel.surface(...panel.anchor), sizes);
+    const files = await encodeView(samples, exposure, camera, panel.surface(...panel.anchor), sizes, angle);
     for (const file of VIEW_FILES) await writeFile(path.join(folder, viewFileName(image, file)), files[file]);
     views[image] = packView({
       patchArea: panel.patchArea,

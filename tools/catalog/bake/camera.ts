@@ -1,8 +1,8 @@
-import { MathUtils, Vector3 } from "three";
+import { MathUtils, Ray, Vector3 } from "three";
 
 import type { Model } from "./raster";
 
-const DISTANCE_IN = 34;
+const DISTANCE_IN = 40;
 /** The share of the picture's side that the hat's longer side takes. */
 const FILL = 0.86;
 
@@ -20,6 +20,8 @@ export interface Camera {
   back: Vector3;
   /** Gives x and y as fractions of the picture's side, and z as depth in inches. */
   project(point: Vector3): Vector3;
+  /** The line of sight through a point of the picture. */
+  rayThrough(x: number, y: number): Ray;
 }
 
 /** A long lens that centers the vertices and fills the frame with them. */
@@ -51,5 +53,13 @@ export function frameCamera({ positions, bounds }: Model, { turnDeg, liftDeg }: 
     const seen = see(point);
     return seen.set(0.5 + (seen.x - middle.x) * zoom, 0.49 + (seen.y - middle.y) * zoom, seen.z);
   };
-  return { eye, right, up, back, project };
+  const rayThrough = (x: number, y: number): Ray => {
+    const heading = back
+      .clone()
+      .negate()
+      .addScaledVector(right, (x - 0.5) / zoom + middle.x)
+      .addScaledVector(up, (0.49 - y) / zoom - middle.y);
+    return new Ray(eye, heading.normalize());
+  };
+  return { eye, right, up, back, project, rayThrough };
 }

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from "sharp";
-import { Plane, Ray, Vector3 } from "three";
+import { Plane, Vector3 } from "three";
 
+import type { Angle } from "@/model/hat";
 import { BRIGHTEST, TILES, TONES_HEIGHT, type TileName } from "@/render/hat/tiles";
 
 import type { Camera } from "./camera";
@@ -9,9 +10,11 @@ import { ramp } from "./noise";
 import type { Samples } from "./shade";
 
 const SHADOW_PX = 256;
-const SHADOW_DEPTH = 0.62;
+/** The views that sell a hat get more of the catalog's 35 MB. */
+const QUALITY: Record<Angle, number> = { front: 76, angled: 77, side: 66, back: 58, top: 58 };
+const REAR_Z_IN = -3.7;
 
-const raw = (data: Uint8Array | Uint8ClampedArray, side: number, channels: 1 | 4 = 1): Sharp =>
+const raw = (data: Uint8Array | Uint8ClampedArray, side: number, channels: 1 | 2 | 4 = 1): Sharp =>
   sharp(data, { raw: { width: side, height: side, channels } });
 
 const grayBytes = (image: Sharp): Promise<Buffer> => image.extractChannel(0).raw().toBuffer();
@@ -40,34 +43,32 @@ function toLevels(light: Float32Array, brightest: number): Uint8ClampedArray {
   return levels;
 }
 
-async function groundShadow({ ground }: Exposure, camera: Camera): Promise<Sharp> {
+/** Lossless, since a lossy image shows its blocks in so faint a gradient. */
+async function encodeShadow({ ground }: Exposure, camera: Camera): Promise<Buffer> {
   const cells = Uint8ClampedArray.from(ground.shadow, (share) => 255 * share);
   const soft = await grayBytes(
     raw(cells, GROUND_CELLS)
-      .blur(1.3)
+      .blur(1.1)
       .resize(GROUND_CELLS * 4),
   );
-  const table = new Plane(new Vector3(0, 1, -ground.slope), -ground.heightIn).normalize();
-  const ahead = camera.eye.clone().sub(camera.back);
-  const middle = camera.project(ahead);
-  const zoom = camera.project(ahead.clone().add(camera.right)).x - middle.x;
+  // A cap is propped level for its picture from behind, where the table would otherwise rise past the camera.
+  const tilt = camera.back.z < -0.5 ? 0 : ground.slope;
+  const table = new Plane().setFromNormalAndCoplanarPoint(
+    new Vector3(0, 1, -tilt).normalize(),
+    new Vector3(0, ground.heightIn + ground.slope * REAR_Z_IN, REAR_Z_IN),
+  );
   const shadow = new Uint8ClampedArray(SHADOW_PX * SHADOW_PX);
   const cellOf = (inches: number): number => Math.round((inches / GROUND_IN + 0.5) * GROUND_CELLS * 4 + 1.5);
   for (let i = 0; i < shadow.length; i++) {
     const x = ((i % SHADOW_PX) + 0.5) / SHADOW_PX;
     const y = (Math.floor(i / SHADOW_PX) + 0.5) / SHADOW_PX;
-    const heading = camera.back
-      .clone()
-      .negate()
-      .addScaledVector(camera.right, (x - middle.x) / zoom)
-      .addScaledVector(camera.up, (middle.y - y) / zoom);
-    const hit = new Ray(camera.eye, heading.normalize()).intersectPlane(table, new Vector3());
+    const hit = camera.rayThrough(x, y).intersectPlane(table, new Vector3());
     if (!hit || Math.max(Math.abs(hit.x), Math.abs(hit.z)) > GROUND_IN * 0.48) continue;
     const share = soft[cellOf(hit.z) * GROUND_CELLS * 4 + cellOf(hit.x)]! / 255;
     const fade = ramp(Math.min(x, 1 - x), 0.005, 0.09) * ramp(Math.min(y, 1 - y), 0.005, 0.09);
-    shadow[i] = 255 * SHADOW_DEPTH * share ** 1.6 * ramp(share, 0.02, 0.2) * fade;
+    shadow[i] = 255 * (0.34 * share ** 1.4 + 0.2 * share ** 5) * ramp(share, 0, 0.22) * fade;
   }
-  return raw(shadow, SHADOW_PX).blur(0.8);
+  return raw(shadow, SHADOW_PX).blur(1.1).webp({ lossless: true }).toBuffer();
 }
 
 async function encodeTones(tiles: Record<TileName, Sharp>, sizePx: number, quality: number): Promise<Buffer> {
@@ -100,11 +101,13 @@ async function encodeLight({ patchLight, side }: Samples, anchor: Vector3, sizeP
   const atAnchor = patchLight[Math.round(anchor.y * side) * side + Math.round(anchor.x * side)]!;
   const levels = toLevels(patchLight, Math.max(0.9, atAnchor * 1.08));
   const mask = levels.map((level) => level * 255);
-  spread(levels, mask, side);
+  const masked = new Uint8Array(levels.length * 2);
+  for (let i = 0; i < masked.length; i++) masked[i] = (i & 1 ? mask : levels)[i >> 1]!;
+  // A patch is stiff, and bridges the seams and creases under it.
   const gray = await grayBytes(
-    raw(levels, side)
+    raw(masked, side, 2)
       .resize(sizePx)
-      .blur(sizePx / 400),
+      .blur(sizePx / 55),
   );
   const alpha = await grayBytes(raw(mask, side).resize(sizePx, sizePx, { kernel: "linear" }));
   const colors = new Uint8Array(gray.length * 4);
@@ -117,7 +120,7 @@ export interface Sizes {
   smallPx: number;
 }
 
-export const VIEW_FILES = ["tones", "parts", "smallTones", "smallParts", "light"] as const;
+export const VIEW_FILES = ["tones", "parts", "smallTones", "smallParts", "shadow", "light"] as const;
 export type ViewFile = (typeof VIEW_FILES)[number];
 
 export async function encodeView(
@@ -126,6 +129,7 @@ export async function encodeView(
   camera: Camera,
   anchor: Vector3,
   { fullPx, smallPx }: Sizes,
+  angle: Angle,
 ): Promise<Record<ViewFile, Buffer>> {
   const tile = (levels: Uint8Array | Uint8ClampedArray): Sharp => {
     spread(levels, samples.parts, samples.side);
@@ -136,13 +140,13 @@ export async function encodeView(
     undyed: tile(toLevels(samples.undyed, 1)),
     camo: tile(samples.camo),
     grain: tile(samples.grain),
-    shadow: await groundShadow(exposure, camera),
   };
   return {
-    tones: await encodeTones(tiles, fullPx, 76),
+    tones: await encodeTones(tiles, fullPx, QUALITY[angle]),
     parts: await encodeParts(samples, fullPx),
-    smallTones: await encodeTones(tiles, smallPx, 84),
+    smallTones: await encodeTones(tiles, smallPx, QUALITY[angle] + 8),
     smallParts: await encodeParts(samples, smallPx),
+    shadow: await encodeShadow(exposure, camera),
     light: await encodeLight(samples, camera.project(anchor), fullPx / 2),
   };
 }

@@ -60,7 +60,7 @@ export function expose(model: Model): Exposure {
   const screen = new Float32Array(count * 3);
   const solid = makeTarget(MAP_PX);
   const porous = makeTarget(MAP_PX);
-  const overhead = SKY.map((light) => Math.max(0, light.y - 0.12) ** 0.8);
+  const overhead = SKY.map((light) => Math.max(0, light.y - 0.2) ** 1.3);
   const allOverhead = overhead.reduce((sum, weight) => sum + weight);
 
   SKY.forEach((light, direction) => {
@@ -119,8 +119,12 @@ const fromCamera = (camera: Camera, right: number, up: number, back: number): Ve
     .addScaledVector(camera.back, back)
     .normalize();
 
-/** The main soft box, at the camera's upper left. */
-export const keyLight = (camera: Camera): Vector3 => fromCamera(camera, -0.62, 0.62, 0.56);
+/** The main soft box, at the camera's upper left. It comes down as the camera climbs, and so stays in front of the hat. */
+export const keyLight = (camera: Camera): Vector3 =>
+  fromCamera(camera, -0.64, 0.62 - 0.55 * camera.back.y ** 2, 0.5);
+
+/** The strip light at its right, which draws the far edge of a dark hat. */
+export const fillLight = (camera: Camera): Vector3 => fromCamera(camera, 0.95, 0.3, 0.05);
 
 /**
  * Lights the hat with a studio that turns with the camera. Each vertex gets two vectors, for its outside and its
@@ -128,16 +132,16 @@ export const keyLight = (camera: Camera): Vector3 => fromCamera(camera, -0.62, 0
  */
 export function gatherLight(model: Model, { seen }: Exposure, camera: Camera): Float32Array {
   const lamps = [
-    { toward: keyLight(camera), focus: 7, power: 5.2 },
-    { toward: fromCamera(camera, 0.85, 0.1, 0.55), focus: 5, power: 0.95 },
-    { toward: fromCamera(camera, 0.25, 0.9, -0.35), focus: 6, power: 0.7 },
-    { toward: fromCamera(camera, -0.1, -0.15, 1), focus: 4, power: 0.5 },
+    { toward: keyLight(camera), focus: 10, power: 8.2 },
+    { toward: fillLight(camera), focus: 9, power: 1.15 },
+    { toward: fromCamera(camera, 0.15, 1, -0.1), focus: 6, power: 0.8 },
+    { toward: fromCamera(camera, 0.05, -0.05, 1), focus: 5, power: 0.62 },
   ];
   const powers = SKY.map((light) =>
-    lamps.reduce((sum, lamp) => sum + lamp.power * Math.exp(lamp.focus * (light.dot(lamp.toward) - 1)), 0.24),
+    lamps.reduce((sum, lamp) => sum + lamp.power * Math.exp(lamp.focus * (light.dot(lamp.toward) - 1)), 0.16),
   );
   // Cloth that faces the camera and a little upward shows its color as named.
-  const reference = fromCamera(camera, -0.12, 0.2, 1);
+  const reference = fromCamera(camera, -0.08, 0.14, 1);
   const full = SKY.reduce((sum, light, i) => sum + powers[i]! * Math.max(0, light.dot(reference)), 0);
 
   const { normals } = model;

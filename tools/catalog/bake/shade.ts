@@ -3,13 +3,13 @@ import { Vector3 } from "three";
 import type { HatPart } from "@/model/hat";
 
 import type { Camera } from "./camera";
-import { gatherLight, keyLight, type Exposure } from "./lighting";
+import { fillLight, gatherLight, keyLight, type Exposure } from "./lighting";
 import { camoTone } from "./patterns";
 import { makeTarget, rasterize, type Model, type Target } from "./raster";
 import { Texel } from "./sheet";
 
 /** How bright the backdrop is where it shows through mesh. */
-const BACKDROP = 0.8;
+const BACKDROP = 0.46;
 
 /** A view before it is reduced and encoded: one value to a sample, row by row. */
 export interface Samples {
@@ -47,12 +47,14 @@ const HEIGHT = 4;
 const CLOTH_Y = 5;
 const KEPT = 6;
 
+const fourthPower = (cosine: number): number => (cosine > 0 ? cosine * cosine * cosine * cosine : 0);
+
 /** Shades the triangles in `hits` and lays them over what `out` holds. One long loop, for speed. */
 function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
   const { model, camera, screen, light, takesPatch } = scene;
   const { triangles, owners, positions, normals, coordinates, sheets } = model;
   const { back, eye } = camera;
-  const half = keyLight(camera).add(back).normalize();
+  const [key, fill] = [keyLight(camera).add(back).normalize(), fillLight(camera).add(back).normalize()];
   const texel = new Texel();
   const row = new Float64Array((side + 1) * KEPT);
 
@@ -78,19 +80,6 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     const w0 = 1 - w1 - w2;
     const inside = area > 0;
 
-    const ci = (i / 3) * 4;
-    const cj = (j / 3) * 4;
-    const ck = (k / 3) * 4;
-    texel.a = w0 * coordinates[ci]! + w1 * coordinates[cj]! + w2 * coordinates[ck]!;
-    texel.b = w0 * coordinates[ci + 1]! + w1 * coordinates[cj + 1]! + w2 * coordinates[ck + 1]!;
-    texel.c = w0 * coordinates[ci + 2]! + w1 * coordinates[cj + 2]! + w2 * coordinates[ck + 2]!;
-    texel.d = w0 * coordinates[ci + 3]! + w1 * coordinates[cj + 3]! + w2 * coordinates[ck + 3]!;
-    texel.inside = inside;
-    texel.heightIn = texel.undyed = texel.polish = 0;
-    texel.tone = texel.cover = texel.sheen = 1;
-    const owner = owners[triangle]!;
-    sheets[owner]!.finish(texel);
-
     const px = w0 * positions[i]! + w1 * positions[j]! + w2 * positions[k]!;
     const py = w0 * positions[i + 1]! + w1 * positions[j + 1]! + w2 * positions[k + 1]!;
     const pz = w0 * positions[i + 2]! + w1 * positions[j + 2]! + w2 * positions[k + 2]!;
@@ -101,6 +90,25 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     nx *= unit;
     ny *= unit;
     nz *= unit;
+    const toEye = 1 / screen[i + 2]!;
+    const ex = (eye.x - px) * toEye;
+    const ey = (eye.y - py) * toEye;
+    const ez = (eye.z - pz) * toEye;
+
+    const ci = (i / 3) * 4;
+    const cj = (j / 3) * 4;
+    const ck = (k / 3) * 4;
+    texel.a = w0 * coordinates[ci]! + w1 * coordinates[cj]! + w2 * coordinates[ck]!;
+    texel.b = w0 * coordinates[ci + 1]! + w1 * coordinates[cj + 1]! + w2 * coordinates[ck + 1]!;
+    texel.c = w0 * coordinates[ci + 2]! + w1 * coordinates[cj + 2]! + w2 * coordinates[ck + 2]!;
+    texel.d = w0 * coordinates[ci + 3]! + w1 * coordinates[cj + 3]! + w2 * coordinates[ck + 3]!;
+    texel.inside = inside;
+    texel.facing = Math.abs(nx * ex + ny * ey + nz * ez);
+    texel.heightIn = texel.undyed = texel.polish = 0;
+    texel.tone = texel.cover = texel.sheen = 1;
+    const owner = owners[triangle]!;
+    sheets[owner]!.finish(texel);
+
     const slot = inside ? 3 : 0;
     const lx = w0 * light[i * 2 + slot]! + w1 * light[j * 2 + slot]! + w2 * light[k * 2 + slot]!;
     const ly = w0 * light[i * 2 + slot + 1]! + w1 * light[j * 2 + slot + 1]! + w2 * light[k * 2 + slot + 1]!;
@@ -147,19 +155,22 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     row[above + CLOTH_Y] = texel.clothY;
 
     const lit = Math.max(0.2 * smooth, nx * lx + ny * ly + nz * lz);
-    const toEye = Math.abs(nx * (eye.x - px) + ny * (eye.y - py) + nz * (eye.z - pz));
-    const graze = Math.max(0, 1 - toEye / screen[i + 2]!);
-    const mirror = Math.max(0, nx * half.x + ny * half.y + nz * half.z);
-    const mirror4 = mirror * mirror * mirror * mirror;
-    const mirror16 = mirror4 * mirror4 * mirror4 * mirror4;
-    const fibers = 0.003 + 0.011 * mirror4 * mirror4 + 0.042 * graze * graze * graze;
+    const graze = Math.max(0, 1 - Math.abs(nx * ex + ny * ey + nz * ez));
+    const rim = graze * graze * graze;
+    const key4 = fourthPower(nx * key.x + ny * key.y + nz * key.z);
+    const key16 = key4 * key4 * key4 * key4;
+    const fill4 = fourthPower(nx * fill.x + ny * fill.y + nz * fill.z);
+    const glance = key4 * key4 + 0.6 * key16 + 0.5 * fill4 * fill4 * fill4;
     const shine =
-      texel.sheen * texel.tone * texel.tone * fibers +
-      texel.polish * (0.25 * mirror16 + mirror16 * mirror16 * mirror16);
+      texel.sheen * texel.tone * texel.tone * (0.0034 + 0.013 * glance + 0.036 * rim) +
+      texel.polish * (0.25 * key16 + key16 * key16 * key16);
+    // Some of the sheen has passed through a fiber on its way, and takes the dye. The very edge is flagged
+    // dark, as a photographer does to part a white hat from the backdrop.
+    const glow = 0.9 + texel.sheen * (0.09 * glance + 0.25 * rim) - 0.7 * rim * rim;
 
     const { cover } = texel;
     const behind = out.parts[pixel] === 0 ? BACKDROP : out.undyed[pixel]!;
-    out.dyed[pixel]! += (lit * texel.tone - out.dyed[pixel]!) * cover;
+    out.dyed[pixel]! += (lit * glow * texel.tone - out.dyed[pixel]!) * cover;
     out.undyed[pixel] = behind + (lit * (shine + texel.undyed) - behind) * cover;
     if (cover > 0.5 || out.parts[pixel] === 0) out.parts[pixel] = PART_CODES[texel.part];
     out.grain[pixel] = grain;

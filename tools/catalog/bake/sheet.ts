@@ -10,6 +10,8 @@ export class Texel {
   c = 0.5;
   d = 0.5;
   inside = false;
+  /** 1 where the cloth faces the camera, and 0 where it is seen edge on. */
+  facing = 0.5;
 
   part: HatPart = "front";
   /** Where the point lies on the flat cloth, in inches, which patterns follow. */
@@ -101,8 +103,15 @@ export function makeSheet(
 
 /** Many pieces as one. */
 export function bundle(pieces: Geometry[]): Geometry {
-  const join = (key: "positions" | "normals" | "coordinates" | "keep"): Float32Array =>
-    Float32Array.from(pieces.flatMap((piece) => Array.from(piece[key])));
+  const join = (key: "positions" | "normals" | "coordinates" | "keep"): Float32Array => {
+    const joined = new Float32Array(pieces.reduce((sum, piece) => sum + piece[key].length, 0));
+    let filled = 0;
+    for (const piece of pieces) {
+      joined.set(piece[key], filled);
+      filled += piece[key].length;
+    }
+    return joined;
+  };
   let count = 0;
   const triangles = pieces.flatMap((piece) => {
     const first = count;

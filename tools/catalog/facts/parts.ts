@@ -16,8 +16,8 @@ function meshBackParts(
   [a, b = a, c]: [string, ...string[]],
 ): Named {
   const whiteFront = b === "White" && (c === a || WHITE_FRONT_MODELS.includes(model));
-  if (whiteFront) return { front: b, back: a, bill: a };
-  if (c && construction.rope && !construction.foam) return { back: b, trim: c };
+  if (whiteFront) return { front: b, back: a, bill: a, trim: a };
+  if (c && construction.rope) return { back: b, trim: c };
 
   const bill = c ?? (brand === "Richardson" && construction.foam ? b : a);
   if (construction.foam) return { back: b, bill, trim: bill };

@@ -8,7 +8,7 @@ import { area, type Hat } from "./hat";
 import { fuzz, pom, ribKnit } from "./knit";
 
 /** Half the width and half the depth of a beanie on a form, which is flatter than a head. */
-const FORM = { sideIn: 3.55, frontIn: 2.95 };
+const FORM = { sideIn: 3.62, frontIn: 2.95 };
 const RIBS = 148;
 const RIB_IN = 0.14;
 /** Four darts close the top. Each runs this far down from it. */
@@ -29,8 +29,8 @@ function beanieDome({ heightIn }: Beanie): Dome {
     const [x, z] = [FORM.sideIn * Math.sin(turn), FORM.frontIn * Math.cos(turn)];
     return new CubicBezierCurve3(
       new Vector3(x, 0, z),
-      new Vector3(x * 1.05, heightIn * 0.66, z * 1.06),
-      new Vector3(x * 0.7, heightIn, z * 0.56),
+      new Vector3(x * 1.07, heightIn * 0.74, z * 1.07),
+      new Vector3(x * 0.8, heightIn - 0.08, z * 0.68),
       new Vector3(0, heightIn, 0),
     );
   });
@@ -41,10 +41,10 @@ function gathers(turn: number, fromTopIn: number, drawn: boolean): number {
   const count = drawn ? 13 : 8;
   const place = (turn / (2 * Math.PI)) * count + 0.5 + 0.3 * roundNoise(turn, 1.3, fromTopIn * 0.25);
   const fold = ((Math.floor(place + 0.5) % count) + count) % count;
-  const lengthIn = (drawn ? 3.7 : 3.3) + 1.1 * scatter(fold, 40);
+  const lengthIn = (drawn ? 4.1 : 3.8) + 1.1 * scatter(fold, 40);
   const depth = ramp(fromTopIn, lengthIn, 0.9) * ramp(fromTopIn, 0, 0.8) * (0.8 + 0.3 * scatter(fold, 41));
-  const furrow = (1 - Math.sqrt(0.01 + Math.sin(Math.PI * offset(place)) ** 2)) ** 2;
-  return -(drawn ? 0.26 : 0.2) * furrow * depth;
+  const furrow = (1.01 - Math.sqrt(0.02 + Math.sin(Math.PI * offset(place)) ** 2)) ** 1.4;
+  return -(drawn ? 0.3 : 0.27) * furrow * depth;
 }
 
 /** The body's coordinates are its turn, inches from the lower edge, how much its ribs have narrowed, and inches from the top. */
@@ -85,7 +85,7 @@ function cuffPoint(dome: Dome, cuffIn: number, turn: number, v: number): { at: V
   const roll = (alongIn - onFace) / radius;
   const share = onFace / faceIn;
   const sag = 0.07 * roundNoise(turn, 0.9, 3) * share + 0.04 * roundNoise(turn, 1.1, 9) * (1 - share);
-  const swell = 0.07 * Math.sin(Math.PI * share) + 0.035 * roundNoise(turn, 1.9, onFace * 0.45);
+  const swell = 0.07 * Math.sin(Math.PI * share) + 0.05 * roundNoise(turn, 1.9, onFace * 0.45);
   const liftIn = CUFF_THICKNESS_IN * (0.3 + 0.3 * share) + swell + radius * Math.cos(roll);
   return { at: dome.above(turn, radius - 0.1 + onFace + sag + radius * Math.sin(roll), liftIn), alongIn };
 }
@@ -97,7 +97,7 @@ function beanieShots({ cuffIn }: Beanie, dome: Dome): Hat["shots"] {
   const halfIn = cuffIn ? cuffIn / 2 - 0.15 : 1.45;
   const on = (turn: number): Panel => ({
     surface,
-    anchor: [turn, cuffIn ? cuffIn / 2 - 0.1 : 1.75],
+    anchor: [turn, cuffIn ? cuffIn / 2 - 0.04 : 1.75],
     reachIn: { side: 4.5, up: 3.5, down: 2.5 },
     sheets: ["body", "cuff"],
     fitArea: area(3.3, cuffIn ? halfIn : 2.6, halfIn),
@@ -117,11 +117,11 @@ export function buildBeanie(beanie: Beanie): Hat {
   const onBody = (turn: number, upIn: number, liftIn = 0): Vector3 => {
     const fromTop = dome.lengthAt(turn) - upIn;
     const loose = ramp(upIn, cuffIn - 0.3, cuffIn + 1.2) * ramp(fromTop, 0, 1.5);
-    const slump = 0.075 * roundNoise(turn, 1.2, upIn * 0.55) + 0.025 * roundNoise(turn, 3.2, upIn * 0.4 + 7);
+    const slump = 0.12 * roundNoise(turn, 1.2, upIn * 0.55) + 0.04 * roundNoise(turn, 3.2, upIn * 0.4 + 7);
     const edge = cuffIn
       ? 0
       : 0.05 * hill(upIn - 0.5, 0.65) - 0.14 * (1 - Math.sqrt(1 - ramp(upIn, 0.16, -0.04)));
-    const drawnIn = -0.16 * hill(fromTop, 0.9);
+    const drawnIn = -0.07 * hill(fromTop, 0.9);
     const relief = slump * loose + edge + drawnIn + gathers(turn, fromTop, beanie.pom ?? false);
     const hemWave = cuffIn ? 0 : 0.05 * roundNoise(turn, 1.2, 9) * ramp(upIn, 2.5, 0);
     return dome.above(turn, upIn + hemWave, relief + liftIn);
@@ -138,7 +138,7 @@ export function buildBeanie(beanie: Beanie): Hat {
         coordinates: [turn, upIn, length - upIn < DART_IN ? narrowed : 1, length - upIn],
       };
     }),
-    fuzz("body", "front", 2600, (u, v, liftIn) =>
+    fuzz("body", "front", 4200, (u, v, liftIn) =>
       onBody(turnOf(u), MathUtils.lerp(cuffIn || HEM_IN, dome.lengthAt(turnOf(u)) - 0.2, v), liftIn),
     ),
   ];
@@ -148,7 +148,7 @@ export function buildBeanie(beanie: Beanie): Hat {
         const { at, alongIn } = cuffPoint(dome, cuffIn, turnOf(u), v);
         return { at, coordinates: [turnOf(u), alongIn] };
       }),
-      fuzz("cuff", "back", 1600, (u, v, liftIn) =>
+      fuzz("cuff", "back", 2400, (u, v, liftIn) =>
         cuffPoint(dome, cuffIn, turnOf(u), v).at.addScaledVector(dome.normalAt(turnOf(u), 1), liftIn),
       ),
     );

@@ -14,8 +14,8 @@ const EDGE_ROWS = 10;
 /** The turn at which the bill's ends run into the crown. */
 export const BILL_END = 1.36;
 
-/** Half the width and half the length of a size 7 1/8 head opening. */
-export const HEAD = { sideIn: 3.36, frontIn: 3.78 };
+/** Half the width and half the length of a size 7 1/4 head opening. */
+export const HEAD = { sideIn: 3.44, frontIn: 3.76 };
 
 export interface BillShape {
   lengthIn: number;
@@ -33,7 +33,7 @@ export interface BillShape {
 export function billHeight({ archIn, slope }: BillShape, x: number, z: number): number {
   const bent = (across: number, forward: number): number => {
     const share = (across / HEAD.sideIn) ** 2;
-    return -archIn * share * (0.86 + 0.14 * share) - slope * forward;
+    return -archIn * share * (0.9 + 0.1 * share) - slope * forward;
   };
   return bent(x, z) - bent(HEAD.sideIn * Math.sin(BILL_END), HEAD.frontIn * Math.cos(BILL_END));
 }
@@ -56,24 +56,30 @@ function halfOutline({ lengthIn, halfWidthIn, squareness }: BillShape, end: Vect
     new CubicBezierCurve(
       at(halfWidthIn, widest),
       at(halfWidthIn, 2.5),
-      at(end.x + 0.08, 1.6),
-      at(end.x - 0.05, end.z),
+      at(end.x + 0.06, 1.6),
+      at(end.x - 0.13, end.z - 0.25),
     ),
   );
   return outline;
 }
 
-function billFinish({ stitchRows }: BillShape, cloth: Cloth): Finish {
+/** The shade in the crease where the bill is sewn to the crown, by the inches from it. */
+export const seamShade = (awayIn: number): number =>
+  (1 - 0.7 * ramp(awayIn, 0.075, 0)) * (1 - 0.2 * ramp(awayIn, 0.4, -0.1));
+
+function billFinish({ stitchRows, archIn }: BillShape, cloth: Cloth): Finish {
   const pitch = stitchRows > 6 ? 0.2 : 0.235;
   return (texel) => {
     const { a: x, b: z, c: fromEdge, d: along } = texel;
     texel.part = "bill";
-    cloth(texel, x + 61, z + Math.min(fromEdge, 0.1));
+    cloth(texel, 61 + x * (1 + 0.009 * archIn * x * x), z + Math.min(fromEdge, 0.1));
     const row = Math.min(stitchRows - 1, Math.max(0, Math.round((fromEdge - 0.26) / pitch)));
     const away = fromEdge - 0.26 - row * pitch;
     texel.heightIn +=
-      0.0022 * noise(along * 4.5, row * 3 + away * 5) * hill(away, 0.2) + 0.004 * noise(x * 1.3, z);
+      0.003 * noise(along * 4.5, row * 3 + away * 5) * hill(away, 0.2) + 0.008 * noise(x * 1.3 + 9, z);
     stitchRow(texel, away, along * (1 - 0.045 * row) + row * 0.047);
+    const fromCrown = (Math.sqrt((x / HEAD.sideIn) ** 2 + (z / HEAD.frontIn) ** 2) - 1) * 3.6;
+    if (fromEdge > 0) texel.tone *= seamShade(Math.abs(fromCrown + 0.04));
     // The upper and lower cloths are joined along the middle of the edge.
     const join = hill(fromEdge + THICKNESS_IN * 0.8, 0.025);
     texel.heightIn -= 0.01 * join;
@@ -98,8 +104,12 @@ export function billSheet(shape: BillShape, crown: Dome, cloth: Cloth): Sheet {
     const outward = Math.min(1, Math.min(row, rows - 1 - row) / FACE_ROWS);
     const flat = new Vector2(root.x, root.z).lerp(outer, outward);
     let nearest = step;
-    for (let i = 0; i < edge.length; i++) {
-      if (edge[i]!.distanceToSquared(flat) < edge[nearest]!.distanceToSquared(flat)) nearest = i;
+    for (const stride of [128, 64, 32, 16, 8, 4, 2, 1].flatMap((size) => [size, -size])) {
+      while (
+        edge[nearest + stride] &&
+        edge[nearest + stride]!.distanceTo(flat) < edge[nearest]!.distanceTo(flat)
+      )
+        nearest += stride;
     }
 
     // 0 on the upper face and a half turn on the lower.
@@ -117,9 +127,10 @@ export function billSheet(shape: BillShape, crown: Dome, cloth: Cloth): Sheet {
       .addScaledVector(up, radius * (Math.cos(roll) - 1))
       .addScaledVector(out, radius * Math.sin(roll));
     at.x *= side;
+    // The ends dive under the crown's edge.
+    at.y -= 0.09 * ramp(flat.y, 1.7, 0.5) * ramp(share, 0.7, 0.9);
     const fromEdge = outward < 1 ? edge[nearest]!.distanceTo(flat) : -radius * roll;
-    const unrolled = side * flat.x * (1 + 0.009 * shape.archIn * flat.x ** 2);
-    return { at, coordinates: [unrolled, flat.y, fromEdge, (side * nearest * halfLength) / 600] };
+    return { at, coordinates: [side * flat.x, flat.y, fromEdge, (side * nearest * halfLength) / 600] };
   });
 }
 

@@ -66,14 +66,14 @@ const brimFinish: Finish = (texel) => {
   const along = turn * (5.1 - 0.19 * ring) + ring * 0.37;
   const away = fromEdge - 0.2 - ring * RING_PITCH_IN + 0.012 * noise(along * 0.7, ring * 5);
   // The rings quilt the brim, and the cloth ripples between them.
-  texel.heightIn += 0.006 * noise(turn * 21, fromEdge * 3.6) - 0.008 * hill(away, RING_PITCH_IN / 2);
+  texel.heightIn += 0.009 * noise(turn * 21, fromEdge * 3.6) - 0.008 * hill(away, RING_PITCH_IN / 2);
   stitchRow(texel, away, along);
   texel.tone *= 1 - 0.5 * hill(fromEdge - BRIM_IN, 0.07);
 };
 
 function onBrim(turn: number, outIn: number): Vector3 {
   const share = outIn / BRIM_IN;
-  const ripple = 0.11 * roundNoise(turn, 1.7, 4) + 0.045 * roundNoise(turn, 3.6, 11);
+  const ripple = 0.15 * roundNoise(turn, 1.7, 4) + 0.075 * roundNoise(turn, 3.6, 11);
   const droop = 0.74 + 0.12 * share + ripple * share;
   const reach = outIn * Math.cos(droop) - 0.02;
   return new Vector3(
@@ -115,7 +115,7 @@ export function buildBucket(): Hat {
     const upIn = v * dome.lengthAt(turn);
     const { x, z } = dome.surface(turn, upIn);
     const onWall = ramp(upIn, BAND_IN, BAND_IN + 0.6) * ramp(upIn, WALL_IN + 0.1, WALL_IN - 0.5);
-    const creases = 0.085 * folds(turn * 3.4, upIn, 34, 10.5, 3.6, 60) * ramp(Math.abs(turn), Math.PI, 2.9);
+    const creases = 0.13 * folds(turn * 3.4, upIn, 34, 10.5, 3.6, 60) * ramp(Math.abs(turn), Math.PI, 2.9);
     const onTop = 0.07 * noise(x * 0.6 + 7, z * 0.7 + 3) + 0.05 * folds(x, z + 3, 9, 3, 6, 80);
     const relief =
       (creases + 0.05 * roundNoise(turn, 2.1, upIn * 0.4)) * onWall +

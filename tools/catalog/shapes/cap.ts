@@ -1,6 +1,6 @@
 import { MathUtils, type Vector3 } from "three";
 
-import { noise, ramp, wave } from "../bake/noise";
+import { hill, noise, ramp, wave } from "../bake/noise";
 import { makeSheet, type Finish, type Sheet } from "../bake/sheet";
 import type { Panel } from "../bake/warp";
 import { BILL_END, billPanel, billSheet, type BillShape } from "./bill";
@@ -18,7 +18,6 @@ export interface Cap extends Sewing {
   crown: CrownShape;
   bill: BillShape;
   closure: Closure;
-  rope?: boolean;
 }
 
 const twistedRope: Finish = (texel) => {
@@ -58,10 +57,10 @@ function capShots(cap: Cap, dome: Dome): Hat["shots"] {
           patchArea: area(0.7, 0.2, 0.1, 0.4),
         });
   return {
-    front: { turnDeg: 0, liftDeg: 9, panel: front },
-    angled: { turnDeg: 33, liftDeg: 11, panel: front },
+    front: { turnDeg: 0, liftDeg: 4.5, panel: front },
+    angled: { turnDeg: 33, liftDeg: 8, panel: front },
     side: { turnDeg: 90, liftDeg: 6, panel: side },
-    back: { turnDeg: 180, liftDeg: 14, panel: back },
+    back: { turnDeg: 180, liftDeg: 4.5, panel: back },
     top: { turnDeg: 0, liftDeg: 68, panel: billPanel(cap.bill) },
   };
 }
@@ -72,7 +71,10 @@ export function buildCap(cap: Cap): Hat {
   const open = cap.closure !== "fitted";
   const onCloth = (turn: number, upIn: number, liftIn = 0): Vector3 => {
     const signed = turn > Math.PI ? turn - 2 * Math.PI : turn;
-    const relief = crownRelief(cap.crown, seams, signed, upIn, upIn / dome.lengthAt(turn));
+    const share = upIn / dome.lengthAt(turn);
+    // The dart of a one-piece front pinches a valley between its shoulders.
+    const pinch = cap.panels === "five" ? -0.085 * hill(signed, 0.42) ** 2 * hill(share - 0.78, 0.27) : 0;
+    const relief = crownRelief(cap.crown, seams, signed, upIn, share) + pinch;
     const taut = open ? ramp(outsideOpening(turn, upIn), 0.1, 0.7) : 1;
     return dome.above(turn, upIn, relief * taut + liftIn);
   };
@@ -80,10 +82,11 @@ export function buildCap(cap: Cap): Hat {
     makeSheet({ name, finish: crownFinish(cap, name), porous: cap[name] === mesh }, columns, 100, (u, v) => {
       const turn = MathUtils.lerp(from, to, u);
       const length = dome.lengthAt(turn);
+      const upIn = length * v ** 1.2;
       return {
-        at: onCloth(turn, v * length),
-        coordinates: [turn, v * length, dome.girthAt(turn, v * length), (1 - v) * length],
-        keep: open ? outsideOpening(turn, v * length) : 1,
+        at: onCloth(turn, upIn),
+        coordinates: [turn, upIn, dome.girthAt(turn, upIn), length - upIn],
+        keep: open ? outsideOpening(turn, upIn) : 1,
       };
     });
   const hemEnd = open ? Math.PI - 0.45 : Math.PI + 0.03;
@@ -91,7 +94,7 @@ export function buildCap(cap: Cap): Hat {
     cord(
       "hem",
       piping("back"),
-      (t) => dome.above(side * MathUtils.lerp(BILL_END - 0.15, hemEnd, t), 0.01, -0.04),
+      (t) => dome.above(side * MathUtils.lerp(BILL_END - 0.15, hemEnd, t), 0.02, -0.085),
       0.052,
     );
 
@@ -109,7 +112,7 @@ export function buildCap(cap: Cap): Hat {
       texel.part = "bill";
       cap.front(texel, texel.a, texel.b);
     };
-    sheets.push(button(covered, dome.surface(0, dome.lengthAt(0))));
+    sheets.push(button(covered, dome.above(0, dome.lengthAt(0), -0.06).setX(0)));
   }
   if (cap.rope) {
     const path = (share: number): Vector3 => {

@@ -2,6 +2,7 @@ import type { Vector3 } from "three";
 
 import { hill, noise, offset, ramp, wave } from "../bake/noise";
 import type { Finish, Sheet } from "../bake/sheet";
+import { HEAD } from "./bill";
 import { stitchRow, twill } from "./cloth";
 import type { Dome } from "./dome";
 import { cord, slab, type Slab } from "./solids";
@@ -10,14 +11,13 @@ export type Closure = "snapback" | "hook-and-loop" | "buckle" | "fitted";
 
 export const OPENING = { halfWidthIn: 1.5, heightIn: 2.2 };
 const ROUNDNESS = 2.3;
-const BACK_GIRTH_IN = 3.36;
 const SNAP_PITCH_IN = 0.3;
 
-const turnAt = (x: number): number => Math.PI + x / BACK_GIRTH_IN;
+const turnAt = (x: number): number => Math.PI + x / HEAD.sideIn;
 
 /** Negative inside the arch at the back of the crown. */
 export function outsideOpening(turn: number, upIn: number): number {
-  const x = ((Math.abs(turn) - Math.PI) * BACK_GIRTH_IN) / OPENING.halfWidthIn;
+  const x = ((Math.abs(turn) - Math.PI) * HEAD.sideIn) / OPENING.halfWidthIn;
   const y = Math.max(0, upIn) / OPENING.heightIn;
   return (Math.abs(x) ** ROUNDNESS + y ** ROUNDNESS) ** (1 / ROUNDNESS) - 1;
 }

@@ -40,7 +40,7 @@ export function crownDome(shape: CrownShape, bill: BillShape): Dome {
     return new CubicBezierCurve3(
       new Vector3(x, y, z),
       new Vector3(x * (1 - blend(0)), y + (top.y - y) * blend(1), z * (1 - blend(0))),
-      new Vector3(x * blend(2), top.y - 0.1 + tilt, z * blend(2)),
+      new Vector3(x * blend(2), top.y - 0.2 + tilt, z * blend(2)),
       top,
     );
   });
@@ -91,10 +91,14 @@ export function crownRelief(
   const between = Math.sin(Math.PI * across);
   // Taped seams hold their curve, and the cloth between them pulls flatter.
   const flatten = -(0.025 + 0.085 * slack) * between ** 2 * hill(share - 0.55, 0.5);
-  const pillow = 0.022 * (ramp(between, 0, 0.45) - 1) * ramp(share, 1, 0.85);
+  const pillow = 0.03 * (ramp(between, 0, 0.45) - 1) * ramp(share, 1, 0.85);
   const x = turn * 3.4;
   const closing = ramp(away, Math.PI, Math.PI - 0.25);
-  const uneven = (0.012 + 0.06 * slack) * noise(x * 0.6 + 9.3 + upIn * 0.25, upIn * 0.6 + 4.4 - x * 0.2);
-  const creases = 0.17 * slack * folds(x, upIn, 46, 10.5, 5, 20) * (0.35 + 0.65 * between);
-  return flatten + pillow * ramp(upIn, 0, 0.5) + (uneven + creases) * free * closing;
+  const uneven = (0.03 + 0.05 * slack) * noise(x * 0.6 + 9.3 + upIn * 0.25, upIn * 0.6 + 4.4 - x * 0.2);
+  const sags = 0.16 * folds(x, upIn, 46, 10.5, 5, 20) * (0.35 + 0.65 * between);
+  const crinkles = 0.05 * folds(x * 2.2, upIn * 2.2, 150, 23, 11, 90) * (1 - 0.6 * between);
+  const creases = (0.06 + slack) * (sags + crinkles);
+  // The cloth rolls under into the band, and the button draws the top down.
+  const tucked = -0.07 * (1 - Math.min(1, upIn / 0.3)) ** 2 - 0.04 * ramp(share, 0.9, 1);
+  return flatten + pillow * ramp(upIn, 0, 0.5) + tucked + (uneven + creases) * free * closing;
 }

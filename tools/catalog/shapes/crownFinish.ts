@@ -1,5 +1,8 @@
+import { MathUtils } from "three";
+
 import { hill, noise, ramp, wave } from "../bake/noise";
 import type { Finish, Texel } from "../bake/sheet";
+import { BILL_END, seamShade } from "./bill";
 import { backWith, eyelet, mesh, seam, stitchRow, twill, type Cloth } from "./cloth";
 import { REAR_SEAM, SIDE_SEAM } from "./crown";
 
@@ -18,6 +21,7 @@ export interface Sewing {
   pucker: number;
   /** The front is lined with buckram or foam. */
   lined: boolean;
+  rope?: boolean;
 }
 
 /** The turns of the seams that reach the lower edge. */
@@ -45,7 +49,7 @@ function interior(texel: Texel, fromSeam: number, lined: boolean): void {
   } else if (lined) {
     texel.part = "back";
     texel.tone = 0.42;
-    texel.undyed = 0.075 * (1 + 0.2 * wave(texel.clothX * 16) * wave(upIn * 16));
+    texel.undyed = 0.05 * (1 + 0.2 * wave(texel.clothX * 16) * wave(upIn * 16));
   }
 }
 
@@ -70,6 +74,7 @@ export function crownFinish(sewing: Sewing, half: "front" | "back"): Finish {
     // Each panel is cut from another place on the bolt.
     cloth(texel, x + (next ? side * next * 11.3 : 0), upIn + next * 7.1);
 
+    const dip = 0.35 * ramp(away, SIDE_SEAM, 2.4);
     let fromSeam = (away - from < to - away ? away - from : away - to) * girth;
     if (half === "front" && panels !== "six") {
       // A short dart shapes the top of a one-piece front. Above a cross seam it runs the whole way.
@@ -80,6 +85,8 @@ export function crownFinish(sewing: Sewing, half: "front" | "back"): Finish {
         texel.tone *= 1 - 0.5 * dart * hill(away * girth, 0.017);
       }
     }
+    // Above the cross seam a camp cap has two long panels, and only the seam between them.
+    if (panels === "camp" && upIn > browIn + dip) fromSeam = Math.abs(Math.sin(away)) * girth;
     if (texel.inside) return interior(texel, Math.abs(fromSeam), sewing.lined && half === "front");
 
     if (porous)
@@ -93,8 +100,7 @@ export function crownFinish(sewing: Sewing, half: "front" | "back"): Finish {
     const along = upIn + side * 20 + next * 3;
     topstitchedSeam(texel, side * fromSeam, along, pucker, half === "back" && (porous || panels === "camp"));
     if (browIn && (half === "front" || panels === "camp")) {
-      const dip = half === "back" ? 0.35 * ramp(away, SIDE_SEAM, 2.4) * -1 : 0;
-      topstitchedSeam(texel, upIn - browIn + dip, turn * 3.2, pucker, porous);
+      topstitchedSeam(texel, upIn - browIn - dip, turn * 3.2, pucker, porous);
     }
 
     if (panels === "camp") {
@@ -103,6 +109,9 @@ export function crownFinish(sewing: Sewing, half: "front" | "back"): Finish {
       eyelet(texel, x, fromTop - EYELET_FROM_TOP_IN);
     }
     if (half === "back") stitchRow(texel, upIn - 0.2, turn * 3.5, true);
+    texel.tone *= MathUtils.lerp(1, seamShade(upIn - 0.065), ramp(away, BILL_END + 0.03, BILL_END - 0.1));
+    if (panels !== "camp") texel.tone *= 1 - 0.55 * ramp(fromTop, 0.46, 0.26);
+    if (sewing.rope && half === "front") texel.tone *= 1 - 0.6 * hill(upIn - 0.17, 0.24);
     // The cloth is gathered a little where it is sewn to the band.
     texel.heightIn += 0.005 * pucker * noise(turn * 14, upIn * 1.2) * ramp(upIn, 0.9, 0.1);
   };

@@ -3,7 +3,7 @@ import { MathUtils, Vector3 } from "three";
 import { hill, noise, offset, ramp, scatter } from "../bake/noise";
 import { bundle, makeSheet, type Finish, type Sheet, type Texel } from "../bake/sheet";
 
-const COURSE_IN = 0.105;
+const COURSE_IN = 0.12;
 /** The share of a rib that its face takes. The rest is the furrow of purl stitches. */
 const FACE = 0.86;
 
@@ -22,10 +22,10 @@ export function ribKnit(texel: Texel, rib: number, upIn: number, ribIn: number):
   const fiber = noise(course * 5 + outward * 3.5 + column * 7, outward * 2.2 + column * 3);
   const down = noise(rib * 11 + upIn * 30, upIn * 75);
 
-  texel.heightIn += ribIn * (0.15 * ridge + (0.07 + 0.015 * jitter) * leg * ramp(outward, 1.05, 0.8));
+  texel.heightIn += ribIn * (0.15 * ridge + (0.1 + 0.025 * jitter) * leg * ramp(outward, 1.05, 0.8));
   texel.heightIn += 0.0012 * fiber + 0.0008 * down;
   texel.tone *=
-    (0.5 + 0.56 * ramp(outward, 1.12, 0.62)) *
+    (0.6 + 0.47 * ramp(outward, 1.2, 0.5)) *
     (0.74 + 0.33 * leg) *
     (1 + 0.04 * jitter + 0.07 * fiber + 0.06 * down);
   texel.sheen *= 1.1 + 0.4 * fiber;
@@ -84,14 +84,14 @@ export function fuzz(
     texel.tone = 1.1;
   };
   const fibers = Array.from({ length: count }, (_, i) => {
-    const [u, v, length] = [chance(i, 1), chance(i, 2), 0.03 + 0.09 * chance(i, 3) ** 3];
-    const tip = root(u, v, length * 0.6).addScaledVector(anyWay(i, 4), length * 0.6);
+    const [u, v, length] = [chance(i, 1), chance(i, 2), 0.035 + 0.05 * chance(i, 3) ** 4];
+    const tip = root(u, v, length * 0.35).addScaledVector(anyWay(i, 4), length * 0.6);
     return strand(finish, root(u, v, -0.01), tip, anyWay(i, 7).multiplyScalar(length * 0.6), 0.0013, 0);
   });
   return { name, finish, ...bundle(fibers) };
 }
 
-const POM_STRANDS = 3400;
+const POM_STRANDS = 4600;
 
 /** A ball of cut yarn ends, which lean together in tufts and droop a little. */
 export function pom(center: Vector3, radiusIn: number): Sheet[] {
@@ -103,7 +103,7 @@ export function pom(center: Vector3, radiusIn: number): Sheet[] {
     texel.clothX = tag % 5;
     texel.clothY = tag % 3;
     texel.heightIn = 0.006 * ply + 0.002 * down;
-    texel.tone = (0.7 + 0.6 * share) * (1 + 0.1 * ply + 0.08 * down);
+    texel.tone = (0.95 + 0.2 * share) * (1 + 0.1 * ply + 0.14 * down);
   };
   const place = (way: Vector3, reachIn: number): Vector3 =>
     center.clone().add(way.clone().multiply({ x: 1, y: 0.92, z: 1 }).multiplyScalar(reachIn));
@@ -114,23 +114,29 @@ export function pom(center: Vector3, radiusIn: number): Sheet[] {
     const tuft = (salt: number): number =>
       noise(way.x * 3.4 + way.z * 2 + salt, way.y * 3.4 - way.z * 2 + salt);
     const bend = new Vector3(tuft(10), tuft(30) - 0.7 * hill(way.y, 1.1), tuft(50)).multiplyScalar(0.11);
-    const reachIn = radiusIn * (0.95 + 0.05 * tuft(70) + 0.09 * chance(i, 5) ** 2);
+    const reachIn = radiusIn * (0.95 + 0.05 * tuft(70) + 0.06 * chance(i, 5) ** 2);
     return strand(
       yarn,
       place(way, radiusIn * 0.6),
       place(way, reachIn),
       bend.addScaledVector(anyWay(i, 6), 0.06),
-      0.036,
+      0.031,
       i % 97,
     );
   });
+  const ball = bundle(strands);
+  // Light scatters through yarn, so a strand is shaded more as part of the ball than as a rod.
+  for (let i = 0; i < ball.normals.length; i += 3) {
+    const outward = new Vector3().fromArray(ball.positions, i).sub(center).setLength(1.1);
+    outward.add(new Vector3().fromArray(ball.normals, i)).normalize().toArray(ball.normals, i);
+  }
   const core = makeSheet({ name: "pom", finish: yarn }, 25, 17, (u, v) => ({
     at: place(wayOf(u, v), radiusIn * 0.78),
     coordinates: [u * 20, 0.1, v * 40],
   }));
   return [
     core,
-    { name: "pom", finish: yarn, ...bundle(strands) },
-    fuzz("pom", "trim", 1500, (u, v, liftIn) => place(wayOf(u, v), radiusIn * 0.96 + liftIn * 1.3)),
+    { name: "pom", finish: yarn, ...ball },
+    fuzz("pom", "trim", 3000, (u, v, liftIn) => place(wayOf(u, v), radiusIn * 0.96 + liftIn * 1.3)),
   ];
 }

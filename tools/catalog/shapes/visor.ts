@@ -3,7 +3,7 @@ import { MathUtils, type Vector3 } from "three";
 import { hill, noise, ramp } from "../bake/noise";
 import { makeSheet, type Finish } from "../bake/sheet";
 import type { Panel } from "../bake/warp";
-import { BILL_END, billPanel, billSheet, type BillShape } from "./bill";
+import { BILL_END, billPanel, billSheet, seamShade, type BillShape } from "./bill";
 import { closureSheets, piping } from "./closures";
 import { seam, stitchRow, twill } from "./cloth";
 import { crownDome, type CrownShape } from "./crown";
@@ -33,7 +33,7 @@ const bandFinish: Finish = (texel) => {
   stitchRow(texel, fromTop - 0.2, along, true);
   texel.heightIn += 0.005 * noise(along * 4.5, fromTop * 1.5) * hill(fromTop - 0.2, 0.5);
   if (Math.abs(turn) > BILL_END) stitchRow(texel, upIn - 0.2, along, true);
-  else texel.tone *= 1 - 0.55 * hill(upIn - 0.06, 0.09);
+  else texel.tone *= seamShade(upIn - 0.065);
 };
 
 const terry: Finish = (texel) => {
@@ -65,7 +65,7 @@ function visorShots(dome: Dome, bill: BillShape): Hat["shots"] {
     },
     back: {
       turnDeg: 180,
-      liftDeg: 24,
+      liftDeg: 11,
       panel: on(Math.PI - 0.1, 0.45, { fitArea: area(1.2, 0.33, 0.33), patchArea: area(0.5, 0.03, 0.03) }),
     },
     top: { turnDeg: 0, liftDeg: 68, panel: billPanel(bill) },
