@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
+import baked from "@assets/catalog/views.json";
 import sharp from "sharp";
 
 import { allHats, findColorway, findHat } from "@/catalog/hats";
@@ -8,22 +9,21 @@ import { ANGLES, HAT_PARTS, HAT_STYLES } from "@/model/hat";
 import { newPatch } from "@/model/newMockup";
 import { defaultPlacement } from "@/model/placement";
 
-import { viewFileName } from "./bake/bakeConstruction";
-import { CONSTRUCTIONS } from "./constructions";
+import { CATALOG_FOLDER, viewFileName, VIEWS_FOLDER } from "./bake/viewFiles";
 import { buildCatalog, catalogText } from "./facts/buildCatalog";
 import knownIds from "./facts/knownIds.json";
 
-const FOLDER = path.join(__dirname, "../../assets/catalog");
-
 test("the committed catalog is what the facts make", () => {
-  expect(readFileSync(path.join(FOLDER, "catalog.json"), "utf8")).toBe(catalogText(buildCatalog()));
+  expect(readFileSync(path.join(CATALOG_FOLDER, "catalog.json"), "utf8")).toBe(catalogText(buildCatalog()));
 });
 
 test("there are 350 models and 3,000 colorways or more, in every style and construction", () => {
   expect(allHats().length).toBeGreaterThanOrEqual(350);
   expect(allHats().flatMap((hat) => hat.colorways).length).toBeGreaterThanOrEqual(3000);
   expect(new Set(allHats().map((hat) => hat.style))).toEqual(new Set(HAT_STYLES));
-  expect(new Set(allHats().map((hat) => hat.construction))).toEqual(new Set(Object.keys(CONSTRUCTIONS)));
+  expect(new Set(allHats().map((hat) => hat.construction))).toEqual(
+    new Set(Object.keys(baked.constructions)),
+  );
 });
 
 test("every id that a saved mockup may name is still there, once", () => {
@@ -82,12 +82,14 @@ test("no view is a draft: each is 1600 px or more", async () => {
     allHats().flatMap(({ cover }) => Object.values(cover.views).map(({ image }) => image)),
   );
   for (const image of images) {
-    const { width } = await sharp(path.join(FOLDER, "views", viewFileName(image, "tones"))).metadata();
+    const { width } = await sharp(path.join(VIEWS_FOLDER, viewFileName(image, "tones"))).metadata();
     expect([image, width >= 1600]).toEqual([image, true]);
   }
 });
 
 test("the catalog takes at most 35 MB", () => {
-  const files = readdirSync(FOLDER, { recursive: true }).map((name) => statSync(path.join(FOLDER, name)));
+  const files = readdirSync(CATALOG_FOLDER, { recursive: true }).map((name) =>
+    statSync(path.join(CATALOG_FOLDER, name)),
+  );
   expect(files.reduce((sum, { size }) => sum + size, 0)).toBeLessThanOrEqual(35_000_000);
 });

@@ -14,13 +14,12 @@ import {
 import { viewsOf } from "@/catalog/views";
 import { project } from "@/model/warp";
 
-import { viewFileName } from "./bake/bakeConstruction";
 import { frameCamera, type Camera } from "./bake/camera";
 import { joinSheets } from "./bake/raster";
 import { bundle, type Geometry } from "./bake/sheet";
+import { viewFileName, VIEWS_FOLDER } from "./bake/viewFiles";
 import { CONSTRUCTIONS } from "./constructions";
 
-const FOLDER = path.join(__dirname, "../../assets/catalog/views");
 const STOPS = [-3, -2, -1, 0, 1, 2, 3].map((stop) => stop / 6);
 
 export interface Scale {
@@ -48,7 +47,7 @@ function tape(cloth: Geometry, camera: Camera, points: [number, number][]): numb
 }
 
 async function driftOf(image: string, { positions }: Geometry, camera: Camera): Promise<number> {
-  const file = sharp(path.join(FOLDER, viewFileName(image, "smallParts")));
+  const file = sharp(path.join(VIEWS_FOLDER, viewFileName(image, "smallParts")));
   const { data, info } = await file.extractChannel("alpha").raw().toBuffer({ resolveWithObject: true });
   const columns = Array.from(data.keys())
     .filter((pixel) => data[pixel]! > 0)

@@ -8,10 +8,11 @@ import { ANGLES, type Angle } from "@/model/hat";
 
 import { CONSTRUCTIONS } from "../constructions";
 import { frameCamera } from "./camera";
-import { encodeView, VIEW_FILES, type Sizes, type ViewFile } from "./encode";
+import { encodeView, type Sizes } from "./encode";
 import { expose } from "./lighting";
 import { joinSheets } from "./raster";
 import { shadeView } from "./shade";
+import { VIEW_FILES, viewFileName } from "./viewFiles";
 import { warpGrid } from "./warp";
 
 const SUPERSAMPLING = 2;
@@ -21,10 +22,6 @@ export interface Job extends Sizes {
   folder: string;
   angles?: Angle[];
 }
-
-/** Lower case and underscores only, since Android makes a resource name of it. */
-export const viewFileName = (image: string, file: ViewFile): string =>
-  `${image}_${file.replace(/[A-Z]/, "_$&")}`.toLowerCase().replace(/\W/g, "_") + ".webp";
 
 /** Writes the images of the views that a construction does not share, and returns those views by image name. */
 export async function bakeConstruction({

@@ -7,12 +7,10 @@ import { ANGLES, type Angle } from "@/model/hat";
 import { SMALL_PX } from "@/render/hat/tiles";
 
 import { CONSTRUCTIONS } from "../constructions";
-import { viewFileName, type Job } from "./bakeConstruction";
-import { VIEW_FILES } from "./encode";
+import type { Job } from "./bakeConstruction";
+import { CATALOG_FOLDER, VIEW_FILES, viewFileName, VIEWS_FOLDER, type ViewFile } from "./viewFiles";
 
-const CATALOG = path.resolve(__dirname, "../../../assets/catalog");
-const FOLDER = path.join(CATALOG, "views");
-const INDEX = path.join(CATALOG, "views.json");
+const INDEX = path.join(CATALOG_FOLDER, "views.json");
 const WORKERS = 4;
 
 function inWorker(job: Job): Promise<Record<string, PackedView>> {
@@ -26,8 +24,7 @@ function inWorker(job: Job): Promise<Record<string, PackedView>> {
 
 /** Bundlers find assets only through static imports, so the list of them is source code. */
 function imageModule(images: string[]): string {
-  const name = (image: string, file: (typeof VIEW_FILES)[number]): string =>
-    path.parse(viewFileName(image, file)).name;
+  const name = (image: string, file: ViewFile): string => path.parse(viewFileName(image, file)).name;
   return [
     "// Written by `npm run catalog`.",
     ...images.flatMap((image) =>
@@ -50,12 +47,12 @@ export async function bakeViews({
 }: { only?: string[]; angles?: Angle[]; fullPx?: number } = {}): Promise<void> {
   const unknown = only?.find((id) => !(id in CONSTRUCTIONS));
   if (unknown) throw new Error(`There is no construction named "${unknown}".`);
-  await mkdir(FOLDER, { recursive: true });
+  await mkdir(VIEWS_FOLDER, { recursive: true });
   const baked = only || angles ? (JSON.parse(await readFile(INDEX, "utf8")) as PackedViews).views : {};
   const queue = [...(only ?? Object.keys(CONSTRUCTIONS))];
   const work = async (): Promise<void> => {
     for (let id = queue.shift(); id; id = queue.shift()) {
-      Object.assign(baked, await inWorker({ id, angles, folder: FOLDER, fullPx, smallPx: SMALL_PX }));
+      Object.assign(baked, await inWorker({ id, angles, folder: VIEWS_FOLDER, fullPx, smallPx: SMALL_PX }));
       console.log(`Baked ${id}`);
     }
   };
@@ -73,7 +70,8 @@ export async function bakeViews({
   }
   const images = Object.keys(index.views);
   const used = new Set(images.flatMap((image) => VIEW_FILES.map((file) => viewFileName(image, file))));
-  for (const file of await readdir(FOLDER)) if (!used.has(file)) await rm(path.join(FOLDER, file));
+  for (const file of await readdir(VIEWS_FOLDER))
+    if (!used.has(file)) await rm(path.join(VIEWS_FOLDER, file));
   await writeFile(INDEX, JSON.stringify(index) + "\n");
-  await writeFile(path.join(CATALOG, "viewImages.ts"), imageModule(images));
+  await writeFile(path.join(CATALOG_FOLDER, "viewImages.ts"), imageModule(images));
 }

@@ -8,6 +8,7 @@ import type { Camera } from "./camera";
 import { GROUND_CELLS, GROUND_IN, type Exposure } from "./lighting";
 import { ramp } from "./noise";
 import type { Samples } from "./shade";
+import type { ViewFile } from "./viewFiles";
 
 const SHADOW_PX = 256;
 /** The views that sell a hat get more of the catalog's 35 MB. */
@@ -119,9 +120,6 @@ export interface Sizes {
   fullPx: number;
   smallPx: number;
 }
-
-export const VIEW_FILES = ["tones", "parts", "smallTones", "smallParts", "shadow", "light"] as const;
-export type ViewFile = (typeof VIEW_FILES)[number];
 
 export async function encodeView(
   samples: Samples,
