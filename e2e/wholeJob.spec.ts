@@ -79,7 +79,7 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
   await test.step("the proof is shared as it is shown", async () => {
     await tap(page, "editor-menu", "menu-proof");
     await expect(shown(page, "proof-paper")).toContainText(
-      /Peña & Sons Hats.*Version 3.*Loden.*Navy.*3 × 2 in.*RIDGE/,
+      /Peña & Sons Hats.*Version 3.*Loden.*Navy.*3 × 2 in.*RIDGE/s,
     );
     await expect(shown(page, "proof-watermark")).toContainText("Peña & Sons Hats");
     // The capture's own frame is outside the service worker, so offline it can fetch no font.
@@ -155,6 +155,9 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
   });
 
   await page.reload();
+  await tap(page, "tab-orders");
+  await expect(shown(page, "pin-input")).toBeVisible();
+  await expect(page.locator("body")).not.toContainText(/Łódź|590\.51/);
   await openBackup(page);
   const backup = await download(shown(page, "backup-export"));
   const shop = await storedShop(page);
