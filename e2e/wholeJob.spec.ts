@@ -57,8 +57,9 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
     await openHat(page);
     await tap(page, "editor-menu", "menu-lineup", "lineup-add-colorways");
     for (const name of ["Loden", "Navy"]) {
-      await shown(page, "colorways-search").fill(name);
-      await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+      await shown(page, "colorway-search").fill(name);
+      // The list is still being laid out until its first picture shows.
+      await shown(page, "colorway-card").first().locator("img").click();
     }
     await tap(page, "colorways-done");
     await expect(shown(page, "lineup-hat").locator("img")).toHaveCount(3);

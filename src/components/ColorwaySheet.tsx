@@ -2,8 +2,9 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { type Blank, modelLabel } from "@/catalog/hats";
+import { type CatalogHat, modelLabel } from "@/catalog/hats";
 import { searchColorways } from "@/catalog/search";
+import { type MaybeHat, sameHat } from "@/model/lineup";
 import type { HatChoice } from "@/model/mockup";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -17,18 +18,20 @@ import { space } from "@/ui/tokens";
 import { GRID_STYLE, HatTile } from "./HatCard";
 
 interface Props {
-  blank: Blank;
+  hat: CatalogHat;
+  chosen: readonly MaybeHat[];
+  footer?: ReactNode;
   onPick(this: void, choice: HatChoice): void;
   onClose(this: void): void;
 }
 
 /** All of one model's colorways, by name. */
-export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Props): ReactNode {
+export function ColorwaySheet({ hat, chosen, footer, onPick, onClose }: Props): ReactNode {
   const [query, setQuery] = useState("");
   const columns = useIsWide() ? 4 : 3;
   const colorways = searchColorways(hat, query);
   return (
-    <Sheet visible title={modelLabel(hat)} layout="fill" onClose={onClose}>
+    <Sheet visible title={modelLabel(hat)} layout="fill" footer={footer} onClose={onClose}>
       <SearchField
         label="Search colorways"
         value={query}
@@ -44,6 +47,7 @@ export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Pro
         <List
           key={`${columns} ${query}`}
           data={colorways}
+          extraData={chosen}
           numColumns={columns}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
@@ -51,7 +55,7 @@ export function ColorwaySheet({ blank: { hat, colorway }, onPick, onClose }: Pro
           renderItem={({ item }) => (
             <HatTile
               blank={{ hat, colorway: item }}
-              selected={item === colorway}
+              selected={chosen.some((other) => sameHat(other, { hatModelId: hat.id, colorwayId: item.id }))}
               onPick={onPick}
               testID="colorway-card"
             >

@@ -48,7 +48,14 @@ export function ColorwayStrip({ value, onChange }: Props): ReactNode {
           <Text variant="caption">All {colorways.length}</Text>
         </Tappable>
       )}
-      {listing && <ColorwaySheet blank={blank} onPick={pickFromSheet} onClose={() => setListing(false)} />}
+      {listing && (
+        <ColorwaySheet
+          hat={blank.hat}
+          chosen={[value]}
+          onPick={pickFromSheet}
+          onClose={() => setListing(false)}
+        />
+      )}
       <FlatList
         key={`${blank.hat.id} ${listing}`}
         horizontal

@@ -1,7 +1,7 @@
 import { withHat } from "./edits";
 import { type HatChoice, MAX_LINEUP, type Mockup } from "./mockup";
 
-type MaybeHat = Pick<Mockup, keyof HatChoice>;
+export type MaybeHat = Pick<Mockup, keyof HatChoice>;
 
 export const sameHat = (a: MaybeHat, b: MaybeHat): boolean =>
   a.hatModelId === b.hatModelId && a.colorwayId === b.colorwayId;

@@ -10,7 +10,7 @@ export const JOBS = [
       {
         steps: [
           "In the editor, open **More** and choose **Lineup**.",
-          "Tap **Colorways** and tick the colors that the customer wants, or tap **Another hat** for a different style.",
+          "Tap **Colorways** and tap the colors that the customer wants, or tap **Another hat** for a different style.",
           "Go back and **Save**.",
         ],
         paragraphs: [

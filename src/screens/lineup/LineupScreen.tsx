@@ -20,7 +20,7 @@ import { Text } from "@/ui/Text";
 import { toast } from "@/ui/toast";
 import { space } from "@/ui/tokens";
 
-import { ColorwaysSheet } from "./ColorwaysSheet";
+import { LineupColorways } from "./LineupColorways";
 import { LineupTile } from "./LineupTile";
 
 function Lineup({ mockup, onBack }: { mockup: Mockup; onBack(this: void): void }): ReactNode {
@@ -102,7 +102,7 @@ function Lineup({ mockup, onBack }: { mockup: Mockup; onBack(this: void): void }
           ? `A lineup holds at most ${MAX_LINEUP + 1} hats.`
           : "Edit the patch once and every hat here follows. They all go on the proof, and each gets its own line in an order."}
       </Text>
-      {browsed && <ColorwaysSheet mockup={mockup} hat={browsed} onClose={() => setColorwaysOf(null)} />}
+      {browsed && <LineupColorways mockup={mockup} hat={browsed} onClose={() => setColorwaysOf(null)} />}
       {picking && (
         <HatPickerSheet
           visible
