@@ -95,8 +95,11 @@ async function nextView(page: Page): Promise<View> {
 
 /** Toward the screens where work is made and saved, and away from those that are only read. */
 const LEANINGS: [RegExp, number][] = [
-  [/(hat-card|saved-row|order-row|order-new|tab-design|tab-saved|tab-orders)$/, 6],
-  [/(save|confirm|replace|more|surface)$|panel-/, 3],
+  [
+    /(hat-card|saved-row|order-row|order-new|tab-design|tab-saved|tab-orders|settings-backup|backup-import|backup-replace)$/,
+    6,
+  ],
+  [/(save|confirm|close|delete|more|surface)$|panel-/, 3],
   [/help|quick-start|tour$/i, 0.2],
 ];
 const tries = new Map<string, number>();
