@@ -467,6 +467,12 @@ import fitted_flat_back_small_tones from "./views/fitted_flat_back_small_tones.w
 import fitted_flat_back_small_parts from "./views/fitted_flat_back_small_parts.webp";
 import fitted_flat_back_shadow from "./views/fitted_flat_back_shadow.webp";
 import fitted_flat_back_light from "./views/fitted_flat_back_light.webp";
+import fitted_mesh_angled_tones from "./views/fitted_mesh_angled_tones.webp";
+import fitted_mesh_angled_parts from "./views/fitted_mesh_angled_parts.webp";
+import fitted_mesh_angled_small_tones from "./views/fitted_mesh_angled_small_tones.webp";
+import fitted_mesh_angled_small_parts from "./views/fitted_mesh_angled_small_parts.webp";
+import fitted_mesh_angled_shadow from "./views/fitted_mesh_angled_shadow.webp";
+import fitted_mesh_angled_light from "./views/fitted_mesh_angled_light.webp";
 import fitted_mesh_side_tones from "./views/fitted_mesh_side_tones.webp";
 import fitted_mesh_side_parts from "./views/fitted_mesh_side_parts.webp";
 import fitted_mesh_side_small_tones from "./views/fitted_mesh_side_small_tones.webp";
@@ -697,6 +703,7 @@ export const VIEW_IMAGES: Record<string, Record<"tones" | "parts" | "smallTones"
   "fitted-curved/top": { tones: fitted_curved_top_tones, parts: fitted_curved_top_parts, smallTones: fitted_curved_top_small_tones, smallParts: fitted_curved_top_small_parts, shadow: fitted_curved_top_shadow, light: fitted_curved_top_light },
   "fitted-flat/side": { tones: fitted_flat_side_tones, parts: fitted_flat_side_parts, smallTones: fitted_flat_side_small_tones, smallParts: fitted_flat_side_small_parts, shadow: fitted_flat_side_shadow, light: fitted_flat_side_light },
   "fitted-flat/back": { tones: fitted_flat_back_tones, parts: fitted_flat_back_parts, smallTones: fitted_flat_back_small_tones, smallParts: fitted_flat_back_small_parts, shadow: fitted_flat_back_shadow, light: fitted_flat_back_light },
+  "fitted-mesh/angled": { tones: fitted_mesh_angled_tones, parts: fitted_mesh_angled_parts, smallTones: fitted_mesh_angled_small_tones, smallParts: fitted_mesh_angled_small_parts, shadow: fitted_mesh_angled_shadow, light: fitted_mesh_angled_light },
   "fitted-mesh/side": { tones: fitted_mesh_side_tones, parts: fitted_mesh_side_parts, smallTones: fitted_mesh_side_small_tones, smallParts: fitted_mesh_side_small_parts, shadow: fitted_mesh_side_shadow, light: fitted_mesh_side_light },
   "fitted-mesh/back": { tones: fitted_mesh_back_tones, parts: fitted_mesh_back_parts, smallTones: fitted_mesh_back_small_tones, smallParts: fitted_mesh_back_small_parts, shadow: fitted_mesh_back_shadow, light: fitted_mesh_back_light },
   "camper/front": { tones: camper_front_tones, parts: camper_front_parts, smallTones: camper_front_small_tones, smallParts: camper_front_small_parts, shadow: camper_front_shadow, light: camper_front_light },

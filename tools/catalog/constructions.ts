@@ -106,10 +106,6 @@ const butBack = (other: string): Construction["shares"] => ({
   with: other,
   angles: ["front", "angled", "side", "top"],
 });
-const butRear = (other: string): Construction["shares"] => ({
-  with: other,
-  angles: ["front", "angled", "top"],
-});
 const backOf = (other: string): Construction["shares"] => ({ with: other, angles: ["back"] });
 
 export const CONSTRUCTIONS: Record<string, Construction> = {
@@ -141,8 +137,11 @@ export const CONSTRUCTIONS: Record<string, Construction> = {
     bill: { ...ROUND, stitchRows: 8 },
     closure: "fitted",
   }),
-  "fitted-flat": cap({ ...SNAPBACK, closure: "fitted" }, butRear("snapback-flat")),
-  "fitted-mesh": cap({ ...TRUCKER, closure: "fitted" }, butRear("trucker-6")),
+  "fitted-flat": cap(
+    { ...SNAPBACK, closure: "fitted" },
+    { with: "snapback-flat", angles: ["front", "angled", "top"] },
+  ),
+  "fitted-mesh": cap({ ...TRUCKER, closure: "fitted" }, { with: "trucker-6", angles: ["front", "top"] }),
   camper: cap({
     ...DAD,
     crown: CAMP,

@@ -2,12 +2,14 @@ import path from "node:path";
 
 import sharp from "sharp";
 import {
+  Box2,
   BufferAttribute,
   BufferGeometry,
   DoubleSide,
   Mesh,
   MeshBasicMaterial,
   Raycaster,
+  Vector2,
   Vector3,
 } from "three";
 
@@ -49,16 +51,21 @@ function tape(cloth: Geometry, camera: Camera, points: [number, number][]): numb
 async function driftOf(image: string, { positions }: Geometry, camera: Camera): Promise<number> {
   const file = sharp(path.join(VIEWS_FOLDER, viewFileName(image, "smallParts")));
   const { data, info } = await file.extractChannel("alpha").raw().toBuffer({ resolveWithObject: true });
-  const columns = Array.from(data.keys())
-    .filter((pixel) => data[pixel]! > 0)
-    .map((pixel) => ((pixel % info.width) + 0.5) / info.width);
-  const modeled = Array.from(
-    { length: positions.length / 3 },
-    (_, i) => camera.project(new Vector3().fromArray(positions, i * 3)).x,
-  );
-  const apart = (end: (a: number, b: number) => number): number =>
-    Math.abs(columns.reduce((a, b) => end(a, b)) - modeled.reduce((a, b) => end(a, b)));
-  return Math.max(apart(Math.min), apart(Math.max));
+  const drawn = new Box2();
+  data.forEach((alpha, pixel) => {
+    if (alpha > 0)
+      drawn.expandByPoint(
+        new Vector2(pixel % info.width, Math.floor(pixel / info.width))
+          .addScalar(0.5)
+          .divideScalar(info.width),
+      );
+  });
+  const modeled = new Box2();
+  for (let i = 0; i < positions.length; i += 3) {
+    const { x, y } = camera.project(new Vector3().fromArray(positions, i));
+    modeled.expandByPoint(new Vector2(x, y));
+  }
+  return Math.max(drawn.min.distanceTo(modeled.min), drawn.max.distanceTo(modeled.max));
 }
 
 /** Measures the committed front view's grid against the triangles of the hat, of which the grid knows nothing. */

@@ -85,8 +85,11 @@ half4 main(float2 p) {
   float nap = 1.0 + hash(floor(p)) * min(0.13, sizePx / 12000.0);
   light *= light * nap * ${BRIGHTEST};
   float sheen = undyed.eval(p).r;
+  sheen *= sheen;
+  // Black has only its sheen to show its form, and is photographed with more light.
+  sheen += min(sheen, 0.03) * 0.55 * saturate(1.0 - 14.0 * max(dye.r, max(dye.g, dye.b)));
   // Pale cloth passes light around its own folds, which opens its shadows and holds its highlights.
-  float3 color = dye * light / (1.0 - 0.36 * dye * (1.0 - light)) + sheen * sheen * nap * nap;
+  float3 color = dye * light / (1.0 - 0.36 * dye * (1.0 - light)) + sheen * nap * nap;
   color -= 0.62 * max(color - 0.76, 0.0);
   return half4(sqrt(saturate(color)) * mask.a, mask.a + shade * (1.0 - mask.a));
 }`;

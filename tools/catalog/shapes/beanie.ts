@@ -94,14 +94,14 @@ function beanieShots({ cuffIn }: Beanie, dome: Dome): Hat["shots"] {
   const surface: Surface = cuffIn
     ? (turn, upIn) => dome.above(turn, upIn, CUFF_THICKNESS_IN + 0.08)
     : dome.surface;
-  const halfIn = cuffIn ? cuffIn / 2 - 0.15 : 1.45;
+  const halfIn = cuffIn ? cuffIn / 2 - 0.15 : 1.95;
   const on = (turn: number): Panel => ({
     surface,
-    anchor: [turn, cuffIn ? cuffIn / 2 - 0.04 : 1.75],
+    anchor: [turn, cuffIn ? cuffIn / 2 - 0.04 : HEM_IN + 1.2],
     reachIn: { side: 4.5, up: 3.5, down: 2.5 },
     sheets: ["body", "cuff"],
-    fitArea: area(3.3, cuffIn ? halfIn : 2.6, halfIn),
-    patchArea: area(1.7, cuffIn ? halfIn - 0.9 : 1.4, halfIn - 0.8),
+    fitArea: area(3.3, cuffIn ? halfIn : 2.3, halfIn),
+    patchArea: area(1.7, cuffIn ? halfIn - 0.9 : 1.1, halfIn - 0.8),
   });
   return {
     front: { turnDeg: 0, liftDeg: 7, panel: on(0) },

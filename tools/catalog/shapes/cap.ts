@@ -58,7 +58,8 @@ function capShots(cap: Cap, dome: Dome): Hat["shots"] {
         });
   return {
     front: { turnDeg: 0, liftDeg: 4.5, panel: front },
-    angled: { turnDeg: 33, liftDeg: 8, panel: front },
+    // A soft front sags, and would let slivers of the far panel show along its outline.
+    angled: { turnDeg: cap.lined ? 33 : 38, liftDeg: 8, panel: front },
     side: { turnDeg: 90, liftDeg: 6, panel: side },
     back: { turnDeg: 180, liftDeg: 4.5, panel: back },
     top: { turnDeg: 0, liftDeg: 68, panel: billPanel(cap.bill) },
