@@ -57,7 +57,7 @@ function mistakesIn(code, file) {
 }
 
 test("every worklet names only what the UI thread can have", () => {
-  const files = readdirSync(SOURCE, { recursive: true })
+  const files = readdirSync(SOURCE, { recursive: true, encoding: "utf8" })
     .filter((name) => /(?<!\.test|\.web)\.tsx?$/.test(name))
     .map((name) => [name, readFileSync(path.join(SOURCE, name), "utf8")])
     .filter(([, code]) => code.includes('"worklet"'));
