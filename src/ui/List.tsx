@@ -2,13 +2,17 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { createContext, type ReactNode, type Ref, type RefObject, use, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
+import { useReadingOrder } from "./useReadingOrder";
+import type { CellRef } from "./useReadingOrder.types";
+
 export type ListRef<Item> = FlashListRef<Item>;
 
 const RowCount = createContext<RefObject<number>>({ current: 0 });
 
-/** A row's size can arrive after a search has removed the row, and FlashList 2.3 then throws (its issue 2291). */
-function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactNode {
+/** A row's size can arrive after a search has removed the row, and FlashList 2.3 then throws. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number; ref: CellRef }): ReactNode {
   const count = use(RowCount);
+  useReadingOrder(view.ref, index);
   return <View {...view} onLayout={(event) => index < count.current && onLayout?.(event)} />;
 }
 
