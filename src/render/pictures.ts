@@ -1,4 +1,4 @@
-import { type SkCanvas, Skia, type SkImage } from "@shopify/react-native-skia";
+import { BlendMode, type SkCanvas, Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { Angle } from "@/model/hat";
 import type { HatChoice, Mockup } from "@/model/mockup";
@@ -36,10 +36,11 @@ const detailFor = (sizePx: number): Detail =>
     ? FULL_DETAIL
     : { sizePx, pxPerIn: Math.ceil((1.2 * sizePx) / VIEW_SPAN_IN) };
 
+/** Puts the background under whatever has been drawn. */
 function fill(canvas: SkCanvas, { background, format }: Omit<PictureOptions, "sizePx">): void {
   // A JPEG has no transparency, and would turn it black.
   const shown = background === "transparent" && format === "jpg" ? "white" : background;
-  canvas.clear(Skia.Color(BACKGROUNDS[shown]));
+  canvas.drawColor(Skia.Color(BACKGROUNDS[shown]), BlendMode.DstOver);
 }
 
 function encoded(image: SkImage, format: ImageFormat): Promise<Uint8Array> {
@@ -48,16 +49,16 @@ function encoded(image: SkImage, format: ImageFormat): Promise<Uint8Array> {
   return bytes;
 }
 
-function paintScene(paint: typeof paintImage, scene: Scene, options: PictureOptions): SkImage {
+export function paintScene(paint: typeof paintImage, scene: Scene, options: PictureOptions): SkImage {
   const { frame } = scene.surface;
   const [width, height] = [
     Math.round(frame.width * options.sizePx),
     Math.round(frame.height * options.sizePx),
   ];
   return paint(width, height, (canvas) => {
-    fill(canvas, options);
     canvas.scale(width / frame.width, height / frame.height);
     draw(canvas, scene);
+    fill(canvas, options);
   });
 }
 

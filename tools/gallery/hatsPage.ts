@@ -1,13 +1,10 @@
-import { Skia } from "@shopify/react-native-skia";
-
 import { allHats, choiceOf } from "@/catalog/hats";
 import type { Angle, Colorway } from "@/model/hat";
 import { newMockup } from "@/model/newMockup";
 import type { PatchDesign } from "@/model/patch";
 import { encodeImage } from "@/platform/encode";
 import { loadHatLayer } from "@/render/hat/hatLayer";
-import { BACKGROUNDS } from "@/render/pictures";
-import { draw } from "@/render/scene/draw";
+import { paintScene } from "@/render/pictures";
 import { loadScene } from "@/render/scene/loadScene";
 import { scoped } from "@/render/scope";
 import { paintImage } from "@/render/surface";
@@ -40,11 +37,8 @@ export async function hatTile({
   // The scene's own hat is replaced, so it is loaded as small as can be.
   const scene = await loadScene(mockup, angle, { sizePx: 8, pxPerIn: Math.ceil(sizePx / 7) });
   const layer = await loadHatLayer({ ...hat.cover, parts: fabrics }, angle, sizePx);
-  const picture = paintImage(sizePx, sizePx, (canvas) => {
-    canvas.clear(Skia.Color(BACKGROUNDS.studio));
-    canvas.scale(sizePx, sizePx);
-    draw(canvas, { ...scene.value, ...layer, placement: bare ? null : scene.value.placement });
-  });
+  const worn = { ...scene.value, ...layer, placement: bare ? null : scene.value.placement };
+  const picture = paintScene(paintImage, worn, { sizePx, background: "studio", format: "jpg" });
   scene.release();
   return scoped((keep) => {
     keep(layer.image);

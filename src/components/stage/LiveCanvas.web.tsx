@@ -31,5 +31,12 @@ export const LiveCanvas = memo(function LiveCanvas({ picture }: LiveCanvasProps)
     });
     return () => picture.removeListener(LISTENER_ID);
   }, [picture]);
+  useEffect(() => {
+    const canvas = (ref.current as unknown as WebView).canvasRef();
+    // The gesture follows pointer events, so React need not also work through each move as a touch.
+    const keep = (event: Event): unknown => event.target === canvas && event.stopPropagation();
+    addEventListener("touchmove", keep, true);
+    return () => removeEventListener("touchmove", keep, true);
+  }, []);
   return <SkiaPictureView ref={ref} style={StyleSheet.absoluteFill} />;
 });

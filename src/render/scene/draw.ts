@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  ClipOp,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -47,7 +48,8 @@ export const SHADOW_REACH_IN = 0.3;
 
 // Enums are copied here so that the worklets below capture plain numbers.
 const { Decal } = TileMode;
-const { Modulate } = BlendMode;
+const { Intersect } = ClipOp;
+const { DstOver, Modulate } = BlendMode;
 const SMOOTH = FilterMode.Linear;
 const MIPMAPPED = MipmapMode.Linear;
 
@@ -72,21 +74,21 @@ function spriteMatrix({ width, height, pxPerIn, shift }: Sprite, placement: Plac
   return [rightX - x, lowX - x, x, rightY - y, lowY - y, y, 0, 0, 1];
 }
 
-/** The one painter: the editor, the preview, thumbnails and exports. The picture's longer side is 1 unit long. */
-export function draw(canvas: SkCanvas, scene: Scene): void {
+function drawPatch(
+  canvas: SkCanvas,
+  scene: Scene,
+  placement: Placement,
+  frame: SkRect,
+  paint: SkPaint,
+): void {
   "worklet";
-  const { surface, placement, patchSize } = scene;
-  const frame = { x: 0, y: 0, width: surface.frame.width, height: surface.frame.height };
-  drawWhole(canvas, scene.image, frame);
-  if (!placement) return;
-
-  const seat = seatOf(surface, placement);
+  const { widthIn, heightIn } = scene.patchSize;
+  const seat = seatOf(scene.surface, placement);
   const margin = (2 * SHADOW_REACH_IN) / placement.scale;
-  const bounds = seenBounds(seat, patchSize.widthIn + margin, patchSize.heightIn + margin);
-  const paint = Skia.Paint();
-  // A phone's Skia frees its copy of a plain rectangle before it reads it, so this one is Skia's own.
-  canvas.saveLayer(undefined, Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height));
-  canvas.translate(seat.offset[0], seat.offset[1]);
+  const [x, y] = seat.offset;
+  canvas.save();
+  canvas.clipRect(seenBounds(seat, widthIn + margin, heightIn + margin), Intersect, false);
+  canvas.translate(x, y);
   for (const sprite of scene.sprites) {
     const matrix = Skia.Matrix(spriteMatrix(sprite, seat.placement));
     const shader = sprite.image.makeShaderOptions(Decal, Decal, SMOOTH, MIPMAPPED, matrix);
@@ -94,11 +96,23 @@ export function draw(canvas: SkCanvas, scene: Scene): void {
     canvas.drawVertices(scene.mesh, Modulate, paint);
     shader.dispose();
   }
-  canvas.translate(-seat.offset[0], -seat.offset[1]);
   // One multiply both shades the patch and cuts it off where the hat cannot show it.
   paint.setShader(null);
   paint.setBlendMode(Modulate);
-  drawWhole(canvas, scene.light, frame, paint);
+  drawWhole(canvas, scene.light, { ...frame, x: -x, y: -y }, paint);
   canvas.restore();
+}
+
+/**
+ * The one painter: the editor, the preview, thumbnails and exports. The picture's longer side is 1 unit long. The
+ * canvas must be clear: the patch goes on first and the hat under it, which spares every frame an off-screen layer.
+ */
+export function draw(canvas: SkCanvas, scene: Scene): void {
+  "worklet";
+  const frame = { x: 0, y: 0, ...scene.surface.frame };
+  const paint = Skia.Paint();
+  if (scene.placement) drawPatch(canvas, scene, scene.placement, frame, paint);
+  paint.setBlendMode(DstOver);
+  drawWhole(canvas, scene.image, frame, paint);
   paint.dispose();
 }

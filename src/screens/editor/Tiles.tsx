@@ -143,5 +143,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control + 2,
   },
   picture: { flex: 1 },
-  caption: { marginTop: 2, marginHorizontal: -GAP / 2 },
+  caption: { marginTop: 2, marginHorizontal: -GAP / 2, maxWidth: MOST_WIDTH },
 }));
