@@ -5,6 +5,7 @@ import { claimImageName, imagesInUse, matchesImageName, MissingImageError } from
 import type { Images } from "./images.types";
 import { createQueue } from "./queue";
 import { storeNames } from "./storeFiles";
+import { writeFile } from "./writeFile";
 
 const folder = (): Directory => new Directory(Paths.document, storeNames().used.images);
 const fileNamed = (name: string): File => new File(folder(), name);
@@ -20,7 +21,7 @@ async function writeWhole(name: string, bytes: Uint8Array): Promise<void> {
   imagesInUse.add(partName);
   folder().create({ idempotent: true, intermediates: true });
   try {
-    await fileNamed(partName).write(bytes);
+    await writeFile(fileNamed(partName), bytes);
     await fileNamed(partName).move(stored, { overwrite: true });
   } finally {
     await images.remove(partName);

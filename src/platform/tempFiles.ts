@@ -1,10 +1,11 @@
 import type { TempFiles } from "./tempFiles.types";
 import { leftovers, newTempFile } from "./tempFolders";
+import { writeFile } from "./writeFile";
 
 export const tempFiles: TempFiles = {
   async write(name, bytes) {
     const file = newTempFile(name);
-    await file.write(bytes);
+    await writeFile(file, bytes);
     return file.uri;
   },
   async purge() {
