@@ -12,6 +12,12 @@ export const share: Share = {
   // expo-sharing takes one file and no text.
   async files(files, message) {
     const urls = await Promise.all(files.map(({ name, bytes }) => tempFiles.write(name, bytes)));
-    await NativeShare.open({ urls, message, type: files[0]?.mimeType, failOnCancel: false });
+    // iOS would send an empty message as an item of its own.
+    await NativeShare.open({
+      urls,
+      message: message || undefined,
+      type: files[0]?.mimeType,
+      failOnCancel: false,
+    });
   },
 };
