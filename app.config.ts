@@ -56,6 +56,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // On a phone set to Arabic or Hebrew, mirroring would swap every `left` that is worked out from a touch.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-splash-screen",
       {
