@@ -14,13 +14,16 @@ const nativeModules = Object.fromEntries(
     .map((file) => [`^${path.parse(file).name.replace("+", "/")}$`, `<rootDir>/jest/native/${file}`]),
 );
 
+// A worker has one setting for all the projects that it runs, and warns when they differ.
+const keepGlobals = { globalsCleanup: "off" };
+
 const phone = (os, folders) => {
   const { watchPlugins: _, passWithNoTests: __, ...preset } = require(`jest-expo/${os}/jest-preset`);
   return {
     ...preset,
     testMatch: [`<rootDir>/src/{${folders}}/**/*.test.{ts,tsx}`],
     testEnvironment: "<rootDir>/jest/environment.js",
-    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...keepGlobals },
     resolver: "<rootDir>/jest/resolver.js",
     setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), "<rootDir>/jest/setup.js"],
     moduleNameMapper: { ...nativeModules, ...icons, ...preset.moduleNameMapper, ...aliases },
@@ -36,6 +39,7 @@ const phone = (os, folders) => {
 const plain = {
   displayName: "Node",
   testMatch: ["<rootDir>/{src/model,src/catalog,server,tools,plugins}/**/*.test.ts"],
+  testEnvironmentOptions: keepGlobals,
   moduleNameMapper: aliases,
   transform: { ...assetTransform, "\\.m?[jt]sx?$": "babel-jest" },
   transformIgnorePatterns: ["/node_modules/(?!(@noble|three|d3-|internmap|image-meta))"],
