@@ -1,4 +1,5 @@
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import NativeShare from "react-native-share";
 
 import type { Share } from "./share.types";
@@ -7,7 +8,9 @@ import { tempFiles } from "./tempFiles";
 export const share: Share = {
   verb: "Share",
   async file({ name, bytes, mimeType }) {
-    await shareAsync(await tempFiles.write(name, bytes), { mimeType, dialogTitle: name });
+    // iOS goes by the name, and given a type it would send "proof.jpg" as "proof.jpg.jpeg".
+    const type = Platform.select({ android: mimeType });
+    await shareAsync(await tempFiles.write(name, bytes), { mimeType: type, dialogTitle: name });
   },
   // expo-sharing takes one file and no text.
   async files(files, message) {

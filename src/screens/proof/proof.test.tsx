@@ -91,7 +91,7 @@ test("a large, watermarked card is captured once its last picture shows, and rea
   expect(warn).not.toHaveBeenCalledWith(expect.stringContaining("view-shot"));
   const [uri, options] = shareAsync.mock.lastCall;
   expect(options).toMatchObject({
-    mimeType: "image/jpeg",
+    mimeType: process.env.EXPO_OS === "ios" ? undefined : "image/jpeg",
     dialogTitle: expect.stringMatching(/Crew-hat-1-proof-v3\.jpg$/),
   });
   expect(Buffer.from(await new File(uri).bytes())).toEqual(Buffer.from(JPEG));
