@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { hatLabel } from "@/catalog/hats";
 import { clearDraft, type Draft, readDraft } from "@/store/drafts";
 import { openEditor } from "@/store/editorSession";
+import { getSettings } from "@/store/settings";
 import { choose } from "@/ui/dialogs";
 import { toastError } from "@/ui/toast";
 
@@ -36,6 +37,8 @@ export async function offerDrafts(): Promise<boolean> {
 export function DraftOffer(): null {
   const navigation = useNavigation();
   useEffect(() => {
+    // iOS cannot present a dialog beside the tour. The drafts wait in Saved.
+    if (!getSettings().tourDone) return;
     offerDrafts().then((restored) => restored && navigation.navigate("Editor"), toastError);
   }, [navigation]);
   return null;
