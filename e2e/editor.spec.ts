@@ -306,3 +306,12 @@ test("the hat keeps half of a small phone, the keyboard can do the job, and axe 
   await tap(page, "outline-draw", "outline-trace");
   await audit();
 });
+
+test("the stage sharpens after a zoom when motion is reduced", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.reload();
+  await openHat(page);
+  await page.getByTestId("panel-text").click();
+  await page.getByTestId("text-content").fill("RIDGE");
+  await expect(page.getByTestId("editor-canvas")).toHaveAttribute("aria-busy", "false");
+});

@@ -32,12 +32,13 @@ export function glide({ camera, gliding }: Rig, to: Camera): void {
   const { x, y, scale } = camera.get();
   if (scale === 0 || Math.abs(to.x - x) + Math.abs(to.y - y) + Math.abs(to.scale - scale) < 0.5)
     return camera.set(to);
+  // Ends the glide before, which clears the flag. Under Reduce Motion the new one ends as it starts.
+  camera.set(camera.get());
+  gliding.set(true);
   camera.set(
     withTiming(to, GLIDE, () => {
       "worklet";
       gliding.set(false);
     }),
   );
-  // Set last, because starting a glide ends the one before.
-  gliding.set(true);
 }
