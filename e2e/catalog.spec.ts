@@ -49,3 +49,35 @@ test("favorites and recents are kept, and a change of hat keeps the design", asy
   await page.getByTestId("filter-favorites").click();
   await expect(page.getByTestId("hat-card")).toHaveAccessibleName(/^YP Classics 6606,/);
 });
+
+test("the Tab key meets cards in the order that they are shown, after a scroll and a search", async ({
+  page,
+}) => {
+  const expectInOrder = async () => {
+    const places = await page
+      .getByTestId("hat-card")
+      .evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().toJSON()));
+    expect(places.length).toBeGreaterThan(4);
+    expect(places).toEqual(places.toSorted((a, b) => a.y - b.y || a.x - b.x));
+  };
+  await launch(page);
+  await firstCard(page).hover();
+  await page.mouse.wheel(0, 1100);
+  await expect(firstCard(page)).not.toHaveAccessibleName(/^Richardson 112,/);
+  await expect(expectInOrder).toPass({ timeout: 10_000 });
+  await page.getByTestId("hat-search").fill("classics");
+  await expect(expectInOrder).toPass({ timeout: 10_000 });
+});
+
+test("a tap counts though the card's picture arrives under the finger", async ({ page }) => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route("**/*.webp", (route) => released.then(() => route.continue()));
+  await launch(page);
+  await firstCard(page).hover();
+  await page.mouse.down();
+  release();
+  await firstCard(page).locator("img").waitFor();
+  await page.mouse.up();
+  await expect(page.getByTestId("editor-canvas")).toBeVisible();
+});

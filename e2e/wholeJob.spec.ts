@@ -58,8 +58,7 @@ test("the whole job: three colorways, revisions, proof, deposit, approval, cut f
     await tap(page, "editor-menu", "menu-lineup", "lineup-add-colorways");
     for (const name of ["Loden", "Navy"]) {
       await shown(page, "colorway-search").fill(name);
-      // The list is still being laid out until its first picture shows.
-      await shown(page, "colorway-card").first().locator("img").click();
+      await shown(page, "colorway-card").first().click();
     }
     await tap(page, "colorways-done");
     await expect(shown(page, "lineup-hat").locator("img")).toHaveCount(3);

@@ -27,11 +27,16 @@ function Picture({ uri, label, ...image }: PictureProps & { uri: string | null |
         contentFit="contain"
         cachePolicy="none"
         {...image}
+        style={[image.style, styles.untouchable]}
       />
     );
   }
   return (
-    <View style={[image.style, styles.empty]} aria-busy={uri === undefined} testID={image.testID}>
+    <View
+      style={[image.style, styles.empty, styles.untouchable]}
+      aria-busy={uri === undefined}
+      testID={image.testID}
+    >
       {uri === null && <Icon glyph={ImageOff} color="outline" />}
     </View>
   );
@@ -79,4 +84,8 @@ export function StoredImage({ name, ...picture }: PictureProps & { name: string 
   return <Picture uri={name === null ? null : found?.name === name ? found.uri : undefined} {...picture} />;
 }
 
-const styles = StyleSheet.create({ empty: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+  empty: { alignItems: "center", justifyContent: "center" },
+  // A tap is lost if what it landed on is replaced before the finger lifts.
+  untouchable: { pointerEvents: "none" },
+});
