@@ -65,6 +65,7 @@ test("a lockout doubles, refuses the right PIN, outlasts a restart and a clock s
   expect(again.currentLock()).toMatchObject({ state: "locked", opensAtMs: 60_000 });
   wait(60_000);
   expect(await again.tryPin("1234")).toBe(true);
+  again.lockNow();
   expect((await restarted()).currentLock()).toMatchObject({ state: "locked", failures: 0 });
 });
 
@@ -90,6 +91,15 @@ test("the timeout runs while no guarded screen is on show", async () => {
   jest.advanceTimersByTime(1);
   expect(state()).toBe("locked");
   jest.useRealTimers();
+});
+
+test("the timeout runs when the gate is left before the PIN has been checked", async () => {
+  lock.lockNow();
+  jest.useFakeTimers({ doNotFake: ["Date", "performance"], advanceTimers: true });
+  expect(await lock.tryPin("1234")).toBe(true);
+  jest.advanceTimersByTime(5 * MINUTE_MS);
+  jest.useRealTimers();
+  expect(state()).toBe("locked");
 });
 
 test("a keystore that does not answer is never taken for no PIN", async () => {

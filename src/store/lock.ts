@@ -52,22 +52,26 @@ const LEAST_AWAY_MS = 3000;
 let screensOnShow = 0;
 let awayTimer: ReturnType<typeof setTimeout> | undefined;
 
-/**
- * For as long as a guarded screen is on show. With none on show the timeout runs as it does in the background, since
- * the phone is then often in a customer's hands.
- */
+/** With no guarded screen on show the timeout runs as in the background: the phone is often in a customer's hands. */
+function restartAwayTimer(): void {
+  clearTimeout(awayTimer);
+  if (screensOnShow > 0 || lock.state !== "unlocked") return;
+  awayTimer = setTimeout(lockNow, Math.max(LEAST_AWAY_MS, getSettings().lockTimeoutMin * 60_000));
+}
+
+/** For as long as a guarded screen is on show. */
 export function holdLockOpen(): () => void {
   screensOnShow++;
-  clearTimeout(awayTimer);
+  restartAwayTimer();
   return () => {
-    if (--screensOnShow > 0 || lock.state !== "unlocked") return;
-    awayTimer = setTimeout(lockNow, Math.max(LEAST_AWAY_MS, getSettings().lockTimeoutMin * 60_000));
+    screensOnShow--;
+    restartAwayTimer();
   };
 }
 
 function setLock(next: Lock): void {
   lock = next;
-  clearTimeout(awayTimer);
+  restartAwayTimer();
   backgroundWatch?.remove();
   backgroundWatch = next.state === "unlocked" ? watchBackground() : null;
   announce();
