@@ -1,6 +1,6 @@
 import type { LargeFile } from "@/platform/backupFiles.types";
 import { matchesImageName } from "@/platform/imageNames";
-import { describeError, FORMAT_VERSION, NewerFormatError, parseJson } from "@/store/format";
+import { describeError, FORMAT_VERSION, NewerFormatError } from "@/store/format";
 
 import {
   BackupRefusal,
@@ -74,10 +74,11 @@ export async function openArchive(file: LargeFile): Promise<Archive> {
     const entry = find(path, "a file of records", MAX_JSON_MB);
     const bytes = await readZipEntry(file, entry);
     if (!(await hasItsCrc(entry, bytes))) throw damaged(path);
-    const value = parseJson(new TextDecoder().decode(bytes));
-    if (value === undefined)
+    try {
+      return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
+    } catch {
       throw new BackupRefusal(`This backup is damaged: ${path} is not valid JSON in UTF-8.`);
-    return value;
+    }
   }
 
   async function readImage(name: string): Promise<Uint8Array> {

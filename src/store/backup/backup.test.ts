@@ -238,6 +238,14 @@ describe("over a shop with work in it", () => {
       () => withJson(ORDERS, (orders) => (orders[1].lines[0].quantity = -3)),
       `order 2 in ${ORDERS} (lines.0.quantity`,
     ],
+    [
+      "had its orders saved in a Windows code page",
+      () =>
+        rezipped(
+          (files) => void (files[ORDERS] = strToU8(strFromU8(files[ORDERS]).replace(/[Łź]/g, "?"), true)),
+        ),
+      `${ORDERS} is not valid JSON in UTF-8`,
+    ],
     ["has one id twice", () => withJson(ORDERS, (orders) => (orders[1].id = orders[0].id)), "same id"],
     [
       "would set the PIN flag",
