@@ -108,6 +108,7 @@ describe("reading amounts", () => {
     "8 50",
     "1,25.00",
     "5%",
+    "50¢",
     "9".repeat(50),
   ])("%j is refused", (text) => expect(parseCents(text, ".")).toBeNull());
 

@@ -80,7 +80,7 @@ function scaled(whole: string, fraction: string, decimals: number): number | nul
 }
 
 const MAX_NUMBER_LENGTH = 40;
-const CURRENCY = String.raw`(?:[A-Z]{0,3}[$¢-¥₠-₿฿]|[A-Z]{3}|kr\.?|zł|Kč|Ft|lei|Fr\.?|Rs\.?|R)`;
+const CURRENCY = String.raw`(?:[A-Z]{0,3}[$£¥₠-₿฿]|[A-Z]{3}|kr\.?|zł|Kč|Ft|lei|Fr\.?|Rs\.?|R)`;
 const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, "g");
 /** Thousands, or India's lakhs, with the same mark throughout. */
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/;

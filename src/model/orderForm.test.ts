@@ -29,6 +29,24 @@ test("typed text becomes an order, and the order the same text in a clean form",
 });
 
 test.each([
+  "\u202aana@example.com\u202c",
+  "\u200bana@example.com",
+  "mailto:ana@example.com",
+  '"Peña, Ana" <ana@example.com>; ',
+  "ana@example.com.",
+])("an email pasted as %j is the bare address", (email) => {
+  expect(orderFormSchema(".").parse(typed({ email })).email).toBe("ana@example.com");
+});
+
+test("a hat that is given away keeps its price of zero, so no price break takes it for unpriced", () => {
+  const edits = orderFormSchema(".").parse(typed({ lines: [line("1", "0")] }));
+  expect(orderValues(edits, ".").lines[0].unitPriceCents).toBe("0.00");
+});
+
+test.each([
+  [{ email: "bo@example.com, Ana <ana@example.com>" }, "email: Enter an email like"],
+  [{ dueDate: "0027-02-21" }, "dueDate: Enter the year in full"],
+  [{ discountCents: "10%" }, "discountCents: Enter an amount, not a percentage"],
   [{ customerName: "  " }, "customerName: Enter the customer's name"],
   [{ email: "ana@example" }, "email: Enter an email like"],
   [{ lines: [line("0", "1")] }, "lines.0.quantity: Enter a whole number"],

@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 import { z } from "zod";
 
+import { bareEmail } from "./contactLinks";
 import { idSchema, timestampSchema } from "./fields";
 import { hatChoiceSchema } from "./mockup";
 import {
@@ -62,7 +63,6 @@ export const orderDraftSchema = z.object({
 
 export type LineValues = z.infer<typeof lineValuesSchema>;
 export type OrderValues = z.infer<typeof orderValuesSchema>;
-export type OrderDraft = z.infer<typeof orderDraftSchema>;
 /** The part of an order that its form edits. */
 export type OrderEdits = Pick<Order, keyof OrderValues>;
 export type PaymentEdits = Omit<Payment, "id">;
@@ -76,6 +76,7 @@ export function centsField(separator: Separator, rules: z.ZodNumber): TypedNumbe
   return z
     .string()
     .refine((text) => !/^\D*[-−(]/.test(text), "An amount can't be negative")
+    .refine((text) => !text.includes("%"), "Enter an amount, not a percentage")
     .transform((text) => readCents(text, separator))
     .pipe(z.custom<number>((cents) => cents !== null, `Enter an amount like 8${separator}50`))
     .pipe(rules);
@@ -94,6 +95,9 @@ export const taxField: TypedNumber = z
 
 const trimmed = z.string().trim();
 const orNull = trimmed.transform((text) => text || null);
+
+/** A browser's date field takes 2/21/27 for the year 27. */
+const yearInFull = z.refine<string | null>((date) => !date?.startsWith("0"), "Enter the year in full");
 
 /** The form is checked at each keystroke, which changes one line of up to 500, so each line's verdict is kept. */
 function checkedOnce(schema: z.ZodType<OrderLine, LineValues>): z.ZodType<OrderLine, LineValues> {
@@ -122,9 +126,9 @@ export function orderFormSchema(separator: Separator): z.ZodType<OrderEdits, Ord
     .object({
       customerName: trimmed.pipe(order.customerName),
       phone: orNull.pipe(order.phone),
-      email: orNull.pipe(order.email),
+      email: z.string().transform(bareEmail).pipe(orNull).pipe(order.email),
       notes: trimmed.pipe(order.notes),
-      dueDate: order.dueDate,
+      dueDate: order.dueDate.check(yearInFull),
       discountCents: centsField(separator, order.discountCents),
       taxPercent: taxField,
       lines: z.array(checkedOnce(typedLine)).max(MAX_LINES, LINES_RULE),
@@ -140,23 +144,26 @@ export function orderFormSchema(separator: Separator): z.ZodType<OrderEdits, Ord
 
 export function paymentFormSchema(separator: Separator): z.ZodType<PaymentEdits, PaymentValues> {
   const { amountCents, date, note } = paymentSchema.shape;
-  return z.object({ amountCents: centsField(separator, amountCents), date, note: trimmed.pipe(note) });
+  return z.object({
+    amountCents: centsField(separator, amountCents),
+    date: date.check(yearInFull),
+    note: trimmed.pipe(note),
+  });
 }
 
 export function orderValues(order: OrderEdits, separator: Separator): OrderValues {
-  const amount = (cents: number): string => (cents === 0 ? "" : centsText(cents, separator));
   return {
     customerName: order.customerName,
     phone: order.phone ?? "",
     email: order.email ?? "",
     notes: order.notes,
     dueDate: order.dueDate,
-    discountCents: amount(order.discountCents),
+    discountCents: order.discountCents === 0 ? "" : centsText(order.discountCents, separator),
     taxPercent: order.taxPercent === 0 ? "" : percentText(order.taxPercent, separator),
     lines: order.lines.map((line) => ({
       ...line,
       quantity: String(line.quantity),
-      unitPriceCents: amount(line.unitPriceCents),
+      unitPriceCents: centsText(line.unitPriceCents, separator),
     })),
   };
 }

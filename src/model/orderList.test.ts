@@ -29,12 +29,19 @@ test.each([
   ["lodz", [1003]],
   ["o'brien", [1004]],
   ["+1 312.555.1001", [1004]],
+  ["\u202d(312) 555\u20111001\u202c", [1004]],
+  ["peña 555-0199", [1001]],
   ["oars@", [1003]],
   ["#1002", [1002]],
   ["1001", [1001, 1004]],
   [".*", []],
 ])("searching for %j finds %j", (query, found) => {
   expect(numbers(searchOrders(rows, query))).toEqual(found);
+});
+
+test("a name that looks like a phone number is found as it is written", () => {
+  const shop = orderCells({ ...sampleOrder(0), customerName: "7-11 Softball" });
+  expect(searchOrders([shop], "7-11")).toEqual([shop]);
 });
 
 test("only open orders are overdue, and only agreed ones are owed", () => {

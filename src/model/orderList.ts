@@ -1,3 +1,4 @@
+import { withoutHiddenMarks } from "./contactLinks";
 import { orderTotals } from "./money";
 import { hatCount, type Order, type OrderStatus } from "./order";
 import { isOverdue, STATUS_LABELS } from "./status";
@@ -41,17 +42,25 @@ export function orderCells(order: Order): OrderCells {
   };
 }
 
-/** A phone number matches however it is punctuated, and with or without a `+1` that the order lacks. */
-function searchTerms(query: string): string[] {
-  if (/^[\d\s()+.-]+$/.test(query) && /\d/.test(query)) return [digitsOf(query).slice(-10)];
-  return fold(query).split(/\s+/).filter(Boolean);
+const isLikePhone = (text: string): boolean => /^[\d\s()+./\u2010-\u2015-]+$/.test(text) && /\d/.test(text);
+
+/**
+ * The spellings of each word of a query. A phone number matches however it is punctuated, and with or without a `+1`
+ * that the order lacks.
+ */
+function searchTerms(query: string): string[][] {
+  const typed = fold(withoutHiddenMarks(query));
+  const words = isLikePhone(typed) ? [typed] : typed.split(/\s+/).filter(Boolean);
+  return words.map((word) => (isLikePhone(word) ? [...new Set([digitsOf(word).slice(-10), word])] : [word]));
 }
 
 /** Orders that hold every word of the query in their name, phone, email or number, accents aside. An exact number leads. */
 export function searchOrders<Row extends OrderCells>(rows: readonly Row[], query: string): readonly Row[] {
   const terms = searchTerms(query);
   if (terms.length === 0) return rows;
-  const found = rows.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+  const found = rows.filter(({ searchText }) =>
+    terms.every((spellings) => spellings.some((term) => searchText.includes(term))),
+  );
   const number = Number(query.trim().replace(/^#/, ""));
   const named = found.find((row) => row.number === number);
   return named ? [named, ...found.filter((row) => row !== named)] : found;

@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { Linking, StyleSheet, View } from "react-native";
 
 import { FormField } from "@/components/FormField";
-import { emailLink, phoneLink } from "@/model/contactLinks";
+import { bareEmail, emailLink, phoneLink } from "@/model/contactLinks";
 import { orderFieldsSchema } from "@/model/order";
 import { suggestCustomers, type Customer } from "@/model/orderList";
 import { useRows } from "@/store/records";
@@ -71,9 +71,10 @@ export const CustomerFields = memo(function CustomerFields({
   const { control } = form;
   const [name, phone, email] = useWatch({ control, name: ["customerName", "phone", "email"] });
   const call = phoneLink(phone);
+  const address = bareEmail(email);
   const write =
-    orderFieldsSchema.shape.email.safeParse(email.trim()).success &&
-    emailLink(email, order ? `Order ${order.number}` : "Your order");
+    orderFieldsSchema.shape.email.safeParse(address).success &&
+    emailLink(address, order ? `Order ${order.number}` : "Your order");
 
   function fill(customer: Customer): void {
     for (const key of ["customerName", "phone", "email"] as const)
@@ -114,6 +115,7 @@ export const CustomerFields = memo(function CustomerFields({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        tidy={bareEmail}
         trailing={write && <LinkButton icon={Mail} label="Write to the customer" link={write} />}
         testID="order-email"
       />
