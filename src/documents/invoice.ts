@@ -3,7 +3,7 @@ import { designKey, designTitle, type OrderDesign } from "@/model/approval";
 import { calendarDate } from "@/model/calendarDate";
 import { formatCents, lineTotalCents, orderTotals, percentText } from "@/model/money";
 import { hatCount, hatsText, lineLabel, type OrderLine } from "@/model/order";
-import { patchFacts } from "@/render/designFacts";
+import { type Fact, patchFacts } from "@/render/designFacts";
 import { asMade, showcaseAngle, wornOn } from "@/render/lineup";
 
 import {
@@ -23,6 +23,7 @@ export type BillKind = "Quote" | "Invoice";
 
 const LINE_PICTURE_PT = 44;
 const SHORT_TERMS_LENGTH = 400;
+const TOO_LONG_FOR_A_COLUMN = /[^\n]{25}/;
 const CLOSE_UP_PT = { width: 140, height: 96 };
 
 /** A picture that cannot be drawn, of a hat that has left the catalog say, must not hold up a bill. */
@@ -142,13 +143,13 @@ function sums(kind: BillKind, paperwork: Paperwork): Block[] {
 
 async function designBlock(design: OrderDesign, paperwork: Paperwork): Promise<Block> {
   const { mockup } = design;
-  const facts = patchFacts(mockup, paperwork.shop.units).map(({ label, value }) => [
-    ...labeled(label, value),
-    space(3),
-  ]);
-  const rows = [facts.slice(0, 3), facts.slice(3)].map((columns): Block => ({
+  const facts = patchFacts(mockup, paperwork.shop.units);
+  const short = facts.filter(({ value }) => !TOO_LONG_FOR_A_COLUMN.test(value));
+  const long = facts.filter((fact) => !short.includes(fact));
+  const cell = ({ label, value }: Fact): Block[] => [...labeled(label, value), space(3)];
+  const rows = [short.slice(0, 3), short.slice(3)].map((row): Block => ({
     kind: "columns",
-    columns,
+    columns: row.map(cell),
     weights: [4, 4, 5],
   }));
   const name = [
@@ -160,7 +161,7 @@ async function designBlock(design: OrderDesign, paperwork: Paperwork): Promise<B
   return {
     kind: "columns",
     weights: [CLOSE_UP_PT.width, 372],
-    columns: [picture, [...name, ...rows]],
+    columns: [picture, [...name, ...rows, ...long.flatMap(cell)]],
   };
 }
 

@@ -9,7 +9,8 @@ import { heightOf, layOut, stack, type Materials, type Strip } from "./pdfLayout
 // Load this module with `await import()`. The web build puts what two lazy modules both import in its first download.
 
 const MARGIN_PT = 44;
-const FOOTER_PT = 18;
+const FOOTER_BOTTOM_PT = 38;
+const ABOVE_FOOTER_PT = 12;
 
 export interface PdfContent {
   /** The name that a viewer shows for the file. */
@@ -76,14 +77,18 @@ export async function writePdf({
 
   const [widthPt, heightPt] = paper === "a4" ? PageSizes.A4 : PageSizes.Letter;
   const columnPt = widthPt - 2 * MARGIN_PT;
-  const pages = paginate(layOut(blocks, columnPt, materials), heightPt - 2 * MARGIN_PT - FOOTER_PT);
+  const foot = (number: string): Strip => {
+    const columns = [[text(footer, "small")], [text(number, "small", "right")]];
+    return stack(layOut([{ kind: "columns", columns, weights: [6, 1] }], columnPt, materials));
+  };
+  const footTopPt = FOOTER_BOTTOM_PT + foot("").heightPt;
+  const roomPt = heightPt - MARGIN_PT - footTopPt - ABOVE_FOOTER_PT;
+  const pages = paginate(layOut(blocks, columnPt, materials), roomPt);
   for (const [index, strips] of pages.entries()) {
     await pause();
     const page = pdf.addPage([widthPt, heightPt]);
     stack(strips).draw?.(page, MARGIN_PT, heightPt - MARGIN_PT);
-    const number = text(`Page ${index + 1} of ${pages.length}`, "small", "right");
-    const foot: Block = { kind: "columns", columns: [[text(footer, "small")], [number]], weights: [6, 1] };
-    stack(layOut([foot], columnPt, materials)).draw?.(page, MARGIN_PT, MARGIN_PT + 6);
+    foot(`Page ${index + 1} of ${pages.length}`).draw?.(page, MARGIN_PT, footTopPt);
   }
   return pdf.save();
 }

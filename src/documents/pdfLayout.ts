@@ -49,12 +49,14 @@ export const heightOf = (strips: Strip[]): number => strips.reduce((sum, strip) 
 const indent = (align: Align | undefined, spare: number): number =>
   align === "right" ? spare : align === "center" ? spare / 2 : 0;
 
-/** Breaks at spaces, and inside a word only when the word alone is too wide. */
+/** Breaks at spaces. A word that alone is too wide breaks after its punctuation, and failing that anywhere. */
 function wrap(paragraph: string, widthPt: number, measure: (words: string) => number): string[] {
   const lines = [""];
   let used = 0;
+  const split = (word: string, into: RegExp): string[] =>
+    (measure(word) > widthPt && word.match(into)) || [word];
   for (const word of paragraph.split(/([ \t]+)/)) {
-    for (const piece of measure(word) > widthPt ? Array.from(word) : [word]) {
+    for (const piece of split(word, /.+?(?:[-./@]|$)/gsu).flatMap((part) => split(part, /./gsu))) {
       const width = measure(piece);
       if (used > 0 && used + width > widthPt && piece.trim() !== "") {
         lines.push("");
@@ -137,23 +139,50 @@ function panelStrip(blocks: Block[], widthPt: number, materials: Materials): Str
   };
 }
 
+interface Placed {
+  strip: Strip;
+  leftPt: number;
+  downPt: number;
+}
+
+const endOf = (placed: Placed[]): number =>
+  placed.reduce((end, { strip, downPt }) => Math.max(end, downPt + strip.heightPt), 0);
+
+/** Strips that keep their places, as one. They come from the top down. */
+function band(placed: Placed[]): Strip {
+  const startPt = placed[0]?.downPt ?? 0;
+  return {
+    heightPt: endOf(placed) - startPt,
+    draw(page, left, top) {
+      for (const { strip, leftPt, downPt } of [...placed].sort((a, b) => a.leftPt - b.leftPt))
+        strip.draw?.(page, left + leftPt, top + startPt - downPt);
+    },
+  };
+}
+
+/** One strip, or for tall columns one for each place where a page could end without cutting through anything. */
 function sideBySide(cells: Block[][], weights: number[], widthPt: number, materials: Materials): Strip[] {
   const unit =
     (widthPt - GUTTER_PT * (weights.length - 1)) / weights.reduce((sum, weight) => sum + weight, 0);
-  const columns = weights.map((weight, index) => layOut(cells[index] ?? [], weight * unit, materials));
-  const across = (strips: (Strip | undefined)[]): Strip => ({
-    heightPt: Math.max(...strips.map((strip) => strip?.heightPt ?? 0)),
-    draw(page, left, top) {
-      strips.forEach((strip, index) => {
-        strip?.draw?.(page, left, top);
-        left += weights[index]! * unit + GUTTER_PT;
-      });
-    },
+  const placed: Placed[] = [];
+  let leftPt = 0;
+  weights.forEach((weight, index) => {
+    let downPt = 0;
+    for (const strip of layOut(cells[index] ?? [], weight * unit, materials)) {
+      placed.push({ strip, leftPt, downPt });
+      downPt += strip.heightPt;
+    }
+    leftPt += weight * unit + GUTTER_PT;
   });
-  const whole = across(columns.map(stack));
-  if (whole.heightPt <= TALLEST_WHOLE_ROW_PT) return [whole];
-  const length = Math.max(...columns.map((column) => column.length));
-  return Array.from({ length }, (_, line) => across(columns.map((column) => column[line])));
+  placed.sort((a, b) => a.downPt - b.downPt);
+  if (endOf(placed) <= TALLEST_WHOLE_ROW_PT) return [band(placed)];
+  const bands: Placed[][] = [];
+  for (const next of placed) {
+    const open = bands.at(-1);
+    if (open && next.downPt < endOf(open)) open.push(next);
+    else bands.push([next]);
+  }
+  return bands.map(band);
 }
 
 function tableStrips(
