@@ -16,7 +16,8 @@ function blankOf(line: OrderLine): BlankToBuy {
   if (!found)
     return { model: lineLabel(line), colorway: variant, size: blank?.size ?? "", note: "", quantity };
   const note = variant === found.colorway.name || variant === blank.size ? "" : variant;
-  return { model: modelLabel(found.hat), colorway: found.colorway.name, size: blank.size, note, quantity };
+  const size = blank.size || "Not chosen";
+  return { model: modelLabel(found.hat), colorway: found.colorway.name, size, note, quantity };
 }
 
 const keyOf = ({ model, colorway, size, note }: BlankToBuy): string =>

@@ -3,9 +3,10 @@ import { ANGLE_LABELS } from "@/model/hat";
 import { hatCount, hatsText, lineLabel } from "@/model/order";
 import { STATUS_LABELS } from "@/model/status";
 import { patchFacts } from "@/render/designFacts";
-import { asMade, patchesOf, wornOn } from "@/render/lineup";
+import { asMade, patchesOf } from "@/render/lineup";
 
 import { type BlankToBuy, blanksToBuy } from "./blanksToBuy";
+import { onOrderedHats } from "./onOrderedHats";
 import {
   closeUp,
   countText,
@@ -16,18 +17,13 @@ import {
   type Paperwork,
   writePaperwork,
 } from "./paperwork";
-import { facts, space, text, type Block } from "./pdfBlocks";
+import { facts, space, text, TICK_BOX, type Block } from "./pdfBlocks";
 
 const HAT_PICTURE_PT = 120;
+/** Low enough for a design to stay on one page with its heading and its warning. */
+const ALL_VIEWS_PT = 288;
 const CLOSE_UP_PT = { width: 150, height: 150 };
 const STEPS = ["Blanks in", "Patches made", "Patches on", "Checked", "Packed"];
-
-const TICK_BOX: Block = {
-  kind: "drawing",
-  widthPt: 11,
-  heightPt: 14,
-  paths: [{ data: "M0.5 2h10v10h-10z", stroke: "#221d17" }],
-};
 
 function summary(paperwork: Paperwork): Block[] {
   const { order } = paperwork;
@@ -78,20 +74,27 @@ function warning({ approvedAt, revised }: OrderDesign): Block[] {
   return words ? [{ kind: "panel", blocks: [text(words, "strong")] }, space(6)] : [];
 }
 
+function howMany({ key, mockup }: OrderDesign, hats: number, paperwork: Paperwork): Block[] {
+  const all = patchesToMake(paperwork.order.lines, key);
+  const [count, worn, loose] = [all, hats, all - hats].map((part) => countText(part, paperwork));
+  return [
+    text(`${count}${patchesOf(mockup).length > 1 ? " of each size" : ""}`, "strong"),
+    ...(hats > 0 && all > hats ? [text(`${worn} for hats and ${loose} loose`, "small")] : []),
+  ];
+}
+
 async function designBlocks(design: OrderDesign, paperwork: Paperwork): Promise<Block[]> {
   const { order, designs, shop } = paperwork;
   const { mockup, key } = design;
   const lines = order.lines.filter((line) => designKey(line) === key);
-  const blank = lines.find((line) => line.blank)?.blank;
-  const worn = blank ? wornOn(mockup, blank) : asMade(mockup);
-  const hatPicture = hatPictures(HAT_PICTURE_PT);
+  const worn = asMade(onOrderedHats(design, lines));
+  const hatPicture = hatPictures(Math.min(HAT_PICTURE_PT, ALL_VIEWS_PT / patchesOf(worn).length));
   const views: Block[] = [];
   for (const { angle } of patchesOf(worn)) {
     views.push(await hatPicture(worn, angle), text(ANGLE_LABELS[angle], "small", "center"));
   }
-  const count = countText(patchesToMake(order.lines, key), paperwork);
   const words = facts([
-    ["Make", text(patchesOf(mockup).length > 1 ? `${count} of each size` : count, "strong")],
+    ["Make", howMany(design, hatCount(lines), paperwork)],
     ...patchFacts(mockup, shop.units).map(({ label, value }): [string, Block] => [label, value]),
   ]);
   const patch = await closeUp(mockup, CLOSE_UP_PT.width, CLOSE_UP_PT.height);

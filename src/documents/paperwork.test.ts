@@ -104,6 +104,12 @@ test("a job ticket has the blanks, the notes and the approved design, and no mon
   expect((await printed(jobTicket, {}, { approvedAt: null })).words).toContain("Not approved yet");
 });
 
+test("a job ticket accounts for loose patches, and points out a size that nobody chose", async () => {
+  const loose = { ...HAT_LINE, kind: "logo", blank: null, quantity: 25 };
+  const { words } = await printed(jobTicket, { lines: [fitted("", 12), loose] });
+  expect(words).toMatch(/Flexfit 6277\|Black\|Not chosen\|12.*MAKE\|37\|12 for hats and 25 loose/);
+});
+
 test("blanks are added up by model, colorway and size, and nothing typed about a hat is merged away", () => {
   const typed = { ...HAT_LINE, blank: null, description: "Visor", variant: "Red", quantity: 2 };
   const lines = [hats("navy", "Navy", 5), fitted("L/XL", 4), typed, hats("navy", "Youth", 1), SETUP_LINE];

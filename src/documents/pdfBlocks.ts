@@ -60,6 +60,13 @@ export const text = (words: string, style: TextStyle = "body", align?: Align): T
 
 export const space = (heightPt: number): Block => ({ kind: "space", heightPt });
 
+export const TICK_BOX: Block = {
+  kind: "drawing",
+  widthPt: 11,
+  heightPt: 14,
+  paths: [{ data: "M0.5 2h10v10h-10z", stroke: "#221d17" }],
+};
+
 /** A table of labels and what each stands for. */
 export const facts = (rows: [label: string, value: Block | Block[]][]): Block => ({
   kind: "table",

@@ -28,7 +28,7 @@ import { scoped } from "@/render/scope";
 import { paintImageOnCpu } from "@/render/surface";
 
 import { pathData } from "./pathData";
-import { facts, PT_PER_IN, space, text, type Block } from "./pdfBlocks";
+import { facts, PT_PER_IN, space, text, TICK_BOX, type Block } from "./pdfBlocks";
 
 const PX_PER_IN = 300;
 const MAX_PICTURE_PX = 1500;
@@ -36,12 +36,6 @@ const MAX_PICTURE_PX = 1500;
 const PAGE_ROOM_IN = { width: 7, height: 8.6 };
 const HALF_PAGE_IN = 3.5;
 
-const TICK_BOX: Block = {
-  kind: "drawing",
-  widthPt: 10,
-  heightPt: 14,
-  paths: [{ data: "M0 3h9v9H0z", stroke: "#221d17" }],
-};
 const BACKINGS: Block = {
   kind: "columns",
   weights: [1, 10, 1, 12, 1, 12, 1, 18],

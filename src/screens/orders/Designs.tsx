@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { HelpButton } from "@/components/HelpButton";
 import { ProductionFiles } from "@/components/ProductionFiles";
+import { formatCount } from "@/components/shopWords";
 import { useMoney } from "@/components/useMoney";
+import { onOrderedHats } from "@/documents/onOrderedHats";
 import { designKey, designTitle, patchesToMake, type OrderDesign, type OrderDesigns } from "@/model/approval";
 import { calendarDate } from "@/model/calendarDate";
 import type { Mockup } from "@/model/mockup";
@@ -99,7 +101,9 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
     const index = editor.form.getValues("lines").findIndex((line) => designKey(line) === key);
     const order = await editor.save();
     const [design] = (await readOrderDesigns(order?.lines.slice(index, index + 1) ?? [])).values();
-    if (order && design) setMaking({ design, quantity: patchesToMake(order.lines, design.key) });
+    if (!order || !design) return;
+    const mockup = onOrderedHats(design, order.lines);
+    setMaking({ design: { ...design, mockup }, quantity: patchesToMake(order.lines, design.key) });
   }
 
   async function recover(key: string): Promise<void> {
@@ -158,7 +162,7 @@ export function DesignCards({ editor, designs }: Props): ReactNode {
         >
           <Notice
             tone={making.design.approvedAt ? "success" : "warning"}
-            message={`${standing(making.design)}. ${making.quantity.toLocaleString("en-US")} to make.`}
+            message={`${standing(making.design)}. ${formatCount(making.quantity)} to make.`}
             testID="production-design"
           />
           <ProductionFiles mockup={making.design.mockup} quantity={making.quantity} />
