@@ -103,7 +103,7 @@ function HatRow({ tiles, sideUnits }: { tiles: Tile[]; sideUnits: number }): Rea
             </Ink>
             {caption !== "" && (
               <Ink size={10} color="muted" style={{ textAlign: "center" }}>
-                {caption.replaceAll("/", " / ")}
+                {caption.replaceAll("/", "\u00a0/ ")}
               </Ink>
             )}
           </View>
@@ -134,8 +134,9 @@ function Pictures({ mockup, shop, watermark }: Proof): ReactNode {
   );
 }
 
-/** Short facts sit three across, and a long one has a row to itself. */
-const isShort = ({ value }: Fact): boolean => !/[^\n]{21}/.test(value);
+/** Short facts sit three across, and a long one has a row to itself. Wording that wrapped would read as two lines. */
+const isShort = ({ label, value }: Fact): boolean =>
+  value.split("\n").every((line) => line.length <= (label === "Wording" ? 12 : 20));
 
 function SmallPrint({ mockup, shop }: Proof): ReactNode {
   const facts = patchFacts(mockup, shop.units);
