@@ -34,6 +34,11 @@ test("amounts are plain numbers in the device's own notation, and accents surviv
   expect(readBack(order, GERMAN)).toMatchObject({ ...row, "Tax %": "8,25", Total: "318,26", Paid: "100,00" });
 });
 
+test("a cancelled order keeps what was paid, and adds nothing to the balances", () => {
+  const order = { ...sampleOrder(0, "mockup", "approved"), status: "cancelled" };
+  expect(readBack(order)).toMatchObject({ Paid: "100.00", Balance: "" });
+});
+
 test.each(["=1+1", "+1 555 0100", "-2+3", "@SUM(A1)", "\t=1", " \n=1", "＝1+1", "0044123", "4915112345678"])(
   "%j stays text in every cell that a user types",
   (typed) => {

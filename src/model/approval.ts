@@ -20,6 +20,10 @@ export type OrderDesigns = ReadonlyMap<string, OrderDesign>;
 /** The same for lines that share a design, and empty for a line with none. */
 export const designKey = (line: LineLinks): string => line.approvedDesignId ?? line.mockupId ?? "";
 
+/** The frozen design that these lines have for a mockup. Any further line for that mockup shares it. */
+export const approvalOf = (lines: readonly LineLinks[], mockupId: string | null): string | null =>
+  (mockupId && lines.find((line) => line.mockupId === mockupId)?.approvedDesignId) ?? null;
+
 export const designTitle = (mockup: Mockup): string => mockup.title || "Untitled mockup";
 
 /**

@@ -86,6 +86,14 @@ test("a reorder has the approved design and its logo, after the mockup and the f
   expect(await designOf(again.id)).toMatchObject({ made: "FIRST", latest: "REVISED" });
 });
 
+test("a payment that is recorded late takes its place by date", async () => {
+  const pay = (date, note) => addPayment("order-0", { amountCents: 5000, date, note });
+  await pay("2026-02-01", "Balance");
+  await pay("2026-02-01", "Tip");
+  const { payments } = await pay("2026-01-02", "Deposit");
+  expect(payments.map(({ note }) => note)).toEqual(["Deposit", "Balance", "Tip"]);
+});
+
 test("versions and their pictures stop growing", async () => {
   for (let round = 2; round <= 30; round++) await save(mockup, `ROUND ${round}`);
   await restart();

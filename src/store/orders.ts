@@ -1,4 +1,4 @@
-import { designKey, freeze, orderAgain, type Frozen } from "@/model/approval";
+import { approvalOf, designKey, freeze, orderAgain, type Frozen } from "@/model/approval";
 import type { Order, OrderLine, OrderStatus } from "@/model/order";
 import type { OrderEdits, PaymentEdits } from "@/model/orderForm";
 import { withStatus } from "@/model/status";
@@ -57,7 +57,6 @@ function existing(order: Order | null): Order {
  */
 async function withCurrentLinks(lines: OrderLine[], stored: Order | null): Promise<OrderLine[]> {
   const owned = snapshotIds(stored);
-  const approvalOf = new Map(stored?.lines.map((line) => [line.mockupId, line.approvedDesignId]));
   const deleted = new Set<string | null>();
   for (const id of new Set(lines.flatMap((line) => line.mockupId ?? []))) {
     if (!(await readIntactRecord("mockups", id))) deleted.add(id);
@@ -66,7 +65,7 @@ async function withCurrentLinks(lines: OrderLine[], stored: Order | null): Promi
     ...line,
     mockupId: deleted.has(mockupId) ? null : mockupId,
     approvedDesignId:
-      (mockupId && approvalOf.get(mockupId)) ??
+      approvalOf(stored?.lines ?? [], mockupId) ??
       (approvedDesignId !== null && owned.has(approvedDesignId) ? approvedDesignId : null),
   }));
 }
@@ -118,7 +117,8 @@ export function adoptLatestDesign(id: string, mockupId: string): Promise<Order> 
 export function addPayment(id: string, payment: PaymentEdits): Promise<Order> {
   return writeOrder(id, (stored) => {
     const order = existing(stored);
-    return { ...order, payments: [...order.payments, { ...payment, id: newId() }] };
+    const payments = [...order.payments, { ...payment, id: newId() }];
+    return { ...order, payments: payments.sort((a, b) => a.date.localeCompare(b.date)) };
   });
 }
 

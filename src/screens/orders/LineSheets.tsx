@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { DEFAULT_HAT, findColorway } from "@/catalog/hats";
 import { HatPickerSheet } from "@/components/HatPickerSheet";
 import { MockupPickerSheet } from "@/components/MockupPickerSheet";
-import { designKey } from "@/model/approval";
+import { approvalOf, designKey, type LineLinks } from "@/model/approval";
 import type { HatChoice, Mockup } from "@/model/mockup";
 import { newLineValues, type LineValues } from "@/model/orderForm";
 import { readRecord } from "@/store/records";
@@ -23,6 +23,8 @@ interface Props {
   sheet: LineSheet;
   number: number;
   line: LineValues;
+  /** The order's lines as last saved. */
+  saved: readonly LineLinks[];
   mockup: Mockup | undefined;
   onChange(this: void, change: Partial<LineValues>): void;
   /** Left out when the order is full. */
@@ -71,7 +73,7 @@ function menuItems({ number, line, onChange, onDuplicate, onRemove }: Props): Me
 
 /** Whichever of a line's pickers is open. */
 export function LineSheets(props: Props): ReactNode {
-  const { sheet, number, line, mockup, onChange, onClose } = props;
+  const { sheet, number, line, saved, mockup, onChange, onClose } = props;
   const { blank } = line;
 
   async function link(mockupId: string): Promise<void> {
@@ -79,7 +81,7 @@ export function LineSheets(props: Props): ReactNode {
     const linked = await readRecord("mockups", mockupId);
     if (!linked || mockupId === line.mockupId) return;
     const words = line.kind === "hat" ? withHat(line, mockup, blank ?? linked, linked) : {};
-    onChange({ ...words, mockupId, approvedDesignId: null });
+    onChange({ ...words, mockupId, approvedDesignId: approvalOf(saved, mockupId) });
   }
 
   function pickBlank(choice: HatChoice): void {

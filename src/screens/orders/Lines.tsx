@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useFieldArray, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { designKey, type OrderDesigns } from "@/model/approval";
+import { designKey, type LineLinks, type OrderDesigns } from "@/model/approval";
 import { parseQuantity } from "@/model/money";
 import { hatCount, hatsText, LINES_RULE, MAX_LINES } from "@/model/order";
 import { newLineValues, type LineValues } from "@/model/orderForm";
@@ -67,10 +67,12 @@ function Pager({
 export function Lines({
   form,
   lines,
+  saved,
   designs,
 }: {
   form: OrderForm;
   lines: LineValues[];
+  saved: readonly LineLinks[];
   designs: OrderDesigns;
 }): ReactNode {
   const { control } = form;
@@ -155,6 +157,7 @@ export function Lines({
           sheet={active.sheet}
           number={active.index + 1}
           line={activeLine}
+          saved={saved}
           mockup={designs.get(designKey(activeLine))?.mockup}
           onChange={(change) => update(active.index, { ...activeLine, ...change })}
           onDuplicate={full ? undefined : () => add({ ...activeLine, id: newId() }, active.index + 1)}

@@ -49,7 +49,7 @@ export function OrderPage({ editor }: { editor: OrderEditor }): ReactNode {
   const work = (
     <>
       <CustomerFields editor={editor} first={wide} />
-      <Lines form={form} lines={lines} designs={designs} />
+      <Lines form={form} lines={lines} saved={order?.lines ?? []} designs={designs} />
     </>
   );
   const money = (

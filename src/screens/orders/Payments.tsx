@@ -66,7 +66,7 @@ export function Payments({
           />
         </View>
       ))}
-      {order.payments.length > 0 && (
+      {order.payments.length > 0 && order.status !== "cancelled" && (
         <AmountRow
           label={overpaid ? "Overpaid" : "Balance due"}
           amount={amount(overpaid ? -balanceCents : balanceCents)}
