@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { chooseFile, download, expect, launch, openHat, ringLogo, stageSettled, test } from "./app";
+import { spoil } from "./backupDamage";
 import {
   chooseBackup,
   enterPin,
@@ -8,6 +9,7 @@ import {
   importBackup,
   openBackup,
   openOrders,
+  setDiskFull,
   shown,
   storedData,
   storedShop,
@@ -26,21 +28,6 @@ async function picturesOf(page: Page, titles: (string | RegExp)[]) {
   }
   return pictures;
 }
-
-const spoilRoot = (page: Page) =>
-  page.evaluate(
-    () =>
-      new Promise((done) => {
-        const opening = indexedDB.open("hat-mockup");
-        opening.onsuccess = () => {
-          const transaction = opening.result.transaction("documents", "readwrite");
-          transaction
-            .objectStore("documents")
-            .put({ id: "root", format: 1, document: "{" }, ["root", "root"]);
-          transaction.oncomplete = done;
-        };
-      }),
-  );
 
 test("a shop with logos, photos and orders moves to a fresh profile whole, under a new PIN", async ({
   page,
@@ -107,7 +94,7 @@ test("a load that fails writes nothing, and a damaged shop is set aside, tried a
   await page.getByTestId("recovery-retry").click();
   await page.getByTestId("hat-search").waitFor();
 
-  await spoilRoot(page);
+  await spoil(page, "root", "root");
   await page.goto("/");
   await page.getByTestId("recovery-set-aside").click();
   await page.getByTestId("dialog-confirm").click();
@@ -121,4 +108,16 @@ test("a load that fails writes nothing, and a damaged shop is set aside, tried a
   await page.reload();
   await openOrders(page);
   await expect(page.getByTestId("order-row")).toHaveCount(2);
+});
+
+test("a backup from a full device is handed over, and is not called a failure", async ({ page }) => {
+  await launch(page);
+  await openBackup(page);
+  await setDiskFull(page, true);
+  const backup = await download(page.getByTestId("backup-export"));
+  await expect(page.getByTestId("backup-outcome")).toContainText(
+    /saved and verified.*could not note the date/,
+  );
+  await setDiskFull(page, false);
+  await importBackup(page, backup);
 });

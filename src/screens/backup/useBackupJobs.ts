@@ -52,11 +52,15 @@ const succeeded = (message: string, detail?: string): Step => ({
 });
 
 async function recorded({ backup }: Made): Promise<Step> {
-  await markBackedUp(backup);
+  // A full device is when a backup matters most, and the file is good whether or not its date can be noted.
+  const advice = await markBackedUp(backup).then(
+    () => "Keep a copy somewhere other than this device.",
+    () => "This device could not note the date, so it will go on reminding you. It may be out of space.",
+  );
   const gaps = gapsIn(backup.manifest);
   return gaps
     ? { name: "idle", outcome: { tone: "warning", message: "Backup saved, with gaps.", detail: gaps } }
-    : succeeded("Backup saved and verified.", "Keep a copy somewhere other than this device.");
+    : succeeded("Backup saved and verified.", advice);
 }
 
 async function shared(made: Made): Promise<Step> {
