@@ -1,7 +1,18 @@
 import type { Page } from "@playwright/test";
 
 import { expect, launch, seriousViolations, test } from "./app";
-import { enterPin, fillShop, openOrders, passGate, PIN, setDiskFull, shown, storedShop } from "./shop";
+import { spoil } from "./backupDamage";
+import {
+  enterPin,
+  fillShop,
+  openOrders,
+  passGate,
+  PIN,
+  setDiskFull,
+  shown,
+  storedData,
+  storedShop,
+} from "./shop";
 
 async function addLine(page: Page, kind: string, quantity: string, price: string) {
   await page.getByTestId(`line-add-${kind}`).click();
@@ -252,4 +263,46 @@ test("a linked mockup is deleted after a warning, and a forgotten PIN takes only
   await page.getByTestId("dialog-confirm").click();
   await expect(page.getByText("Set a PIN")).toBeVisible();
   expect(Object.keys(await storedShop(page)).sort()).toEqual(["mockups", "settings", "versions"]);
+});
+
+test("a new line shares its mockup's approval at once, and a cancelled order owes nothing", async ({
+  page,
+}) => {
+  await launch(page);
+  await fillShop(page, { mockups: 1, orders: 1 });
+  await page.getByTestId("tab-orders").click();
+  await page.getByTestId("order-row").click();
+  await page.getByTestId("line-add-hat").click();
+  await page.getByTestId("line-mockup").last().click();
+  await page.getByTestId("picker-mockup").click();
+  await expect(page.getByTestId("line-mockup").last()).toHaveText("Crew hat 0");
+  await expect(page.getByTestId("order-design")).toHaveText([/Version 2, approved/]);
+  await expect(page.getByTestId("design-changed")).toHaveCount(0);
+
+  await expect(page.getByTestId("order-balance")).toHaveText("$218.26");
+  await page.getByTestId("order-status").click();
+  await page.getByTestId("status-cancelled").click();
+  await page.getByTestId("dialog-confirm").click();
+  await expect(page.getByTestId("order-balance")).toHaveCount(0);
+  await expect(page.getByTestId("payment")).toContainText("$100.00");
+});
+
+test("a year typed as two digits is refused", async ({ page }) => {
+  await startOrder(page, "Cedar Creek Ranch");
+  await page.getByTestId("order-due").pressSequentially("022131");
+  await page.getByTestId("order-save").click();
+  await expect(page.getByText("Enter the year in full")).toBeVisible();
+});
+
+test("a damaged order gives its reason, and can be deleted", async ({ page }) => {
+  await launch(page);
+  await fillShop(page, { mockups: 0, orders: 2 });
+  const { live } = JSON.parse((await storedData(page)).collections.root.root);
+  await spoil(page, `${live}/orders`, "order-1");
+  await page.getByTestId("tab-orders").click();
+  await page.getByTestId("order-row").first().click();
+  await expect(page.getByText("This order is not valid")).toBeVisible();
+  await page.getByTestId("order-delete").click();
+  await page.getByTestId("dialog-confirm").click();
+  await expect(shown(page, "order-row")).toHaveText([/#1001/]);
 });
