@@ -74,8 +74,9 @@ test("a disk that cannot be written leaves the message queued", async () => {
   expect(await httpSink(server.url).send({ message: "Hi" }, randomUUID())).toBe("queued");
 });
 
-test("the read command prints messages without their control characters", async () => {
+test("the read command prints messages without their control characters, and no other file", async () => {
   server = await startOnLoopback();
+  writeFileSync(`${server.folder}/all.json`, "[]");
   await post(JSON.stringify({ message: "One\u001b[2J\nTwo", email: "pat@example.com" }));
   const printed = execFileSync(process.execPath, ["--import", "tsx", "server/read.ts"], {
     env: { ...process.env, FEEDBACK_DIR: server.folder },

@@ -5,7 +5,7 @@ import path from "node:path";
 
 import { z } from "zod";
 
-import { type Feedback, feedbackSchema } from "@/model/feedback";
+import { type Feedback, feedbackSchema, idempotencyKeySchema } from "@/model/feedback";
 import { timestampSchema } from "@/model/fields";
 
 const receivedSchema = feedbackSchema.extend({ receivedAt: timestampSchema });
@@ -35,7 +35,7 @@ async function flushFolder(folder: string): Promise<void> {
 export async function readMessages(folder: string): Promise<ReceivedFeedback[]> {
   const messages: ReceivedFeedback[] = [];
   for (const name of existsSync(folder) ? await readdir(folder) : []) {
-    if (!name.endsWith(".json")) continue;
+    if (!idempotencyKeySchema.safeParse(path.basename(name, ".json")).success) continue;
     messages.push(receivedSchema.parse(JSON.parse(await readFile(path.join(folder, name), "utf8"))));
   }
   return messages.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt));
