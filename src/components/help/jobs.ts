@@ -70,7 +70,7 @@ export const JOBS = [
       {
         heading: "The same again",
         paragraphs: [
-          "Open the old order and tap **Reorder**, which is under **More** while the order is still open. You get a new pending order with the same lines, prices and approved designs, and no payments or due date. It works even if the mockup has been changed or deleted, and **Copy to Saved** brings a deleted one back to edit.",
+          "Open the old order and tap **Reorder**, which is under **More** while the order is still open. You get a new pending order with the same lines, prices and approved designs, and no payments or due date. It works even if the mockup has been changed or deleted, and **Copy to Saved** brings a deleted one back to edit. A pending or cancelled order offers **Duplicate** instead.",
           "Remove the setup line if you waive it on a reorder.",
         ],
       },
@@ -108,9 +108,9 @@ export const JOBS = [
     passages: [
       {
         paragraphs: [
-          "An order's **Paperwork** has three PDFs. The **Quote** has pictures, prices, your terms and a line to sign. The **Invoice** adds the payments and the balance, and once it is paid it serves as the receipt.",
+          "An order's **Paperwork** has three PDFs. The **Quote** has pictures, prices, your terms and a line to sign. The **Invoice** has the payments and the balance in place of that line, and once it is paid it serves as the receipt.",
           "The **Job ticket** is for the bench. It lists the blanks to buy by model, colorway and size, the approved design and your notes, and has no prices. Use **Choose a blank** on each hat line so that like hats are added up.",
-          "Pages are US Letter, or A4 if your shop profile is in millimeters.",
+          "Pages are US Letter, or A4 if your shop profile is in millimeters. Latin, Greek and Cyrillic letters print. Emoji and other scripts, such as Chinese or Arabic, do not.",
         ],
       },
       {
@@ -129,7 +129,7 @@ export const JOBS = [
     passages: [
       {
         paragraphs: [
-          "Open **Shop profile** in Settings. Your **Shop name**, logo and **Contact** go on proofs, quotes and invoices, and your **Terms** are on each quote and invoice. The logo prints on white, so choose a dark one.",
+          "Open **Shop profile** in Settings. Your **Shop name**, logo and **Contact** go on proofs, quotes, invoices and job tickets, and your **Terms** are on each quote and invoice. The logo prints on white, so choose a dark one.",
           "**Currency** changes how amounts are written and converts none of them. **Default tax** is what a new order starts with; existing orders keep their own.",
         ],
       },

@@ -37,7 +37,7 @@ export const ORDERS = [
       {
         heading: "If you are interrupted",
         paragraphs: [
-          "What you type is kept as you go. If the app locks or closes before you save, the order waits at the top of the list.",
+          "What you type is kept as you go. After a lock, it is there again once you enter the PIN. If the app closes before you save, the order waits at the top of the list.",
         ],
       },
     ],
@@ -58,7 +58,7 @@ export const ORDERS = [
       {
         heading: "If you forget it",
         steps: [
-          "Tap **Forgot your PIN?** and confirm. This erases every order, payment and approval on the device, in the safety copy too. Mockups and patches stay.",
+          "Tap **Forgot your PIN?** and type ERASE. This erases every order, payment and approval on the device, in the safety copy too. Mockups and patches stay, except in a shop that was set aside, which is deleted whole.",
           "Set a new PIN.",
           "If you have a backup, import it to bring the orders back. It replaces your mockups too, so export a backup first if you have made new ones.",
         ],
@@ -67,6 +67,7 @@ export const ORDERS = [
         heading: "What it does not do",
         paragraphs: [
           "The PIN is a screen lock, not encryption. A backup file, an invoice or a spreadsheet that has left the app can be read without it, and erasing orders does not reach those.",
+          "Mockups and the customer names on them, your shop profile and your price breaks are not behind the PIN.",
           "A phone keeps a salted hash of the PIN in its keystore. A browser keeps the hash in its own storage, where anyone who can use the browser's developer tools can get past it. A browser also decides for itself when erased orders are overwritten on the disk.",
         ],
       },
