@@ -41,6 +41,5 @@ export const feedbackReplySchema = z.discriminatedUnion("result", [
 ]);
 
 export type Feedback = z.infer<typeof feedbackSchema>;
-export type QueuedFeedback = z.infer<typeof queuedFeedbackSchema>;
 export type FeedbackReply = z.infer<typeof feedbackReplySchema>;
 export type FeedbackResult = FeedbackReply["result"] | "queued";

@@ -17,8 +17,8 @@ export const MAX_QUANTITY = 100_000;
 export const MAX_UNIT_PRICE_CENTS = 100_000_000;
 export const MAX_LINES = 500;
 
-export const QUANTITY_RULE = "Enter a whole number from 1 to 100,000";
-export const TAX_RULE = "Enter a tax from 0 to 100, with at most three decimals";
+const QUANTITY_RULE = "Enter a whole number from 1 to 100,000";
+const TAX_RULE = "Enter a tax from 0 to 100, with at most three decimals";
 export const LINES_RULE = `An order holds at most ${MAX_LINES} lines`;
 export const DISCOUNT_RULE = "The discount can't be more than the subtotal";
 

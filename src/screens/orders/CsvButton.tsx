@@ -1,6 +1,7 @@
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { type ReactNode, useState } from "react";
 
+import { counted } from "@/components/shopWords";
 import { useMoney } from "@/components/useMoney";
 import { calendarDate } from "@/model/calendarDate";
 import { fileName } from "@/model/fileName";
@@ -50,7 +51,6 @@ export function CsvButton({ rows }: { rows: readonly RowOf<"orders">[] }): React
     if (damaged.length > 0) toastError(`These orders are damaged and were left out: ${damaged.join(", ")}`);
   }
 
-  const count = `${rows.length.toLocaleString("en-US")} ${rows.length === 1 ? "order" : "orders"}`;
   return (
     <>
       <IconButton
@@ -67,7 +67,7 @@ export function CsvButton({ rows }: { rows: readonly RowOf<"orders">[] }): React
         footer={
           <Button
             kind="primary"
-            label={`${share.verb} ${count}`}
+            label={`${share.verb} ${counted(rows.length, "order")}`}
             busy={busy}
             onPress={() => run(send)}
             testID="orders-csv-share"

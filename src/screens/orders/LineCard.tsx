@@ -164,7 +164,7 @@ export const LineCard = memo(function LineCard(props: Props): ReactNode {
   const styles = useStyles();
   const { amount, decimalSeparator } = useMoney();
   const priced = typedPrice(props, decimalSeparator);
-  const total = priced ? amount(lineTotalCents(priced)) : "—";
+  const total = amount(priced ? lineTotalCents(priced) : undefined);
   const { id, onOpen } = props;
   const open = props.open || !priced;
   // A line that a mistake opened stays open once it is put right, or it would close under the finger.
