@@ -3,7 +3,7 @@ import { AlphaType, ColorType } from "@shopify/react-native-skia";
 import { canvasBytes } from "./browserCanvas";
 import { type EncodeImage, JPEG_QUALITY } from "./encode.types";
 
-// The browser's encoders are several times faster than CanvasKit's, and leave the main thread free.
+// The browser's encoders are several times faster than CanvasKit's.
 export const encodeImage: EncodeImage = (image, format) => {
   const size = { width: image.width(), height: image.height() };
   // A JPEG is opaque, so its pixels need no conversion.

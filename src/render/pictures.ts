@@ -6,7 +6,7 @@ import type { LogoLayer, PatchDesign } from "@/model/patch";
 import { encodeImage } from "@/platform/encode";
 import type { ImageFormat } from "@/platform/encode.types";
 
-import { loadHatLayer } from "./hat/hatLayer";
+import { loadHatImage } from "./hat/hatLayer";
 import { drawLogo, loadLogo } from "./patch/logo";
 import { draw, drawWhole, type Scene, SHADOW_REACH_IN, type Sprite } from "./scene/draw";
 import { gathered, owned } from "./scene/leases";
@@ -156,14 +156,7 @@ export async function patchPicture(
 
 /** The bare hat from its angled view, for the catalog. */
 export async function hatPicture(choice: HatChoice, sizePx: number): Promise<Uint8Array> {
-  const { image, light } = await loadHatLayer(colorwayOf(choice), "angled", sizePx);
-  const picture = paintImageOnCpu(sizePx, sizePx, (canvas) => {
-    fill(canvas, { background: "studio", format: "jpg" });
-    canvas.drawImage(image, 0, 0);
-  });
-  image.dispose();
-  light.dispose();
-  return encoded(picture, "jpg");
+  return encoded(await loadHatImage(colorwayOf(choice), "angled", sizePx, BACKGROUNDS.studio), "jpg");
 }
 
 /** The visible part of the logo as the patch colors it, on clear, no larger than `sizePx` or than its file. */
