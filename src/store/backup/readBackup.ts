@@ -15,6 +15,9 @@ import {
   type Report,
 } from "./layout";
 
+/** Most of an image's time is spent waiting for the disk, and a few can wait together. */
+const IMAGES_AT_ONCE = 4;
+
 /** Takes a backup's contents as they pass their checks. */
 export interface Receiver {
   rows(table: TableName, rows: StoredRow[]): Promise<void>;
@@ -85,10 +88,16 @@ export async function readBackup(file: LargeFile, report: Report, receiver?: Rec
 
   const reportImages = stretch(report, 0.4, 1);
   const pace = pacer();
-  for (const [index, name] of [...imageNames].entries()) {
-    reportImages(index / imageNames.size);
-    const bytes = await archive.readImage(name);
-    await receiver?.image(name, bytes);
+  const names = [...imageNames];
+  for (let index = 0; index < names.length; index += IMAGES_AT_ONCE) {
+    reportImages(index / names.length);
+    const copying = names.slice(index, index + IMAGES_AT_ONCE).map(async (name) => {
+      const bytes = await archive.readImage(name);
+      await receiver?.image(name, bytes);
+    });
+    // After a failure the caller cleans up, so no write may still be on its way.
+    await Promise.allSettled(copying);
+    await Promise.all(copying);
     await pace();
   }
   report(1);
