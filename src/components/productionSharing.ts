@@ -1,7 +1,9 @@
 import { hatLabel } from "@/catalog/hats";
 import { fileName } from "@/model/fileName";
+import { furtherHats } from "@/model/lineup";
 import type { Mockup } from "@/model/mockup";
 import type { SheetPlan, SizeIn } from "@/model/sheetLayout";
+import { contactLine } from "@/model/shopProfile";
 import { share } from "@/platform/share";
 import type { OutgoingFile } from "@/platform/share.types";
 import { type MadePatch, madePatches } from "@/render/surfaces";
@@ -53,14 +55,12 @@ export async function shareVendorSheet(mockup: Mockup, quantity: number | null):
   const own = mockup.baseType === "photo" ? "The customer's own hat" : hatLabel(mockup);
   const bytes = await vendorSheet({
     patch: mockup.patch,
+    baseType: mockup.baseType,
     made: madePatches(mockup),
     title: mockup.title || mockup.patch.name || "Hat patch",
-    hat: [own, ...mockup.lineup.map(hatLabel)].join("\n"),
+    hat: [own, ...furtherHats(mockup).map(hatLabel)].join("\n"),
     quantity,
-    shop: [shopName, shopContact]
-      .filter(Boolean)
-      .join(" · ")
-      .replace(/\s*\n\s*/g, " · "),
+    shop: contactLine(`${shopName}\n${shopContact}`),
     units,
   });
   await share.file({ name: named(mockup, "vendor sheet", "pdf"), bytes, mimeType: "application/pdf" });

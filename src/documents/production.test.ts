@@ -85,6 +85,7 @@ test("the vendor sheet has a page for each patch at its real size, with the word
   }));
   await vendorSheet({
     patch: lettered(),
+    baseType: "photo",
     made,
     title: "Ranch",
     hat: "Cap",
@@ -94,7 +95,7 @@ test("the vendor sheet has a page for each patch at its real size, with the word
   });
   expect(drawImage.mock.calls.map(([, { width }]) => Math.round(width))).toEqual([54, 54, 43, 43]);
   expect(drawText.mock.calls.map(([words]) => words)).toEqual(
-    expect.arrayContaining(['<b> & "Co"', "Page 2 of 2"]),
+    expect.arrayContaining(['<b> & "Co"', "As in the photo", "Page 2 of 2"]),
   );
 });
 

@@ -3,7 +3,7 @@ import { Skia } from "@shopify/react-native-skia";
 import { artColors } from "@/model/checks";
 import { findFont } from "@/model/fonts";
 import type { Angle } from "@/model/hat";
-import type { Placement } from "@/model/mockup";
+import type { Mockup, Placement } from "@/model/mockup";
 import { edgeIn } from "@/model/outline";
 import { sameColor, SHEETS, THREADS } from "@/model/palettes";
 import {
@@ -42,8 +42,7 @@ const BACKINGS: Block = {
   columns: ["Sew-on", "Heat seal", "Adhesive", "Hook and loop"].flatMap((backing) => [[TICK_BOX], [backing]]),
 };
 
-export interface VendorOrder {
-  patch: PatchDesign;
+export interface VendorOrder extends Pick<Mockup, "patch" | "baseType"> {
   /** One page for each patch that gets made. */
   made: { angle: Angle; placement: Placement }[];
   title: string;
@@ -171,7 +170,7 @@ async function page(order: VendorOrder, { angle, placement }: VendorOrder["made"
       ["Colors", colors],
       ["Exact wording", wording.length > 0 ? wording : "None"],
       ["Hat", order.hat],
-      ["Placement", placementText(angle, placement, units)],
+      ["Placement", placementText(order, angle, placement, units)],
     ]),
   ];
 }

@@ -1,11 +1,18 @@
 import { ANGLE_LABELS, type Angle } from "./hat";
-import type { Placement } from "./mockup";
+import type { Mockup, Placement } from "./mockup";
 import { sameColor, SHEETS, THREADS, type NamedColor } from "./palettes";
 import { BORDER_LABELS, MATERIAL_LABELS, STITCH_LABELS, usesBorderColor, type PatchDesign } from "./patch";
 import type { Units } from "./settings";
 import { formatLength } from "./units";
 
-export function placementText(angle: Angle, { x, y, rotation }: Placement, units: Units): string {
+export function placementText(
+  { baseType }: Pick<Mockup, "baseType">,
+  angle: Angle,
+  { x, y, rotation }: Placement,
+  units: Units,
+): string {
+  // Where a patch lies in a photo says nothing about the middle of the hat.
+  if (baseType === "photo") return "As in the photo";
   const shift = (inches: number, before: string, after: string): string[] =>
     Math.abs(inches) < 0.03
       ? []

@@ -22,10 +22,7 @@ export function patchFacts(mockup: Mockup, units: Units): Fact[] {
       .filter(Boolean)
       .join(" "),
   );
-  // Where a patch lies in a photo says nothing about the middle of the hat.
-  const places = made.map(({ angle, placement }) =>
-    mockup.baseType === "photo" ? "As in the photo" : placementText(angle, placement, units),
-  );
+  const places = made.map(({ angle, placement }) => placementText(mockup, angle, placement, units));
   return [
     { label: "True size", value: sizes.join("\n") },
     { label: "Material", value: materialText(patch) },
