@@ -11,7 +11,7 @@ export function contains(polygon: Point[], x: number, y: number): boolean {
   return inside;
 }
 
-export function nearestOnEdge(polygon: Point[], x: number, y: number): Point {
+function nearestOnEdge(polygon: Point[], x: number, y: number): Point {
   "worklet";
   let nearest: Point = polygon[0]!;
   let least = Infinity;

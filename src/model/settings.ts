@@ -3,7 +3,7 @@ import { z } from "zod";
 import { hexSchema, idSchema, imageNameSchema, timestampSchema } from "./fields";
 import { hatChoiceSchema } from "./mockup";
 
-export const APPEARANCES = ["system", "light", "dark"] as const;
+const APPEARANCES = ["system", "light", "dark"] as const;
 export const UNITS = ["in", "mm"] as const;
 
 export const priceBreakSchema = z.object({

@@ -26,8 +26,7 @@ const OrdersScreen = lazy(() => import("@/screens/orders/OrdersScreen"));
 const OrderScreen = lazy(() => import("@/screens/orders/OrderScreen"));
 const PricesScreen = lazy(() => import("@/screens/prices/PricesScreen"));
 const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
-
-const Backup = lazy(() => import("@/screens/backup/BackupScreen"));
+const BackupScreen = lazy(() => import("@/screens/backup/BackupScreen"));
 
 const SettingsScreen = lazy(() => import("@/screens/settings/SettingsScreen"));
 const ShopProfileScreen = lazy(() => import("@/screens/settings/ShopProfileScreen"));
@@ -56,11 +55,8 @@ function TabScreens(): ReactNode {
       screenLayout={whileLoading}
     >
       <Tab.Screen name="Design" component={CatalogScreen} />
-
       <Tab.Screen name="Saved" component={SavedScreen} />
-
       <Tab.Screen name="Orders" component={OrdersScreen} />
-
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -85,8 +81,7 @@ export function Navigation(): ReactNode {
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Prices" component={PricesScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
-
-      <Stack.Screen name="Backup" component={Backup} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
 
       <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />

@@ -22,7 +22,7 @@ const allOf = (fabric: Fabric): Colorway["parts"] => ({
   thread: solid(fabric.hex),
 });
 
-export const WAYS = {
+const WAYS = {
   black: allOf(solid("#1a1a1a")),
   white: allOf(solid("#f7f7f5")),
   heather: allOf({ hex: "#9a9c9f", pattern: "heather" }),
@@ -34,7 +34,7 @@ export const WAYS = {
   },
 };
 
-export function badge(): PatchDesign {
+function badge(): PatchDesign {
   const patch = newPatch({ id: "badge", now: "2027-01-01T00:00:00Z" });
   const line = (content: string, font: string, size: number, y: number): TextLayer => {
     const level = { x: 0.5, rotation: 0, arch: 0, letterSpacing: 0.08, outline: null };
