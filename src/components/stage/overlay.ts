@@ -44,7 +44,7 @@ const KNOB_PEN: Pen = [
   [palettes.light.accent, 9],
 ];
 const { Stroke } = PaintStyle;
-const { Round } = StrokeCap;
+const { Round, Square } = StrokeCap;
 const { Points, Polygon } = PointMode;
 
 /** A run of straight lines on the patch, as the curve that it is on the hat. */
@@ -68,7 +68,8 @@ function trace(canvas: SkCanvas, mode: PointMode, points: SkPoint[], pen: Pen, p
   "worklet";
   const paint = Skia.Paint();
   paint.setStyle(Stroke);
-  paint.setStrokeCap(Round);
+  // Skia draws a line with round ends in a multisampled pass of its own, and a square one as a plain quad.
+  paint.setStrokeCap(mode === Points ? Round : Square);
   for (const [color, width] of pen) {
     paint.setColor(Skia.Color(color));
     paint.setStrokeWidth(width * point);
