@@ -26,6 +26,7 @@ export function StageFrame({
   gesture,
   onSize,
   visible,
+  sharpening,
   settled,
   problem,
   testID,
@@ -48,6 +49,7 @@ export function StageFrame({
           <LiveCanvas picture={picture} />
         </View>
       </GestureDetector>
+      {sharpening && <ActivityIndicator aria-hidden color={palettes.light.outline} style={styles.corner} />}
       {problem !== null ? (
         <View style={styles.note}>
           <Notice tone="danger" message={problem} />
@@ -63,5 +65,6 @@ export function StageFrame({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden", justifyContent: "center", backgroundColor: palettes.light.stage },
+  corner: { position: "absolute", right: space.md, bottom: space.md, pointerEvents: "none" },
   note: { padding: space.xl, pointerEvents: "none" },
 });

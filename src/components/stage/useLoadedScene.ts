@@ -17,6 +17,8 @@ interface Loading<Shown> {
 export interface LoadState {
   /** Something has been drawn. */
   visible: boolean;
+  /** A slower step is under way, which may hold the thread. */
+  sharpening: boolean;
   /** The sharpest picture of the latest steps is on show. */
   settled: boolean;
   problem: string | null;
@@ -24,6 +26,8 @@ export interface LoadState {
 
 /** Longer than the gap between two key presses or slider steps, so that neither waits for a sharp bake. */
 const REST_MS = 260;
+/** Time for the screen to show the last step, and the spinner. */
+const PAINT_MS = 30;
 
 const rest = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -45,6 +49,7 @@ function handOver<Shown>(
 export function useLoadedScene<Shown>({ steps, show, rig }: Loading<Shown>): LoadState {
   const held = useRef<Lease<Shown> | null>(null);
   const [visible, setVisible] = useState(false);
+  const [sharpened, setSharpened] = useState<unknown>();
   const [ended, setEnded] = useState<{ steps: unknown; problem: string | null }>();
 
   const present = useEffectEvent((lease: Lease<Shown> | null) => {
@@ -60,8 +65,12 @@ export function useLoadedScene<Shown>({ steps, show, rig }: Loading<Shown>): Loa
     };
     const load = async (): Promise<void> => {
       for (const [index, step] of steps.entries()) {
-        if (index > 0) await rest(index === 1 ? REST_MS : 30);
-        if (index > 0 && !(await still())) return;
+        if (index === 1) await rest(REST_MS);
+        if (index > 0) {
+          if (await still()) setSharpened(steps);
+          await rest(PAINT_MS);
+          if (!(await still())) return;
+        }
         const lease = await step();
         if (!wanted) return lease.release();
         present(lease);
@@ -80,5 +89,10 @@ export function useLoadedScene<Shown>({ steps, show, rig }: Loading<Shown>): Loa
   useEffect(() => () => present(null), []);
 
   const settled = ended?.steps === steps;
-  return { visible, settled, problem: settled ? ended.problem : null };
+  return {
+    visible,
+    sharpening: sharpened === steps && !settled,
+    settled,
+    problem: settled ? ended.problem : null,
+  };
 }
