@@ -1,6 +1,6 @@
 import Download from "lucide-react-native/icons/download";
 import Share from "lucide-react-native/icons/share";
-import { lazy, type ReactNode, Suspense, useId, useState } from "react";
+import { type ReactNode, useId, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { hatLabel } from "@/catalog/hats";
@@ -21,6 +21,7 @@ import {
 import { FULL_DETAIL } from "@/render/scene/loadScene";
 import { anglesOf, surfaceOf } from "@/render/surfaces";
 import { Button } from "@/ui/Button";
+import { onDemand } from "@/ui/onDemand";
 import { Segmented } from "@/ui/Segmented";
 import { Sheet } from "@/ui/Sheet";
 import { makeStyles } from "@/ui/theme";
@@ -30,7 +31,9 @@ import { useTask } from "@/ui/useTask";
 import { HelpButton } from "./HelpButton";
 import { DrawnImage } from "./pictures";
 
-const ProductionFiles = lazy(async () => ({ default: (await import("./ProductionFiles")).ProductionFiles }));
+const ProductionFiles = onDemand(async () => ({
+  default: (await import("./ProductionFiles")).ProductionFiles,
+}));
 
 const SUBJECTS = [
   { value: "view", label: "This view", testID: "export-view" },
@@ -133,9 +136,7 @@ export function ExportSheet({ mockup, angle, visible, onClose }: Props): ReactNo
   return (
     <Sheet visible={visible} title="Export" actions={<HelpButton article="showing" />} onClose={onClose}>
       <Picture mockup={mockup} angle={angle} />
-      <Suspense>
-        <ProductionFiles mockup={mockup} />
-      </Suspense>
+      <ProductionFiles mockup={mockup} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
-import { fromByteArray } from "base64-js";
 import QuickLRU from "quick-lru";
+
+import { imageDataUri } from "@/model/imageDataUri";
 
 export type DrawImage = () => Promise<Uint8Array>;
 
@@ -14,11 +15,6 @@ const uris = new QuickLRU<string, string>({ maxSize: 250 });
 const waiting = new Set<Request>();
 let working = false;
 let holds = 0;
-
-const PNG_FIRST_BYTE = 0x89;
-
-export const imageDataUri = (bytes: Uint8Array): string =>
-  `data:image/${bytes[0] === PNG_FIRST_BYTE ? "png" : "jpeg"};base64,${fromByteArray(bytes)}`;
 
 export const drawnUri = (key: string): string | undefined => uris.get(key);
 

@@ -1,5 +1,5 @@
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
-import { lazy, type ReactNode, Suspense, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LOGO_PROBLEMS, type LogoProblem, MAX_FILE_BYTES } from "@/model/logoFile";
@@ -10,6 +10,7 @@ import { type ImportedLogo, importLogo, type LogoVerdict } from "@/render/logo/i
 import { saveErrorMessage } from "@/store/commit";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { onDemand } from "@/ui/onDemand";
 import { Text } from "@/ui/Text";
 import { toastError } from "@/ui/toast";
 import { useTask } from "@/ui/useTask";
@@ -17,7 +18,7 @@ import { useTask } from "@/ui/useTask";
 import { HelpButton } from "./HelpButton";
 import { pickImage } from "./pickImage";
 
-const RemoveBackground = lazy(() => import("./removeBackground/RemoveBackground"));
+const RemoveBackground = onDemand(() => import("./removeBackground/RemoveBackground"));
 
 /** A stored logo, with the threshold and invert that suit it in one-color mode. */
 export type PickedLogo = Pick<LogoLayer, "fileUri" | "visible" | "threshold" | "invert">;
@@ -75,9 +76,7 @@ export function useLogoImport(onLogo: (logo: PickedLogo) => void): LogoImport {
           <HelpButton article="logo-files" />
         </View>
         {removing && (
-          <Suspense>
-            <RemoveBackground file={refused.file} onDone={accept} onClose={() => setRemoving(false)} />
-          </Suspense>
+          <RemoveBackground file={refused.file} onDone={accept} onClose={() => setRemoving(false)} />
         )}
       </Notice>
     ),

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { lazy, type ReactElement, type ReactNode, Suspense } from "react";
+import type { ReactNode } from "react";
 
 import type { Routes, Tabs } from "@/components/routes";
 import { CatalogScreen } from "@/screens/catalog/CatalogScreen";
+import { onDemand } from "@/ui/onDemand";
 import { Progress } from "@/ui/Progress";
 
 import { TabBar } from "./TabBar";
@@ -12,35 +13,32 @@ import { UpdateBar } from "./UpdateBar";
 const Tab = createBottomTabNavigator<Tabs>();
 const Stack = createNativeStackNavigator<Routes>();
 
-// Every screen but the Catalog is a lazy import, so that the web loads only what is opened.
+// Every screen but the Catalog is imported on demand, so that the web loads only what is opened.
+const screen: typeof onDemand = (load) => onDemand(load, <Progress label="Opening" />);
 
-const EditorScreen = lazy(() => import("@/screens/editor/EditorScreen"));
-const PreviewScreen = lazy(() => import("@/screens/preview/PreviewScreen"));
-const HandoffScreen = lazy(() => import("@/screens/handoff/HandoffScreen"));
-const LineupScreen = lazy(() => import("@/screens/lineup/LineupScreen"));
-const VersionsScreen = lazy(() => import("@/screens/versions/VersionsScreen"));
-const ProofScreen = lazy(() => import("@/screens/proof/ProofScreen"));
+const EditorScreen = screen(() => import("@/screens/editor/EditorScreen"));
+const PreviewScreen = screen(() => import("@/screens/preview/PreviewScreen"));
+const HandoffScreen = screen(() => import("@/screens/handoff/HandoffScreen"));
+const LineupScreen = screen(() => import("@/screens/lineup/LineupScreen"));
+const VersionsScreen = screen(() => import("@/screens/versions/VersionsScreen"));
+const ProofScreen = screen(() => import("@/screens/proof/ProofScreen"));
 
-const SavedScreen = lazy(() => import("@/screens/saved/SavedScreen"));
-const OrdersScreen = lazy(() => import("@/screens/orders/OrdersScreen"));
-const OrderScreen = lazy(() => import("@/screens/orders/OrderScreen"));
-const PricesScreen = lazy(() => import("@/screens/prices/PricesScreen"));
-const SecurityScreen = lazy(() => import("@/screens/security/SecurityScreen"));
-const BackupScreen = lazy(() => import("@/screens/backup/BackupScreen"));
+const SavedScreen = screen(() => import("@/screens/saved/SavedScreen"));
+const OrdersScreen = screen(() => import("@/screens/orders/OrdersScreen"));
+const OrderScreen = screen(() => import("@/screens/orders/OrderScreen"));
+const PricesScreen = screen(() => import("@/screens/prices/PricesScreen"));
+const SecurityScreen = screen(() => import("@/screens/security/SecurityScreen"));
+const BackupScreen = screen(() => import("@/screens/backup/BackupScreen"));
 
-const SettingsScreen = lazy(() => import("@/screens/settings/SettingsScreen"));
-const ShopProfileScreen = lazy(() => import("@/screens/settings/ShopProfileScreen"));
-const FeedbackScreen = lazy(() => import("@/screens/settings/FeedbackScreen"));
-const LicensesScreen = lazy(() => import("@/screens/settings/LicensesScreen"));
-const QuickStartScreen = lazy(() => import("@/screens/help/QuickStartScreen"));
-const HelpScreen = lazy(() => import("@/screens/help/HelpScreen"));
+const SettingsScreen = screen(() => import("@/screens/settings/SettingsScreen"));
+const ShopProfileScreen = screen(() => import("@/screens/settings/ShopProfileScreen"));
+const FeedbackScreen = screen(() => import("@/screens/settings/FeedbackScreen"));
+const LicensesScreen = screen(() => import("@/screens/settings/LicensesScreen"));
+const QuickStartScreen = screen(() => import("@/screens/help/QuickStartScreen"));
+const HelpScreen = screen(() => import("@/screens/help/HelpScreen"));
 
 // From iOS 26 a swipe to the right anywhere goes back, which would fight with dragging a patch. The edge still does.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
-
-const whileLoading = ({ children }: { children: ReactNode }): ReactElement => (
-  <Suspense fallback={<Progress label="Opening" />}>{children}</Suspense>
-);
 
 function TabScreens(): ReactNode {
   return (
@@ -52,7 +50,6 @@ function TabScreens(): ReactNode {
         </>
       )}
       screenOptions={{ headerShown: false }}
-      screenLayout={whileLoading}
     >
       <Tab.Screen name="Design" component={CatalogScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
@@ -64,7 +61,7 @@ function TabScreens(): ReactNode {
 
 export function Navigation(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={whileLoading}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabScreens} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       {/* A swipe turns the hat here, so it cannot also go back. */}

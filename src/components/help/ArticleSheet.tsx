@@ -5,7 +5,12 @@ import { Sheet } from "@/ui/Sheet";
 import { ArticleBody } from "./ArticleBody";
 import { type ArticleId, findArticle } from "./articles";
 
-export function ArticleSheet({ id, onClose }: { id: ArticleId; onClose(this: void): void }): ReactNode {
+interface Props {
+  article: ArticleId;
+  onClose(this: void): void;
+}
+
+export default function ArticleSheet({ article: id, onClose }: Props): ReactNode {
   const article = findArticle(id);
   return (
     article && (

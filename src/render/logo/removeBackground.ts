@@ -1,9 +1,11 @@
-import { ImageFormat, type SkImage } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 
 import { findBackdrop, pictureInScreenshot } from "@/model/backdrop";
 import { planCutout, STUDY_PX, studyPicture, type CutoutSettings, type CutoutStudy } from "@/model/cutout";
 import { WHOLE_PICTURE } from "@/model/crop";
+import { imageDataUri } from "@/model/imageDataUri";
 import type { Box } from "@/model/pixels";
+import { encodeImage } from "@/platform/encode";
 import { createQueue } from "@/platform/queue";
 import { decodeImage } from "@/render/decode";
 import { pause } from "@/render/pause";
@@ -37,7 +39,7 @@ export interface Cutout {
   close(): void;
 }
 
-const dataUri = (image: SkImage): string => `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
+const dataUri = (image: SkImage): Promise<string> => encodeImage(image, "png").then(imageDataUri);
 
 const longestOf = ({ width, height }: Box): number => Math.max(width, height);
 
@@ -62,6 +64,7 @@ export type ReadPicture = (longestPx: number) => Promise<Uint8Array>;
 
 async function decoded(read: ReadPicture, longestPx: number): Promise<SkImage> {
   const bytes = await read(longestPx);
+  await pause();
   return scoped((keep) => rasterCopy(keep(decodeImage(bytes))));
 }
 
@@ -101,7 +104,7 @@ export async function openCutout(read: ReadPicture): Promise<Cutout> {
   const inTurn = createQueue();
   return {
     aspect: quick.width() / quick.height(),
-    beforeUri,
+    beforeUri: await beforeUri,
     start: { crop, tolerance: null, remove: fillsPicture ? "tapped" : "everywhere", taps: [] },
     preview: (settings) =>
       inTurn(async () => {
@@ -109,7 +112,7 @@ export async function openCutout(read: ReadPicture): Promise<Cutout> {
         const plan = await planCutout(study, settings, pause);
         await pause();
         return {
-          uri: scoped((keep) => dataUri(keep(applyMatte(small, plan)))),
+          uri: await scoped((keep) => dataUri(keep(applyMatte(small, plan)))),
           crop,
           tolerance: plan.tolerance,
         };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { findColorway, hatLabel, modelLabel } from "@/catalog/hats";
-import { imageDataUri } from "@/components/drawnImages";
+import { imageDataUri } from "@/model/imageDataUri";
 import { type Angle, ANGLE_LABELS } from "@/model/hat";
 import type { Mockup } from "@/model/mockup";
 import { isDrawable, lineupOf, patchesOf, showcaseAngle } from "@/render/lineup";
