@@ -8,8 +8,10 @@ import { camoTone } from "./patterns";
 import { makeTarget, rasterize, type Model, type Target } from "./raster";
 import { Texel } from "./sheet";
 
-/** How bright the backdrop is where it shows through mesh. */
-const BACKDROP = 0.46;
+/** The light of the backdrop behind the far side's mesh. */
+const BACKDROP = { dyed: 0, undyed: 0.46 };
+/** The same through an opening. It takes some of the mesh's color, or it would read as a hole in the near side. */
+const OPENING = { dyed: 0.3, undyed: 0.18 };
 
 /** A view before it is reduced and encoded: one value to a sample, row by row. */
 export interface Samples {
@@ -50,7 +52,7 @@ const KEPT = 6;
 const fourthPower = (cosine: number): number => (cosine > 0 ? cosine * cosine * cosine * cosine : 0);
 
 /** Shades the triangles in `hits` and lays them over what `out` holds. One long loop, for speed. */
-function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
+function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples, backdrop: typeof BACKDROP): void {
   const { model, camera, screen, light, takesPatch } = scene;
   const { triangles, owners, positions, normals, coordinates, sheets } = model;
   const { back, eye } = camera;
@@ -169,7 +171,8 @@ function shadeLayer(scene: Scene, { side, hits }: Target, out: Samples): void {
     const glow = 0.9 + texel.sheen * (0.09 * glance + 0.25 * rim) - 0.7 * rim * rim;
 
     const { cover } = texel;
-    const behind = out.parts[pixel] === 0 ? BACKDROP : out.undyed[pixel]!;
+    const behind = out.parts[pixel] === 0 ? backdrop.undyed : out.undyed[pixel]!;
+    if (out.parts[pixel] === 0) out.dyed[pixel] = backdrop.dyed;
     out.dyed[pixel]! += (lit * glow * texel.tone - out.dyed[pixel]!) * cover;
     out.undyed[pixel] = behind + (lit * (shine + texel.undyed) - behind) * cover;
     if (cover > 0.5 || out.parts[pixel] === 0) out.parts[pixel] = PART_CODES[texel.part];
@@ -214,11 +217,11 @@ export function shadeView(
   const target = makeTarget(side);
   target.depths.fill(Infinity);
   rasterize(model, screen, target, false);
-  shadeLayer(scene, target, out);
+  shadeLayer(scene, target, out, BACKDROP);
   if (model.sheets.some((sheet) => sheet.porous)) {
     for (const facing of [-1, 1]) {
       rasterize(model, screen, target, true, facing);
-      shadeLayer(scene, target, out);
+      shadeLayer(scene, target, out, facing < 0 ? BACKDROP : OPENING);
     }
   }
   return out;
