@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import type { Routes, Tabs } from "@/components/routes";
 import { CatalogScreen } from "@/screens/catalog/CatalogScreen";
@@ -40,6 +42,16 @@ const HelpScreen = screen(() => import("@/screens/help/HelpScreen"));
 // From iOS 26 a swipe to the right anywhere goes back, which would fight with dragging a patch. The edge still does.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+/** In a browser the other tabs lie behind the one on show, where the Tab key would still reach them. */
+function TabPage({ children }: { children: ReactNode }): ReactNode {
+  const behind = { inert: !useIsFocused() };
+  return (
+    <View style={{ flex: 1 }} {...behind}>
+      {children}
+    </View>
+  );
+}
+
 function TabScreens(): ReactNode {
   return (
     <Tab.Navigator
@@ -50,6 +62,7 @@ function TabScreens(): ReactNode {
         </>
       )}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
       <Tab.Screen name="Design" component={CatalogScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
