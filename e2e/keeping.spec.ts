@@ -93,3 +93,22 @@ test("a full disk keeps the editor's work for a retry, and Saved finds, renames 
   await page.getByTestId("saved-order").click();
   await expect(shown(page, "pin-input")).toBeVisible();
 });
+
+test("the browser's Back closes a sheet, asks about unsaved work, and leaves only from a tab", async ({
+  page,
+}) => {
+  const back = () => page.evaluate(() => history.back());
+  await launch(page);
+  await openHat(page);
+  await page.getByTestId("layout-3").click();
+  await page.getByTestId("export").click();
+  await back();
+  await expect(page.getByTestId("export-share")).toHaveCount(0);
+  await back();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await back();
+  await page.getByRole("button", { name: "Discard changes" }).click();
+  await expect(page.getByTestId("editor-canvas")).toHaveCount(0);
+  await back();
+  await page.waitForURL("about:blank");
+});

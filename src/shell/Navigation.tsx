@@ -8,6 +8,7 @@ import type { Routes, Tabs } from "@/components/routes";
 import { CatalogScreen } from "@/screens/catalog/CatalogScreen";
 import { onDemand } from "@/ui/onDemand";
 import { Progress } from "@/ui/Progress";
+import { useBrowserBack } from "@/ui/useBrowserBack";
 
 import { TabBar } from "./TabBar";
 import { UpdateBar } from "./UpdateBar";
@@ -72,9 +73,23 @@ function TabScreens(): ReactNode {
   );
 }
 
+function StackPage({ onBack, children }: { onBack(this: void): void; children: ReactNode }): ReactNode {
+  useBrowserBack(onBack);
+  return children;
+}
+
 export function Navigation(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenLayout={({ route, navigation, children }) =>
+        route.name === "Tabs" ? (
+          children
+        ) : (
+          <StackPage onBack={() => navigation.goBack()}>{children}</StackPage>
+        )
+      }
+    >
       <Stack.Screen name="Tabs" component={TabScreens} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       {/* A swipe turns the hat here, so it cannot also go back. */}

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { useColors } from "./theme";
+import { useBrowserBack } from "./useBrowserBack";
 
 // iOS refuses to present anything, its own share sheet too, while a modal is still on its way out.
 const DISMISS_MS = Platform.OS === "ios" ? 400 : 0;
@@ -23,6 +24,7 @@ interface Props {
 /** Dims the screen and holds a sheet or a dialog above it and above the keyboard, for as long as it is mounted. */
 export function Overlay({ label, align, onClose, children }: Props): ReactNode {
   const backgroundColor = useColors().scrim;
+  useBrowserBack(onClose);
   const [presented, setPresented] = useState(DISMISS_MS === 0);
   useEffect(() => {
     const timer = setTimeout(() => setPresented(true), Math.max(0, clearAt - Date.now()));
