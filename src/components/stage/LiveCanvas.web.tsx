@@ -2,6 +2,7 @@ import { SkiaPictureView, type SkPicture } from "@shopify/react-native-skia";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 
+import { blankPicture } from "./camera";
 import type { LiveCanvasProps } from "./LiveCanvas.types";
 
 /** What Skia's view is on the web, where its published type is still the phone's. */
@@ -29,7 +30,11 @@ export const LiveCanvas = memo(function LiveCanvas({ picture }: LiveCanvasProps)
       shown.dispose();
       shown = next;
     });
-    return () => picture.removeListener(LISTENER_ID);
+    return () => {
+      // The last picture would keep its full-size hat alive.
+      picture.set(blankPicture());
+      picture.removeListener(LISTENER_ID);
+    };
   }, [picture]);
   useEffect(() => {
     const canvas = (ref.current as unknown as WebView).canvasRef();

@@ -46,3 +46,8 @@ export function record(camera: Camera, paint: (canvas: SkCanvas) => void): SkPic
   recorder.dispose();
   return picture;
 }
+
+/** A scale of 0 means that the stage has not been measured. */
+export const UNSET: Camera = { x: 0, y: 0, scale: 0 };
+
+export const blankPicture = (): SkPicture => record(UNSET, () => {});

@@ -2,7 +2,7 @@ import type { SkPicture } from "@shopify/react-native-skia";
 import { useState } from "react";
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { type Camera, record } from "./camera";
+import { blankPicture, type Camera, UNSET } from "./camera";
 
 export interface Rig {
   camera: SharedValue<Camera>;
@@ -11,13 +11,11 @@ export interface Rig {
   gliding: SharedValue<boolean>;
 }
 
-/** A scale of 0 means that the stage has not been measured. */
-const UNSET: Camera = { x: 0, y: 0, scale: 0 };
 const GLIDE = { duration: 220 };
 
 /** The shared values that a live picture runs on. */
 export function useRig(): Rig {
-  const [blank] = useState(() => record(UNSET, () => {}));
+  const [blank] = useState(blankPicture);
   const camera = useSharedValue(UNSET);
   const picture = useSharedValue(blank);
   const touching = useSharedValue(false);
