@@ -29,7 +29,7 @@ const phone = (os, folders) => {
     moduleNameMapper: { ...nativeModules, ...icons, ...preset.moduleNameMapper, ...aliases },
     transform: { ...assetTransform, ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
-      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|tinybase|@noble|lucide|quick-lru|d3-|internmap|image-meta))",
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|tinybase|@noble|lucide|d3-|internmap|image-meta))",
       "/node_modules/react-native-reanimated/plugin/",
       "/node_modules/@react-native/babel-preset/",
     ],

@@ -1,4 +1,4 @@
-import QuickLRU from "quick-lru";
+import { LRUCache } from "lru-cache";
 
 import { imageDataUri } from "@/model/imageDataUri";
 
@@ -10,8 +10,8 @@ interface Request {
   deliver(this: void, uri: string | null): void;
 }
 
-// Small pictures of about 20 kB each. The cache holds between one and two times this many.
-const uris = new QuickLRU<string, string>({ maxSize: 250 });
+// In characters. A hat's card takes about 25,000, and a patch's tile up to five times that.
+const uris = new LRUCache<string, string>({ maxSize: 8_000_000, sizeCalculation: (uri) => uri.length });
 const waiting = new Set<Request>();
 let working = false;
 let holds = 0;
