@@ -145,6 +145,7 @@ async function work(page: Page, control: Control, title: string): Promise<string
     case "surface": {
       const fingers = random() < 0.3 ? [0, 1] : [0];
       await touch(page, fingers.map(spot), fingers.map(spot), 3);
+      expect(await page.evaluate(() => visualViewport.scale), "the page's own zoom").toBe(1);
       return `dragged with ${fingers.length}`;
     }
     case "date":

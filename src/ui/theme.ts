@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 import {
   type ImageStyle,
+  Platform,
   StyleSheet,
   type TextStyle,
   useWindowDimensions,
@@ -28,3 +29,6 @@ export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle |
     return sheets[useScheme()];
   };
 }
+
+/** Keeps a browser from scrolling, zooming or selecting under a gesture. */
+export const DRAGGABLE = Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle });

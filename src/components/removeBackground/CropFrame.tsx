@@ -1,17 +1,10 @@
 import { Image } from "expo-image";
 import { type ReactNode, useRef, useState } from "react";
-import {
-  type GestureResponderEvent,
-  Platform,
-  StyleSheet,
-  View,
-  type ViewProps,
-  type ViewStyle,
-} from "react-native";
+import { type GestureResponderEvent, StyleSheet, View, type ViewProps } from "react-native";
 
 import { type CropEdge, dragCrop } from "@/model/crop";
 import type { Box } from "@/model/pixels";
-import { makeStyles } from "@/ui/theme";
+import { DRAGGABLE, makeStyles } from "@/ui/theme";
 import { TOUCH_TARGET } from "@/ui/tokens";
 
 import type { PaneSize } from "./Pane";
@@ -24,8 +17,6 @@ const CORNERS = [
 ] as const satisfies CropEdge[][];
 
 const KNOB = 14;
-/** Keeps a browser from scrolling or selecting under a drag. */
-const DRAGGABLE = Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle });
 
 interface Props {
   uri: string;

@@ -15,7 +15,7 @@ import { Chip } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
 import { createSignal } from "@/ui/signal";
 import { Text } from "@/ui/Text";
-import { SchemeContext, useScheme } from "@/ui/theme";
+import { DRAGGABLE, SchemeContext, useScheme } from "@/ui/theme";
 import { palettes, radius, space, TOUCH_TARGET } from "@/ui/tokens";
 
 import { LayerSwitch, LiveSize, UndoButtons, ViewButtons } from "./StageControls";
@@ -47,7 +47,7 @@ export function StageArea({ history, angle, panel, selectedLayerId }: EditorSess
 
   return (
     <SchemeContext value="light">
-      <View style={styles.stage}>
+      <View style={[styles.stage, DRAGGABLE]}>
         <HatStage
           mockup={mockup}
           angle={angle}

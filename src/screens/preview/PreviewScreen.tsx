@@ -21,7 +21,7 @@ import { anglesOf, surfaceOf } from "@/render/surfaces";
 import { useSetting } from "@/store/settings";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { SchemeContext } from "@/ui/theme";
+import { DRAGGABLE, SchemeContext } from "@/ui/theme";
 import { palettes, radius, space } from "@/ui/tokens";
 
 import { type PreviewControls, PreviewStage } from "./PreviewStage";
@@ -58,7 +58,7 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<"Previe
   const clear = { top: insets.top, bottom: insets.bottom, left: insets.left, right: insets.right };
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, DRAGGABLE]}>
       {focused && <StatusBar style="dark" hidden={!chrome} animated />}
       <SchemeContext value="light">
         <PreviewStage
