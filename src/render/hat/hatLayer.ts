@@ -31,12 +31,17 @@ export async function loadHatImage(
     loadBundledImage(small ? files.smallParts : files.parts),
     loadBundledImage(files.shadow),
   ]);
-  return scoped((keep) => {
-    const view = { tones: keep(tones), parts: keep(parts), shadow: keep(shadow) };
-    return paintImage(sizePx, sizePx, (canvas) => {
-      canvas.clear(Skia.Color(ground));
-      drawTinted(canvas, view, colorway.parts, sizePx);
-    });
+  return paintImage(sizePx, sizePx, (canvas) => {
+    canvas.clear(Skia.Color(ground));
+    // These are twice the size of the result, so they go before it is read back.
+    scoped((keep) =>
+      drawTinted(
+        canvas,
+        { tones: keep(tones), parts: keep(parts), shadow: keep(shadow) },
+        colorway.parts,
+        sizePx,
+      ),
+    );
   });
 }
 

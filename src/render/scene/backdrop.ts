@@ -18,8 +18,8 @@ import { tonesOf } from "./photoLight";
 /** A hat has its light baked. A photo's is worked out from its tones, for wherever the patch is. */
 export type Backdrop = HatLayer | { image: SkImage; tones: Tones };
 
-// Two full-size views besides those on show.
-const SPARE_PIXELS = 9_500_000;
+// One full-size view and a few small ones, besides those on show.
+const SPARE_PIXELS = 5_500_000;
 
 const backdrops = createLeases<Backdrop>(
   SPARE_PIXELS,

@@ -9,7 +9,7 @@ import { bakeShadow, sideColorOf, type Stance } from "./shadow";
 
 export type Baked = Sprite & { thicknessIn: number };
 
-const SPARE_PIXELS = 5_000_000;
+const SPARE_PIXELS = 3_500_000;
 
 const baked = createLeases<Baked>(
   SPARE_PIXELS,
