@@ -48,7 +48,7 @@ test("500 images of 1 MB go out and back in without being held together", async 
     await fillShop(page, { mockups: PHOTOS, photos: PHOTOS, photoBytes: PHOTO_BYTES, orders: 100 });
     await page.getByTestId("settings-backup").click();
     return peakGrowthMb(page, async () => {
-      const download = page.waitForEvent("download", { timeout: 0 });
+      const download = page.waitForEvent("download", { timeout: 180_000 });
       await page.getByTestId("backup-export").click();
       await (await download).saveAs(file);
     });
