@@ -9,11 +9,11 @@ async function scrollThrough(page, list, cardId) {
   const drawn = new Set<string>();
   const cards = list.getByTestId(cardId);
   await cards.first().hover();
-  for (let before = -1; drawn.size > before; await page.mouse.wheel(0, 500)) {
-    before = drawn.size;
+  for (let turns = 0; turns < 150 && drawn.size < allHats().length; turns++) {
     await page.waitForTimeout(400);
     await expect(cards.filter({ hasNot: page.locator("img") })).toHaveCount(0);
     for (const name of await cards.evaluateAll((all) => all.map((card) => card.ariaLabel))) drawn.add(name);
+    await page.mouse.wheel(0, 500);
   }
   return drawn;
 }
