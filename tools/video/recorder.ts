@@ -117,11 +117,7 @@ export class Recorder {
     const { from, by } = swipe;
     const to: Point = [from[0] - by[0], from[1] - by[1]];
     for (const part of parts(12).map(eased)) {
-      await scroll.evaluate(
-        (found, done) =>
-          found?.scroller.scrollTo(found.start[0] + found.by[0] * done, found.start[1] + found.by[1] * done),
-        part,
-      );
+      await scroll.evaluate((found, done) => found?.goTo(done), part);
       await this.capture();
       this.add(onGlass([between(from, to, part)]), 1);
     }
@@ -174,6 +170,8 @@ async function untilQuiet(quietMs: number): Promise<void> {
     await new Promise((idle) => requestIdleCallback(idle, { timeout: 1000 }));
     const busy = [...document.querySelectorAll('[aria-busy="true"], [role="progressbar"]')].find(
       (element) => {
+        // A tab that is behind another draws nothing, and so stays busy.
+        if (element.closest("[inert]")) return false;
         const { width, left, right, top, bottom } = element.getBoundingClientRect();
         return width > 0 && right > 0 && left < innerWidth && bottom > 0 && top < innerHeight;
       },
@@ -185,7 +183,7 @@ async function untilQuiet(quietMs: number): Promise<void> {
   }
 }
 
-function scrollToReach(element: Element): { scroller: Element; start: Point; by: Point; grip: Point } | null {
+function scrollToReach(element: Element): { by: Point; grip: Point; goTo(part: number): void } | null {
   for (let scroller = element.parentElement; scroller; scroller = scroller.parentElement) {
     const { overflowX, overflowY } = getComputedStyle(scroller);
     const [box, view] = [element.getBoundingClientRect(), scroller.getBoundingClientRect()];
@@ -193,14 +191,19 @@ function scrollToReach(element: Element): { scroller: Element; start: Point; by:
     const along = /auto|scroll/.test(overflowY) && (box.top < view.top || box.bottom > view.bottom + 1);
     if (!across && !along) continue;
     const middle: Point = [view.x + view.width / 2, view.y + view.height / 2];
-    const start: Point = [scroller.scrollLeft, scroller.scrollTop];
-    scroller.scrollBy(
+    const [left, top] = [scroller.scrollLeft, scroller.scrollTop];
+    const by: Point = [
       across ? box.x + box.width / 2 - middle[0] : 0,
       along ? box.y + box.height / 2 - middle[1] : 0,
-    );
-    const by: Point = [scroller.scrollLeft - start[0], scroller.scrollTop - start[1]];
-    scroller.scrollTo(...start);
-    return { scroller, start, by, grip: [middle[0] + by[0] / 2, middle[1] + by[1] / 2] };
+    ];
+    return {
+      // React Native for Web puts its own `scrollTo` on the element, with y first.
+      goTo(part) {
+        Object.assign(scroller, { scrollLeft: left + by[0] * part, scrollTop: top + by[1] * part });
+      },
+      by,
+      grip: [middle[0] + by[0] / 2, middle[1] + by[1] / 2],
+    };
   }
   return null;
 }

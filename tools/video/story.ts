@@ -20,8 +20,8 @@ async function chooseHat(app: Recorder): Promise<void> {
 
   app.say("1 · Pick the hat", "Try its colorways while your customer watches.");
   await app.tap(app.control("panel-hat"));
-  await app.tap(app.control("colorway-tile", 3), 0.8);
-  await app.tap(app.control("colorway-tile", 1), 0.8);
+  for (const name of ["Dark Green/White", "Heather Grey/Dark Green"])
+    await app.tap(app.page.getByRole("button", { name, exact: true }), 0.8);
 }
 
 async function designPatch(app: Recorder): Promise<void> {
@@ -73,6 +73,7 @@ async function placePatch(app: Recorder): Promise<void> {
 async function sendPicture(app: Recorder): Promise<void> {
   app.say("4 · Show the customer", "Save keeps the mockup, ready for the next change.");
   await app.tap(app.control("save"), 2);
+  await app.outwaitToast();
 
   app.say(
     "4 · Show the customer",
@@ -92,6 +93,7 @@ async function takeOrder(app: Recorder): Promise<void> {
   await app.type(app.control("line-quantity"), "24", 0.3);
   await app.type(app.control("line-price"), "18.50", 1);
   await app.tap(app.control("order-save"), 1.2);
+  await app.outwaitToast();
 
   app.say("That’s the job", "It all stays on this device, so keep a backup. Tap the ? on a screen for help.");
   app.hold(4);
