@@ -57,21 +57,23 @@ test("acceptance 2: a patch dragged off the hat stops at the edge of its area", 
   expect(twice.area).toBeGreaterThan(before.area * 0.6);
 });
 
-test("acceptance 3: a JPEG is refused as a logo", async ({ page }) => {
-  await launch(page);
-  await openHat(page);
-  await page.getByTestId("panel-logo").click();
-  await chooseFile(
-    page.getByTestId("logo-upload"),
-    "logo.png",
-    await sharp(await ringLogo())
-      .flatten({ background: "white" })
-      .jpeg()
-      .toBuffer(),
-  );
-  await expect(page.getByText("Logo must be a transparent PNG")).toBeVisible();
-  await expect(page.getByTestId("logo-preview")).toHaveCount(0);
-});
+for (const format of ["jpeg", "png"] as const) {
+  test(`acceptance 3: an opaque ${format} is refused as a logo`, async ({ page }) => {
+    await launch(page);
+    await openHat(page);
+    await page.getByTestId("panel-logo").click();
+    await chooseFile(
+      page.getByTestId("logo-upload"),
+      "logo.png",
+      await sharp(await ringLogo())
+        .flatten({ background: "white" })
+        .toFormat(format)
+        .toBuffer(),
+    );
+    await expect(page.getByText("Logo must be a transparent PNG")).toBeVisible();
+    await expect(page.getByTestId("logo-preview")).toHaveCount(0);
+  });
+}
 
 test("acceptance 5 and 7: a saved design reopens unchanged, and exports as the stage shows it", async ({
   page,
