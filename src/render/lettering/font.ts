@@ -28,7 +28,7 @@ const faces = new Map<FontId, Promise<Face>>();
 
 async function readFace(id: FontId): Promise<Face> {
   try {
-    const [{ parse }, bytes] = await Promise.all([import("opentype.js"), assets.read(FONT_FILES[id])]);
+    const [{ parse }, bytes] = await Promise.all([import("./fontParser"), assets.read(FONT_FILES[id])]);
     await pause();
     return parse(new Uint8Array(bytes).buffer, { lowMemory: true });
   } catch (error) {
