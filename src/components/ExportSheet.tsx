@@ -21,7 +21,6 @@ import {
 import { FULL_DETAIL } from "@/render/scene/loadScene";
 import { anglesOf, surfaceOf } from "@/render/surfaces";
 import { Button } from "@/ui/Button";
-import { onDemand } from "@/ui/onDemand";
 import { Segmented } from "@/ui/Segmented";
 import { Sheet } from "@/ui/Sheet";
 import { makeStyles } from "@/ui/theme";
@@ -30,10 +29,7 @@ import { useTask } from "@/ui/useTask";
 
 import { HelpButton } from "./HelpButton";
 import { DrawnImage } from "./pictures";
-
-const ProductionFiles = onDemand(async () => ({
-  default: (await import("./ProductionFiles")).ProductionFiles,
-}));
+import { ProductionFiles } from "./ProductionFiles";
 
 const SUBJECTS = [
   { value: "view", label: "This view", testID: "export-view" },
